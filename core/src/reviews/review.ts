@@ -1,0 +1,21 @@
+import type { Position } from '../geo/position';
+
+/** `reviews/{siteId}_{userId}`. It keeps the site's name and position, since the site can be deleted. */
+export interface Review extends Position {
+  id: string;
+  siteId: string;
+  siteName: string;
+  userId: string;
+  rating: number;
+  difficulty: number;
+  visibilityM: number | null;
+  text: string;
+  diveDate: number;
+  /** The server time of the last write. */
+  updatedAt: number;
+  hidden: boolean;
+}
+
+export function getReviewId(siteId: string, userId: string): string {
+  return `${siteId}_${userId}`;
+}
