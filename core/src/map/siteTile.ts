@@ -1,15 +1,27 @@
-import type { Position } from '../geo/position';
 import type { SiteSummary } from '../sites/site';
+import { ROOT_CELL } from './cells';
+import type { Cluster } from './cluster';
 
-/** A child cell with more than one site. The position is the centroid of its sites. */
-export interface SiteCluster extends Position {
-  geohash: string;
-  siteCount: number;
+/** A child cell with more than one site. */
+export interface SiteCluster extends Cluster {
+  cell: string;
+  /** The cell's most popular site, which represents the cluster in a list. */
+  topSite: SiteSummary;
 }
 
-/** `siteTiles/{geohash prefix}`: the server-built result of one geohash range. */
+/** `siteTiles/{id}`: the visible sites of one cell. A cell with no visible site has no document. */
 export interface SiteTile {
   id: string;
+  cell: string;
+  /** Null on the root tile. */
+  parentCell: string | null;
   sites: SiteSummary[];
   clusters: SiteCluster[];
+}
+
+/** A document id cannot be empty. No geohash contains an "o". */
+const ROOT_TILE_ID = 'root';
+
+export function getTileId(cell: string): string {
+  return cell === ROOT_CELL ? ROOT_TILE_ID : cell;
 }

@@ -1,0 +1,48 @@
+import type { Position } from '../geo/position';
+import { getBoundsAround } from './bounds';
+import { getCoveringCells } from './cells';
+
+/** Selects the documents with `geohash >= start` and `geohash < end`. */
+export interface GeohashRange {
+  start: string;
+  end: string;
+}
+
+const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
+/** Sorts after every character of the alphabet. */
+const RANGE_END_SUFFIX = '~';
+
+/** Returns the index of `cell` among the sorted cells of its precision. */
+function getCellIndex(cell: string): number {
+  return [...cell].reduce(
+    (index, character) => index * GEOHASH_ALPHABET.length + GEOHASH_ALPHABET.indexOf(character),
+    0,
+  );
+}
+
+/** Returns one range for each run of consecutive `cells`, which must be sorted and of one precision. */
+export function getGeohashRanges(cells: string[]): GeohashRange[] {
+  const ranges: GeohashRange[] = [];
+  let previousIndex = 0;
+  for (const cell of cells) {
+    const index = getCellIndex(cell);
+    const end = cell + RANGE_END_SUFFIX;
+    const lastRange = ranges.at(-1);
+    if (lastRange && index === previousIndex + 1) lastRange.end = end;
+    else ranges.push({ start: cell, end });
+    previousIndex = index;
+  }
+  return ranges;
+}
+
+/**
+ * Returns disjoint ranges that contain every position within `radiusKm` of `position`. They also contain
+ * positions beyond it, so the caller filters by `getDistanceKm`.
+ */
+export function getGeohashRangesAround(position: Position, radiusKm: number): GeohashRange[] {
+  return getGeohashRanges(getCoveringCells(getBoundsAround(position, radiusKm)));
+}
+
+export function containsGeohash({ start, end }: GeohashRange, geohash: string): boolean {
+  return geohash >= start && geohash < end;
+}
