@@ -20,16 +20,20 @@ function getCellIndex(cell: string): number {
   );
 }
 
+export function getCellRange(cell: string): GeohashRange {
+  return { start: cell, end: cell + RANGE_END_SUFFIX };
+}
+
 /** Returns one range for each run of consecutive `cells`, which must be sorted and of one precision. */
 export function getGeohashRanges(cells: string[]): GeohashRange[] {
   const ranges: GeohashRange[] = [];
   let previousIndex = 0;
   for (const cell of cells) {
     const index = getCellIndex(cell);
-    const end = cell + RANGE_END_SUFFIX;
+    const range = getCellRange(cell);
     const lastRange = ranges.at(-1);
-    if (lastRange && index === previousIndex + 1) lastRange.end = end;
-    else ranges.push({ start: cell, end });
+    if (lastRange && index === previousIndex + 1) lastRange.end = range.end;
+    else ranges.push(range);
     previousIndex = index;
   }
   return ranges;
