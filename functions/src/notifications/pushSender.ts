@@ -1,0 +1,11 @@
+import type { InboxNotification } from '@reefcall/core/notifications/notification';
+
+export type PushPayload = Pick<InboxNotification, 'type' | 'title' | 'body' | 'target'>;
+
+/** A push vendor. It keeps each user's APNs or FCM token. */
+export interface PushSender {
+  /** A null `token` removes the user's registration. */
+  register(userId: string, token: string | null): Promise<void>;
+  /** The message's data must be `encodeNotificationTarget(payload.target)`, so that a tap opens the target. */
+  send(userIds: string[], payload: PushPayload): Promise<void>;
+}
