@@ -1,5 +1,7 @@
 import type { PurchaseResult, Purchases } from '@reefcall/app/src/services/purchases/purchases';
 
+import { createFakeTransactionId } from './fakeTransactionId';
+
 export class FakePurchases implements Purchases {
   /** How the next purchases end. */
   status: PurchaseResult['status'] = 'purchased';
@@ -7,7 +9,7 @@ export class FakePurchases implements Purchases {
 
   buy = async (eventId: string): Promise<PurchaseResult> => {
     if (this.status !== 'purchased') return { status: this.status };
-    const transactionId = `fake-${eventId}-${Math.random().toString(36).slice(2)}`;
+    const transactionId = createFakeTransactionId(eventId);
     this.transactionIds.push(transactionId);
     return { status: 'purchased', transactionId };
   };
