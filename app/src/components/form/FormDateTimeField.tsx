@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useServices } from '../../services/appServices';
+import type { DateTimePickerMode, DateTimePickerProps } from '../../services/dateTimePicker/dateTimePicker';
+import type { FieldProps } from './fieldProps';
+import { PickerField } from './PickerField';
+
+interface FormDateTimeFieldProps<Values extends FieldValues, Output>
+  extends FieldProps<Values, Output>, Pick<DateTimePickerProps, 'mode' | 'timeZone' | 'min' | 'max'> {
+  /** Replaces the default text, which is in the phone's locale. */
+  formatValue?: (time: number) => string;
+  /** Called after the form value has changed. */
+  onChange?: (time: number, previousTime: number) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const FORMAT_OPTIONS: Record<DateTimePickerMode, Intl.DateTimeFormatOptions> = {
+  date: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  time: { timeStyle: 'short' },
+  datetime: { dateStyle: 'medium', timeStyle: 'short' },
+};
+
+/** A date or time whose form value is in epoch milliseconds. */
+export function FormDateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  formatValue,
+  onChange,
+  style,
+  ...pickerProps
+}: FormDateTimeFieldProps<Values, Output>): ReactElement {
+  const { DateTimePicker } = useServices();
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const { mode, timeZone } = pickerProps;
+  const time: number = field.value;
+  const text =
+    formatValue?.(time) ??
+    new Intl.DateTimeFormat(undefined, { ...FORMAT_OPTIONS[mode], timeZone }).format(time);
+
+  function confirmTime(newTime: number): void {
+    setIsOpen(false);
+    field.onChange(newTime);
+    onChange?.(newTime, time);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        text={text}
+        icon={mode === 'time' ? 'clock-outline' : 'calendar-blank-outline'}
+        error={fieldState.error?.message}
+        hint={hint}
+        style={style}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DateTimePicker
+          {...pickerProps}
+          title={label}
+          value={time}
+          onConfirm={confirmTime}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/spacing';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { FieldGroup } from './FieldGroup';
+import type { FieldProps } from './fieldProps';
+
+const STAR_COUNTS = [1, 2, 3, 4, 5];
+
+/** A rating whose form value is a number from 1 to 5, or null. */
+export function FormStarsField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const rating: number = field.value ?? 0;
+
+  return (
+    <FieldGroup label={label} error={fieldState.error?.message} hint={hint}>
+      <View accessibilityRole="radiogroup" accessibilityLabel={label} style={styles.stars}>
+        {STAR_COUNTS.map((starCount) => (
+          <Touchable
+            key={starCount}
+            accessibilityRole="radio"
+            accessibilityLabel={starCount === 1 ? '1 star' : `${starCount} stars`}
+            aria-checked={starCount === rating}
+            onPress={() => field.onChange(starCount)}
+            style={styles.star}
+          >
+            {starCount <= rating ? (
+              <Icon name="star" size={40} color="warning" />
+            ) : (
+              <Icon name="star-outline" size={40} color={fieldState.invalid ? 'error' : 'outline'} />
+            )}
+          </Touchable>
+        ))}
+      </View>
+    </FieldGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  stars: { flexDirection: 'row', margin: -SPACING.xs },
+  star: { padding: SPACING.xs },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+
+import type { ColorToken } from '../../theme/colors';
+import { RADIUS } from '../../theme/radius';
+import { MIN_TARGET_SIZE } from '../../theme/spacing';
+import { COMPACT_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { Icon, type IconName } from './Icon';
+
+export type ButtonVariant = 'primary' | 'beacon' | 'outline' | 'danger' | 'text';
+
+interface ButtonProps {
+  label: string;
+  onPress?: () => void;
+  variant?: ButtonVariant;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
+  disabled?: boolean;
+  /** Takes the remaining width of a row. */
+  grow?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface VariantStyle {
+  mode: 'contained' | 'outlined' | 'text';
+  background?: ColorToken;
+  foreground: ColorToken;
+}
+
+const VARIANT_STYLES: Record<ButtonVariant, VariantStyle> = {
+  primary: { mode: 'contained', background: 'primary', foreground: 'onPrimary' },
+  beacon: { mode: 'contained', background: 'beacon', foreground: 'onPrimary' },
+  danger: { mode: 'contained', background: 'error', foreground: 'onPrimary' },
+  outline: { mode: 'outlined', foreground: 'onSurface' },
+  text: { mode: 'text', foreground: 'primary' },
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  loading = false,
+  disabled = false,
+  grow = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { mode, background, foreground } = VARIANT_STYLES[variant];
+
+  return (
+    <PaperButton
+      mode={mode}
+      buttonColor={background && colors[background]}
+      textColor={colors[foreground]}
+      icon={icon && (() => <Icon name={icon} color={disabled ? 'onSurfaceVariant' : foreground} />)}
+      loading={loading}
+      disabled={disabled}
+      onPress={loading ? undefined : () => onPress?.()}
+      accessibilityLabel={accessibilityLabel}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      style={[styles.button, { borderColor: colors.outlineVariant }, grow && styles.grow, style]}
+      contentStyle={styles[size]}
+      labelStyle={TYPOGRAPHY.button}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS.pill },
+  grow: { flex: 1 },
+  regular: { minHeight: 50 },
+  small: { minHeight: MIN_TARGET_SIZE },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../theme/spacing';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+interface StatTileProps {
+  /** An unknown value shows as a dash. */
+  value: number | string | null | undefined;
+  label: string;
+  onPress?: () => void;
+}
+
+/** A figure over its label. Tiles in one row share its width equally. */
+export function StatTile({ value, label, onPress }: StatTileProps): ReactElement {
+  return (
+    <Card onPress={onPress} accessibilityLabel={`${label}: ${value ?? 'not loaded'}`} style={styles.tile}>
+      <AppText variant="reading" numberOfLines={1} adjustsFontSizeToFit>
+        {value ?? '–'}
+      </AppText>
+      <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  label: { letterSpacing: 0.6 },
+});
