@@ -1,0 +1,9 @@
+import type { AreaFunctions } from '../platform/areaFunctions';
+import { defineWriteTrigger } from '../platform/defineTrigger';
+import { handleReviewWrite } from './handleReviewWrite';
+
+export const reviewFunctions: AreaFunctions = {
+  triggers: [
+    defineWriteTrigger({ name: 'onReviewWritten', collectionName: 'reviews', handler: handleReviewWrite }),
+  ],
+};
