@@ -8,7 +8,8 @@ import type {
   SymbolLayerStyle,
 } from '@rnmapbox/maps';
 import type { Feature, FeatureCollection } from 'geojson';
-import type { ComponentProps, Ref } from 'react';
+import type { ComponentProps, ReactElement, Ref } from 'react';
+import type { ImageRequireSource } from 'react-native';
 
 export type MapExpression = NonNullable<ComponentProps<typeof SymbolLayer>['filter']>;
 
@@ -40,7 +41,23 @@ export interface MapSource {
     properties: Record<string, [MapExpression, MapExpression]>;
   };
   /** Receives the features under a tap. Only the topmost source that has any is called. */
-  onPress?: (features: Feature[], position: Position) => void;
+  onPress?: (features: Feature[]) => void;
+}
+
+export interface MapTheme {
+  isDark: boolean;
+  waterColor: string;
+  landColor: string;
+  labelColor: string;
+  /** The images that symbol layers name in `iconImage`. */
+  images: Record<string, ImageRequireSource>;
+}
+
+export interface DraggablePin {
+  position: Position;
+  /** Drawn with the middle of its bottom edge on `position`. */
+  element: ReactElement;
+  onDragEnd: (position: Position) => void;
 }
 
 export interface MapViewHandle {
@@ -51,6 +68,7 @@ export interface MapViewHandle {
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   accessibilityLabel: string;
+  theme: MapTheme;
   /** Read once. `ref.moveCamera` moves the camera afterwards. */
   initialCamera: MapCamera;
   /** From the bottom up. Their ids and order stay the same while the map is mounted. */
@@ -58,7 +76,7 @@ export interface MapViewProps {
   isInteractive?: boolean;
   /** The height, in points, of whatever covers the bottom of the map. The logo and attribution sit above it. */
   bottomInset?: number;
-  draggablePin?: { position: Position; onDragEnd: (position: Position) => void };
+  draggablePin?: DraggablePin;
   /** Called when the camera has stopped moving. */
   onCameraChange?: (camera: MapCamera) => void;
   onPress?: (position: Position) => void;
@@ -66,3 +84,5 @@ export interface MapViewProps {
 }
 
 export const CAMERA_ANIMATION_MS = 600;
+/** The side, in points, of the square around a tap that is searched for features. */
+export const TAP_AREA_SIZE = 8;
