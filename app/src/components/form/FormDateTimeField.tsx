@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { joinDetails } from '../../format/text';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../services/appServices';
 import type { DateTimePickerMode, DateTimePickerProps } from '../../services/dateTimePicker/dateTimePicker';
 import type { FieldProps } from './fieldProps';
@@ -16,12 +18,6 @@ interface FormDateTimeFieldProps<Values extends FieldValues, Output>
   style?: StyleProp<ViewStyle>;
 }
 
-const FORMAT_OPTIONS: Record<DateTimePickerMode, Intl.DateTimeFormatOptions> = {
-  date: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
-  time: { timeStyle: 'short' },
-  datetime: { dateStyle: 'medium', timeStyle: 'short' },
-};
-
 /** A date or time whose form value is in epoch milliseconds. */
 export function FormDateTimeField<Values extends FieldValues, Output>({
   control,
@@ -34,13 +30,16 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   ...pickerProps
 }: FormDateTimeFieldProps<Values, Output>): ReactElement {
   const { DateTimePicker } = useServices();
+  const { formatDate, formatTime } = useFormatters();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const { mode, timeZone } = pickerProps;
   const time: number = field.value;
-  const text =
-    formatValue?.(time) ??
-    new Intl.DateTimeFormat(undefined, { ...FORMAT_OPTIONS[mode], timeZone }).format(time);
+  const defaultTexts: Record<DateTimePickerMode, string> = {
+    date: formatDate(time, 'withYear', timeZone),
+    time: formatTime(time, timeZone),
+    datetime: joinDetails([formatDate(time, 'short', timeZone), formatTime(time, timeZone)]),
+  };
 
   function confirmTime(newTime: number): void {
     setIsOpen(false);
@@ -52,7 +51,7 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
     <>
       <PickerField
         label={label}
-        text={text}
+        text={formatValue?.(time) ?? defaultTexts[mode]}
         icon={mode === 'time' ? 'clock-outline' : 'calendar-blank-outline'}
         error={fieldState.error?.message}
         hint={hint}
