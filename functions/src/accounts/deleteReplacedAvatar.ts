@@ -1,0 +1,17 @@
+import { getPhotoDirectory } from '@reefcall/core/photos/photo';
+import type { Profile } from '@reefcall/core/users/user';
+
+import type { DocumentChange } from '../platform/defineTrigger';
+import type { ServerServices } from '../services';
+
+/** Deletes the avatar file that a profile no longer names. */
+export async function deleteReplacedAvatar(
+  services: ServerServices,
+  { before, after }: DocumentChange<Profile>,
+): Promise<void> {
+  if (!before?.avatarUrl || before.avatarUrl === after?.avatarUrl) return;
+  // `avatarUrl` can name any of the user's files, including the photo of a sighting that still needs it.
+  if (!before.avatarUrl.startsWith(getPhotoDirectory(before.id, 'avatars'))) return;
+
+  await services.bucket.file(before.avatarUrl).delete({ ignoreNotFound: true });
+}
