@@ -3,7 +3,7 @@ import * as contracts from '@reefcall/core/groups/contracts';
 import type { AreaFunctions } from '../platform/areaFunctions';
 import { requireActiveUser } from '../platform/authorization';
 import { defineCallable } from '../platform/defineCallable';
-import { defineWriteTrigger } from '../platform/defineTrigger';
+import { defineDeleteTrigger } from '../platform/defineTrigger';
 import { deleteGroup, deleteGroupContent } from './deleteGroup';
 import { joinGroup } from './joinGroup';
 import { leaveGroup } from './leaveGroup';
@@ -49,12 +49,10 @@ export const groupFunctions: AreaFunctions = {
     }),
   ],
   triggers: [
-    defineWriteTrigger({
+    defineDeleteTrigger({
       name: 'deleteGroupContent',
       collectionName: 'groups',
-      handler: async (services, { before, after }) => {
-        if (before !== null && after === null) await deleteGroupContent(services, before);
-      },
+      handler: deleteGroupContent,
     }),
   ],
 };

@@ -1,0 +1,34 @@
+import type { ErrorCode } from '../errors';
+import type { SendMessageInput } from './contracts';
+import type { Message } from './message';
+
+/** A `sent` entry stays in the outbox until the chat's listener has delivered it, so it never disappears. */
+export type Delivery =
+  { status: 'queued' } | { status: 'refused'; errorCode: ErrorCode } | { status: 'sent'; sentAt: number };
+
+/** A message that was written on this phone. An outbox lists its entries in the order of writing. */
+export interface OutboxEntry extends SendMessageInput {
+  createdAt: number;
+  delivery: Delivery;
+}
+
+/** Returns true when an earlier refused entry of the same group holds `entry` back, which keeps the order. */
+export function isBehindRefusedEntry(entries: OutboxEntry[], entry: OutboxEntry): boolean {
+  return entries
+    .slice(0, entries.indexOf(entry))
+    .some(({ groupId, delivery }) => groupId === entry.groupId && delivery.status === 'refused');
+}
+
+export function findNextEntry(entries: OutboxEntry[]): OutboxEntry | undefined {
+  return entries.find((entry) => entry.delivery.status === 'queued' && !isBehindRefusedEntry(entries, entry));
+}
+
+/** Returns true when `messages` contains the message that `userId` wrote as `entry`, or a later one. */
+export function isEntryDelivered(entry: OutboxEntry, userId: string, messages: Message[]): boolean {
+  const { requestId, delivery } = entry;
+  return messages.some(
+    (message) =>
+      (message.userId === userId && message.requestId === requestId) ||
+      (delivery.status === 'sent' && message.sentAt > delivery.sentAt),
+  );
+}
