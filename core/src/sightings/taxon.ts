@@ -1,0 +1,6 @@
+/** A taxon of the iNaturalist taxonomy. */
+export interface Taxon {
+  taxonId: number;
+  taxonName: string;
+  commonName: string | null;
+}

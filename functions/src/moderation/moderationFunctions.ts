@@ -1,0 +1,3 @@
+import type { AreaFunctions } from '../platform/areaFunctions';
+
+export const moderationFunctions: AreaFunctions = {};

@@ -1,0 +1,5 @@
+import type { Taxon } from '@reefcall/core/sightings/taxon';
+
+export interface SpeciesSource {
+  searchTaxa(searchText: string): Promise<Taxon[]>;
+}
