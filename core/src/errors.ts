@@ -15,6 +15,12 @@ export type ErrorCode =
   | 'unreachable'
   | 'contention'
   | 'unknown'
+  // Sign-in
+  | 'invalid_credentials'
+  | 'email_in_use'
+  | 'weak_password'
+  | 'too_many_attempts'
+  | 'account_disabled'
   // Beacons
   | 'beacon_already_active'
   | 'beacon_ended'
@@ -40,7 +46,8 @@ export type ErrorCode =
   // External sources and photos
   | 'conditions_unavailable'
   | 'species_unavailable'
-  | 'photo_too_large';
+  | 'photo_too_large'
+  | 'photo_unreadable';
 
 /** An expected failure. `code` selects the text that the user sees; `message` is technical. */
 export class AppError extends Error {

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useOpenContent } from '../hooks/useOpenContent';
+import { useUserDisplay } from '../hooks/useProfiles';
+import { ListRow } from './ui/ListRow';
+import { UserAvatar } from './UserAvatar';
+
+interface UserRowProps {
+  userId: string;
+  /** The default is the user's certification. */
+  subtitle?: string;
+  trailing?: ReactNode;
+  /** The default opens the user's profile. */
+  onPress?: () => void;
+}
+
+export function UserRow({ userId, subtitle, trailing, onPress }: UserRowProps): ReactElement {
+  const user = useUserDisplay(userId);
+  const openContent = useOpenContent();
+  const certification = user.certification ? `${user.certification} (self-stated)` : undefined;
+  const openProfile = user.hasProfile ? () => openContent({ type: 'profile', id: userId }) : undefined;
+
+  return (
+    <ListRow
+      title={user.displayName}
+      subtitle={subtitle ?? certification}
+      leading={<UserAvatar userId={userId} />}
+      trailing={trailing}
+      onPress={onPress ?? openProfile}
+    />
+  );
+}

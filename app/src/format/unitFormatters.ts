@@ -1,0 +1,33 @@
+import {
+  convertDistance,
+  convertLength,
+  convertTemperature,
+  type Measurement,
+  type UnitSystem,
+} from '@reefcall/core/units/units';
+
+export interface UnitFormatters {
+  units: UnitSystem;
+  /** "18 m" or "59 ft". */
+  formatLength: (metres: number) => string;
+  /** "8 km" or "5 mi". */
+  formatDistance: (kilometres: number) => string;
+  /** "24 °C" or "75 °F". */
+  formatTemperature: (celsius: number) => string;
+}
+
+const numberFormat = new Intl.NumberFormat('en-GB');
+
+function formatMeasurement({ value, unit }: Measurement): string {
+  // Adding 0 converts -0, which rounding produces, to 0.
+  return `${numberFormat.format(value + 0)} ${unit}`;
+}
+
+export function createUnitFormatters(units: UnitSystem): UnitFormatters {
+  return {
+    units,
+    formatLength: (metres) => formatMeasurement(convertLength(metres, units)),
+    formatDistance: (kilometres) => formatMeasurement(convertDistance(kilometres, units)),
+    formatTemperature: (celsius) => formatMeasurement(convertTemperature(celsius, units)),
+  };
+}

@@ -1,0 +1,31 @@
+import type { CollectionName, CollectionTypes } from '../documents/collectionTypes';
+
+type AuthorFields = { [Name in CollectionName]?: keyof CollectionTypes[Name] };
+
+const AUTHOR_FIELDS: AuthorFields = {
+  beacons: 'userId',
+  events: 'organiserId',
+  groups: 'ownerId',
+  memberships: 'userId',
+  messages: 'userId',
+  notifications: 'actorId',
+  profiles: 'id',
+  reviews: 'userId',
+  rsvps: 'userId',
+  sightings: 'userId',
+  sites: 'createdBy',
+};
+
+/** Returns the user whose content `document` is, or null when it has no author. */
+export function getAuthorId<Name extends CollectionName>(
+  collectionName: Name,
+  document: CollectionTypes[Name],
+): string | null {
+  const field = AUTHOR_FIELDS[collectionName];
+  return field === undefined ? null : (document[field] as string | null);
+}
+
+/** A block hides every authored document except a site, which is a geographic fact. */
+export function isAffectedByBlocks(collectionName: CollectionName): boolean {
+  return collectionName in AUTHOR_FIELDS && collectionName !== 'sites';
+}
