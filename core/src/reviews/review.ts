@@ -10,6 +10,7 @@ export interface Review extends Position {
   difficulty: number;
   visibilityM: number | null;
   text: string;
+  /** Midnight UTC of the calendar date, so it reads the same in every time zone. */
   diveDate: number;
   /** The server time of the last write. */
   updatedAt: number;

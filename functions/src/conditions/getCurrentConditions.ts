@@ -12,6 +12,8 @@ export async function getCurrentConditions(
   _caller: Caller | null,
   { siteIds }: CurrentConditionsRequest,
 ): Promise<CurrentConditions[]> {
+  if (services.conditionsSource === null) return [];
+
   const sites = getDocuments(
     await services.collections.sites.where(FieldPath.documentId(), 'in', siteIds).get(),
   );

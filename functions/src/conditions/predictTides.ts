@@ -27,7 +27,7 @@ function isUsableStation(station: Station): boolean {
 }
 
 function convertToTideLevel({ time, level }: { time: Date; level: number }): TideLevel {
-  return { time: time.getTime(), heightM: round(level, 2) };
+  return { time: time.getTime(), heightM: round(level, 3) };
 }
 
 /** Returns the tide at the nearest usable station, or null when none is in range of `site`. */

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '../../../components/ui/Icon';
+import { IconTile } from '../../../components/ui/IconTile';
+import { ListRow } from '../../../components/ui/ListRow';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+
+interface ForecastUnavailableCardProps {
+  onRetry: () => unknown;
+}
+
+export function ForecastUnavailableCard({ onRetry }: ForecastUnavailableCardProps): ReactElement {
+  const isOnline = useIsOnline();
+  const { showMessage } = useFeedback();
+
+  function retryRequest(): void {
+    if (isOnline) onRetry();
+    else showMessage("You're still offline. Conditions will load when you reconnect.");
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon="cloud-off-outline" accent="neutral" />}
+        title="Conditions unavailable – retry"
+        subtitle={
+          isOnline ? "We couldn't get a forecast for this site." : 'No forecast is saved on this phone.'
+        }
+        numberOfLines={0}
+        trailing={<Icon name="refresh" color="primary" />}
+        onPress={retryRequest}
+      />
+    </RowGroup>
+  );
+}
