@@ -1,0 +1,54 @@
+import type { CollectionTypes } from '@reefcall/core/documents/collectionTypes';
+import { createTile } from '@reefcall/core/map/buildSiteTiles';
+import type { GeohashRange } from '@reefcall/core/map/geohashRanges';
+import { getTileId, type SiteTile } from '@reefcall/core/map/siteTile';
+import { limit, orderBy, query, type Unsubscribe, where } from 'firebase/firestore';
+
+import type { FirebaseClient } from '../services/firebase/firebaseClient';
+import { getCollection, getDocumentReference } from './firestore';
+import { type Observer, subscribeToDocument, subscribeToDocuments } from './listeners';
+import { getQueryTime } from './queryTime';
+
+const ACTIVITY_FILTERS = {
+  beacons: { status: 'active', endField: 'expiresAt' },
+  events: { status: 'scheduled', endField: 'endAt' },
+} as const;
+
+/** The short-lived documents that the map queries directly. */
+export type ActivityCollectionName = keyof typeof ACTIVITY_FILTERS;
+
+export const ACTIVITY_RANGE_LIMIT = 100;
+
+/** Delivers an empty tile for a cell that has no document. */
+export function subscribeToSiteTile(
+  firebase: FirebaseClient,
+  cell: string,
+  observer: Observer<SiteTile>,
+): Unsubscribe {
+  return subscribeToDocument(getDocumentReference(firebase, 'siteTiles', getTileId(cell)), {
+    ...observer,
+    onData: (tile) => observer.onData(tile ?? createTile(cell)),
+  });
+}
+
+/** Delivers at most `ACTIVITY_RANGE_LIMIT` Beacons or events in `range`. Some may have just ended. */
+export function subscribeToActivity<Name extends ActivityCollectionName>(
+  firebase: FirebaseClient,
+  collectionName: Name,
+  range: GeohashRange,
+  observer: Observer<CollectionTypes[Name][]>,
+): Unsubscribe {
+  const { status, endField } = ACTIVITY_FILTERS[collectionName];
+  const rangeQuery = query(
+    getCollection(firebase, collectionName),
+    where('hidden', '==', false),
+    where('status', '==', status),
+    where('geohash', '>=', range.start),
+    where('geohash', '<', range.end),
+    where(endField, '>', getQueryTime()),
+    orderBy('geohash'),
+    orderBy(endField),
+    limit(ACTIVITY_RANGE_LIMIT),
+  );
+  return subscribeToDocuments(rangeQuery, observer);
+}
