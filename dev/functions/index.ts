@@ -1,0 +1,8 @@
+import './disableMetadataLookup';
+
+import { createFunctions } from '@reefcall/functions/createFunctions';
+import { initializeApp } from 'firebase-admin/app';
+
+import { createDevServerServices } from '../fakes/createDevServerServices';
+
+module.exports = createFunctions(createDevServerServices(initializeApp()));

@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+import type { Stoppable } from '../launcher/backgroundProcess';
+import { createStorageApi } from './storageApi';
+
+/** Serves the Storage API from memory. It does not evaluate storage.rules. */
+export async function startStorageServer(host: string, port: number): Promise<Stoppable> {
+  const handleRequest = createStorageApi();
+  const server = createServer(async (request, response) => {
+    response.setHeader('Access-Control-Allow-Origin', '*');
+    response.setHeader('Access-Control-Allow-Methods', '*');
+    response.setHeader('Access-Control-Allow-Headers', '*, Authorization');
+    try {
+      const { status, contentType, body } = handleRequest({
+        method: request.method ?? 'GET',
+        url: new URL(request.url ?? '/', 'http://storage'),
+        contentType: request.headers['content-type'] ?? '',
+        body: await buffer(request),
+      });
+      response.writeHead(status, { 'Content-Type': contentType }).end(body);
+    } catch (error) {
+      response.writeHead(400, { 'Content-Type': 'text/plain' }).end(String(error));
+    }
+  });
+  await once(server.listen(port, host), 'listening');
+
+  return {
+    stop: async () => {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import { bundleFunctions } from './bundleFunctions';
+import { getRepositoryPath } from './repositoryPath';
+import { runCommand } from './runCommand';
+
+runCommand(async () => {
+  await bundleFunctions('functions/src/index.ts', getRepositoryPath('functions/dist'));
+});

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+import { setUpTests } from 'react-native-reanimated';
+
+import { resetDeviceLocation } from '../device/location';
+import { fetchFromDevice, resetNetwork } from '../device/network';
+import { resetDevicePhotos } from '../device/photos';
+import { reloadStores } from '../device/stores';
+import { StreamingXMLHttpRequest } from '../device/StreamingXMLHttpRequest';
+import { resetSystemEvents } from '../device/systemEvents';
+import { closeTestClients } from '../testClient';
+import { clearTestData, waitForTriggers } from '../testFirebase';
+
+Object.assign(globalThis, { fetch: fetchFromDevice, XMLHttpRequest: StreamingXMLHttpRequest });
+
+setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+// Firestore logs a warning for each request that an offline test fails on purpose.
+setLogLevel('silent');
+
+beforeEach(async () => {
+  // Snapshots arrive from the emulators at any time, so state updates outside act() are expected.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  resetSystemEvents();
+  await waitForTriggers();
+  await clearTestData();
+});
+
+afterEach(async () => {
+  await closeTestClients();
+  resetNetwork();
+  resetDeviceLocation();
+  resetDevicePhotos();
+  await AsyncStorage.clear();
+  await reloadStores();
+  jest.clearAllMocks();
+});

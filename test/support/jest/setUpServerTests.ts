@@ -1,0 +1,7 @@
+import { clearTestData, getTestFirestore, selectProjectWithoutTriggers } from '../testFirebase';
+
+selectProjectWithoutTriggers();
+
+beforeEach(clearTestData);
+
+afterAll(() => getTestFirestore().terminate());

@@ -1,0 +1,1 @@
+export { stopWorkerStacks as default } from './workerStacks';

@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { App } from '@reefcall/app/src/App';
+import { CACHE_STORAGE_KEY } from '@reefcall/app/src/hooks/query/QueryProvider';
+import type { AppServices } from '@reefcall/app/src/services/appServices';
+import { MapboxMapView } from '@reefcall/app/src/services/map/MapboxMapView';
+import { act, renderAsync, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
+import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
+import { Linking } from 'react-native';
+
+import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
+import { createFakeSecureStorage } from '../../dev/fakes/fakeSecureStorage';
+import { createFakeGeocodingService } from '../fakes/fakeGeocodingService';
+import { loseNextReply, setConnectivity } from './device/network';
+import { reloadStores } from './device/stores';
+import { createTestClient } from './testClient';
+
+/** The query cache is saved at most once a second. */
+const CACHE_SAVE_DELAY_MS = 1200;
+
+type LaunchOptions = {
+  /** The deep link that launches the app, such as `reefcall://event/123`. */
+  url?: string;
+  isOffline?: boolean;
+};
+
+type RenderAppOptions<Overrides> = LaunchOptions & {
+  /** Who is signed in at launch. The default is a guest. */
+  user?: { id: string };
+  services?: Overrides;
+};
+
+/** Renders the real app on the emulators. Returns its services, fakes included, and controls for the phone. */
+export async function renderApp<Overrides extends Partial<AppServices>>({
+  user,
+  services: overrides,
+  ...launchOptions
+}: RenderAppOptions<Overrides> = {}) {
+  const secureStorage = createFakeSecureStorage();
+  const app = {
+    ...createFakeDeviceServices(),
+    MapView: MapboxMapView,
+    geocoding: createFakeGeocodingService(),
+    firebase: await createTestClient(user, secureStorage),
+    ...overrides,
+    goOffline: () => changeConnectivity(false),
+    goOnline: () => changeConnectivity(true),
+    loseNextReply,
+    restartApp,
+  };
+
+  async function launchApp({ url, isOffline }: LaunchOptions) {
+    if (isOffline !== undefined) setConnectivity(!isOffline);
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(url ?? null);
+    await renderAsync(<App services={{ ...app }} />);
+  }
+
+  async function changeConnectivity(isConnected: boolean) {
+    await act(async () => {
+      // Reopening its connection makes Firestore notice the change without a backoff of up to 15 s.
+      await disableNetwork(app.firebase.firestore);
+      const reconnection = enableNetwork(app.firebase.firestore);
+      setConnectivity(isConnected);
+      await reconnection;
+    });
+  }
+
+  /** Ends the app and launches it again. AsyncStorage, secure storage and the device's fakes survive. */
+  async function restartApp(options: LaunchOptions = {}) {
+    await delay(CACHE_SAVE_DELAY_MS);
+    await screen.unmountAsync();
+    await terminate(app.firebase.firestore);
+    await reloadStores();
+    app.firebase = await createTestClient(undefined, secureStorage);
+    await launchApp(options);
+  }
+
+  // The previous test's app may have saved its cache after that test ended.
+  await AsyncStorage.removeItem(CACHE_STORAGE_KEY);
+  await launchApp(launchOptions);
+  return app;
+}

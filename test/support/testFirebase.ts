@@ -1,0 +1,40 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { getEmulatorAdminApp } from '../../dev/emulatorAdminApp';
+import { DEV_PROJECT_ID } from '../../dev/emulatorPorts';
+import { clearEmulatorData } from '../../dev/launcher/clearEmulatorData';
+import { waitForQueuedFunctions } from '../../dev/launcher/functionsEmulator';
+import { getWorkerPortOffset } from './workerPortOffset';
+
+let projectId = DEV_PROJECT_ID;
+
+/** The Functions emulator serves only `DEV_PROJECT_ID`, so no trigger fires in any other project. */
+export function selectProjectWithoutTriggers() {
+  projectId = `${DEV_PROJECT_ID}-server`;
+}
+
+export function getTestProjectId() {
+  return projectId;
+}
+
+export function getTestAdminApp() {
+  return getEmulatorAdminApp(getWorkerPortOffset(), projectId);
+}
+
+export function getTestFirestore() {
+  return getFirestore(getTestAdminApp());
+}
+
+export function getTestAuth() {
+  return getAuth(getTestAdminApp());
+}
+
+export function clearTestData() {
+  return clearEmulatorData(getWorkerPortOffset(), projectId);
+}
+
+/** Resolves once the Functions emulator has run the triggers that it has received. */
+export function waitForTriggers() {
+  return waitForQueuedFunctions(getWorkerPortOffset());
+}
