@@ -6,12 +6,16 @@ import type {
   ScheduledNotification,
 } from '@reefcall/app/src/services/notifications/notificationService';
 
+function createPushToken(): string {
+  return `fake-push-token-${Math.random().toString(36).slice(2)}`;
+}
+
 export class FakeNotificationService implements NotificationService {
   permission: NotificationPermission = 'undetermined';
   /** What the user answers to the system prompt. */
   promptResponse: NotificationPermission = 'granted';
   promptCount = 0;
-  pushToken: string | null = `fake-push-token-${Math.random().toString(36).slice(2)}`;
+  pushToken: string | null = createPushToken();
   badgeCount = 0;
   presented: LocalNotification[] = [];
   scheduled: ScheduledNotification[] = [];
@@ -37,6 +41,10 @@ export class FakeNotificationService implements NotificationService {
   };
 
   getPushToken = async (): Promise<string | null> => this.pushToken;
+
+  deletePushToken = async (): Promise<void> => {
+    this.pushToken = createPushToken();
+  };
 
   present = async (notification: LocalNotification): Promise<void> => {
     if (this.permission !== 'granted') return;

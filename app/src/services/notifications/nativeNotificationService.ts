@@ -2,6 +2,7 @@ import {
   decodeNotificationTarget,
   encodeNotificationTarget,
 } from '@reefcall/core/notifications/notificationData';
+import { noop } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 
 import type {
@@ -69,12 +70,14 @@ export function createNativeNotificationService(): NotificationService {
       return toPermission(await Notifications.requestPermissionsAsync());
     },
 
-    // getDevicePushTokenAsync rejects offline, and on Android without `googleServicesFile`.
+    // Both token functions can reject offline, and on Android without `googleServicesFile`.
     getPushToken: () =>
       Notifications.getDevicePushTokenAsync().then(
         (token) => String(token.data),
         () => null,
       ),
+
+    deletePushToken: () => Notifications.unregisterForNotificationsAsync().catch(noop),
 
     async present(notification) {
       await createAndroidChannel();

@@ -24,6 +24,8 @@ export interface NotificationService {
   requestPermission(): Promise<NotificationPermission>;
   /** Returns the APNs or FCM token, or null when the device or the build cannot receive push. */
   getPushToken(): Promise<string | null>;
+  /** Asks the system to stop delivering push to this device. Never rejects. */
+  deletePushToken(): Promise<void>;
   present(notification: LocalNotification): Promise<void>;
   /** iOS keeps only the 64 earliest scheduled notifications. */
   schedule(notification: ScheduledNotification): Promise<void>;

@@ -1,0 +1,23 @@
+import { BEACON_ALERT_RADIUS_KM } from '@reefcall/core/beacons/beacon';
+import type { ReactElement } from 'react';
+
+import { useBeaconAlerts } from '../../hooks/notifications/useBeaconAlerts';
+import { useFormatters } from '../../hooks/useFormatters';
+import { SwitchRow } from '../ui/SwitchRow';
+
+export function BeaconAlertsSwitch(): ReactElement {
+  const { isEnabled, isLocating, enableAlerts, disableAlerts } = useBeaconAlerts();
+  const { formatDistance } = useFormatters();
+
+  return (
+    <SwitchRow
+      icon="access-point"
+      iconColor="beacon"
+      title="Beacon alerts"
+      subtitle={`When someone plans a dive within ${formatDistance(BEACON_ALERT_RADIUS_KM)}`}
+      value={isEnabled}
+      disabled={isLocating}
+      onValueChange={isEnabled ? disableAlerts : enableAlerts}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { InboxNotification } from '@reefcall/core/notifications/notification';
+import {
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import {
+  createUnreadQuery,
+  fetchInboxPage,
+  markInboxRead,
+  markNotificationsRead,
+} from '../../api/notifications';
+import type { Page } from '../../api/paging';
+import { useServices } from '../../services/appServices';
+import { getPagedListKey } from '../query/queryKeys';
+import type { PagedResource } from '../query/resource';
+import { useLiveLists } from '../query/useLists';
+import { usePagedList } from '../query/usePagedList';
+import { useSession } from '../useSession';
+
+type InboxPages = InfiniteData<Page<InboxNotification>>;
+
+/** Bounds the reads of the listener that runs for the whole session. */
+const MAX_UNREAD_COUNT = 20;
+const NO_NOTIFICATIONS: InboxNotification[] = [];
+
+/** Returns the newest unread notifications, live. */
+export function useUnreadNotifications(): InboxNotification[] {
+  const { firebase } = useServices();
+  const { userId } = useSession();
+  const [notifications] = useLiveLists({
+    collectionName: 'notifications',
+    sources:
+      userId === null
+        ? []
+        : [
+            {
+              queryKey: ['unread', userId],
+              createQuery: () => createUnreadQuery(firebase, userId, MAX_UNREAD_COUNT),
+            },
+          ],
+    isUserData: true,
+  });
+  return notifications?.data ?? NO_NOTIFICATIONS;
+}
+
+export function useInbox(userId: string): PagedResource<InboxNotification> {
+  const { firebase } = useServices();
+  return usePagedList({
+    collectionName: 'notifications',
+    queryKey: [userId],
+    fetchPage: (cursor) => fetchInboxPage(firebase, userId, cursor),
+    isUserData: true,
+  });
+}
+
+/** Marks one notification read, or the whole inbox. The loaded pages change at once and are not read again. */
+export function useMarkRead(userId: string): UseMutationResult<void, Error, InboxNotification | 'all'> {
+  const { firebase } = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = getPagedListKey('notifications', [userId]);
+
+  function markCachedPages(selection: InboxNotification | 'all'): void {
+    const markItem = (item: InboxNotification): InboxNotification =>
+      selection === 'all' || selection.id === item.id ? { ...item, readAt: item.readAt ?? Date.now() } : item;
+    queryClient.setQueryData<InboxPages>(
+      queryKey,
+      (data) =>
+        data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(markItem) })) },
+    );
+  }
+
+  return useMutation({
+    mutationFn: (selection) =>
+      selection === 'all' ? markInboxRead(firebase, userId) : markNotificationsRead(firebase, [selection]),
+    onMutate: markCachedPages,
+    onError: () => void queryClient.invalidateQueries({ queryKey }),
+  });
+}

@@ -1,0 +1,58 @@
+import { BEACON_DURATION_MS, type Beacon } from '@reefcall/core/beacons/beacon';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/ui/AppText';
+import { Badge } from '../../components/ui/Badge';
+import { formatPlannedTime } from '../../format/beaconText';
+import { formatDuration } from '../../format/text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { SPACING } from '../../theme/spacing';
+
+interface BeaconHeadingProps {
+  beacon: Beacon;
+  isActive: boolean;
+  currentTime: number;
+}
+
+export function BeaconHeading({ beacon, isActive, currentTime }: BeaconHeadingProps): ReactElement {
+  const formatters = useFormatters();
+  const viewerTime = formatters.formatTime(beacon.plannedAt);
+  const isInOtherTimeZone = viewerTime !== formatters.formatTime(beacon.plannedAt, beacon.timeZone);
+  // A phone whose clock is slow would otherwise show "1 day" for a new Beacon.
+  const remainingMs = Math.min(beacon.expiresAt - currentTime, BEACON_DURATION_MS - 1);
+
+  return (
+    <View>
+      <View style={styles.status}>
+        {isActive ? (
+          <>
+            <Badge label="Live Beacon" accent="beacon" icon="access-point" />
+            <AppText variant="secondary">Ends in {formatDuration(remainingMs)}</AppText>
+          </>
+        ) : (
+          <Badge
+            {...(beacon.status === 'cancelled'
+              ? { label: 'Cancelled', accent: 'error' }
+              : { label: 'Ended', accent: 'neutral' })}
+            icon="access-point-off"
+          />
+        )}
+      </View>
+      <AppText variant="heading" role="heading" color={isActive ? 'onSurface' : 'onSurfaceVariant'}>
+        {isActive ? 'Diving' : 'Planned'} {formatPlannedTime(formatters, beacon, currentTime)}
+      </AppText>
+      {isInOtherTimeZone && <AppText variant="secondary">Local time · {viewerTime} your time</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingBottom: SPACING.md,
+  },
+});
