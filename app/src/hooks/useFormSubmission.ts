@@ -13,6 +13,7 @@ export interface FormSubmission {
   hasFieldErrors: boolean;
   /** The rejection of the last `onSubmit` call, or null. */
   error: unknown;
+  clearError: () => void;
 }
 
 export function useFormSubmission<Values extends FieldValues, Output>(
@@ -41,5 +42,5 @@ export function useFormSubmission<Values extends FieldValues, Output>(
   }
 
   const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
-  return { submitForm, isSubmitting, isOffline, hasFieldErrors, error };
+  return { submitForm, isSubmitting, isOffline, hasFieldErrors, error, clearError: () => setError(null) };
 }

@@ -8,18 +8,20 @@ const MAX_PASSWORD_LENGTH = 128;
 
 export const displayNameSchema = createTextSchema(TEXT_LIMITS.displayName);
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .pipe(z.email('Enter an e-mail address, such as name@example.com'));
 
-export const signInSchema = z.object({
+const signInSchema = z.object({
+  mode: z.literal('signIn'),
   email: emailSchema,
   password: z.string().min(1, 'Enter your password'),
 });
 
-export const createAccountSchema = z.object({
+const createAccountSchema = z.object({
+  mode: z.literal('createAccount'),
   displayName: displayNameSchema,
   email: emailSchema,
   password: z
@@ -29,11 +31,21 @@ export const createAccountSchema = z.object({
   hasAcceptedGuidelines: z.boolean().refine(Boolean, 'Accept the community guidelines to continue'),
 });
 
+const resetPasswordSchema = z.object({ mode: z.literal('resetPassword'), email: emailSchema });
+
+/** One form serves all three modes, so switching between them keeps what the user has typed. */
+export const authFormSchema = z.discriminatedUnion('mode', [
+  signInSchema,
+  createAccountSchema,
+  resetPasswordSchema,
+]);
+
 export const profileDetailsSchema = z.object({
   displayName: displayNameSchema,
   certification: createTextSchema(TEXT_LIMITS.certification),
   bio: createTextSchema(TEXT_LIMITS.bio),
 });
 
-export type Credentials = z.infer<typeof signInSchema>;
+export type AuthFormValues = z.infer<typeof authFormSchema>;
+export type AuthMode = AuthFormValues['mode'];
 export type ProfileDetails = z.infer<typeof profileDetailsSchema>;

@@ -6,7 +6,7 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 interface SubmissionNoticeProps {
-  submission: FormSubmission;
+  submission: Pick<FormSubmission, 'isOffline' | 'error' | 'hasFieldErrors'>;
 }
 
 /** Says, beside the submit button, why a form was not saved or cannot be saved. */

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +32,8 @@ const MIN_HERO_HEIGHT = 124;
 /** The scroll offset at which the hero's text reaches the header, which then turns opaque and shows `title`. */
 const COLLAPSE_OFFSET = 56;
 const FADE_DURATION_MS = 160;
+/** The space below the caret that the keyboard leaves visible: enough for a submit button. */
+const CARET_CLEARANCE = 140;
 
 /** A detail screen: a cover that scrolls away under a floating header. */
 export function HeroScreen({
@@ -63,7 +66,8 @@ export function HeroScreen({
           <HeaderBar title={isCollapsed ? title : undefined} {...headerProps} />
         </ThemeProvider>
       </View>
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         scrollEventThrottle={32}
@@ -74,7 +78,7 @@ export function HeroScreen({
         </ContourCover>
         <OfflineBar />
         <View style={[styles.body, { paddingBottom }]}>{children}</View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
       {footer}
     </View>
   );

@@ -4,11 +4,11 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScreenFocused } from '../../hooks/query/useIsScreenFocused';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
@@ -56,6 +56,7 @@ function PresentedSheet({
   }
 
   useEffect(() => {
+    Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
   useBackHandler(true, () => void requestDismiss());
@@ -97,7 +98,7 @@ function PresentedSheet({
 
 /** A modal bottom sheet as tall as its content. It hides while another screen covers its own. */
 export function Sheet({ visible, ...sheetProps }: SheetProps): ReactElement | null {
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   return visible && isFocused ? <PresentedSheet {...sheetProps} /> : null;
 }
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/spacing';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -13,7 +13,7 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
-/** A figure over its label. Tiles in one row share its width equally. */
+/** A figure over its label. Tiles in a `StatRow` share its width equally. */
 export function StatTile({ value, label, onPress }: StatTileProps): ReactElement {
   return (
     <Card onPress={onPress} accessibilityLabel={`${label}: ${value ?? 'not loaded'}`} style={styles.tile}>
@@ -27,7 +27,12 @@ export function StatTile({ value, label, onPress }: StatTileProps): ReactElement
   );
 }
 
+export function StatRow({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 10 },
   tile: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
   label: { letterSpacing: 0.6 },
 });
