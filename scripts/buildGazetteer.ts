@@ -1,16 +1,17 @@
 /** Rebuilds the app's gazetteer and the server's region data. Commit both files afterwards. */
 import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { buildGazetteerData } from './gazetteer/buildGazetteerData';
 import { buildRegionData } from './gazetteer/buildRegionData';
 import { loadRegionSamples } from './gazetteer/regionSamples';
 import { loadSearchableLocations } from './gazetteer/searchableLocations';
 import { readDiveLocations } from './gazetteer/sources';
+import { getRepositoryPath } from './repositoryPath';
+import { runCommand } from './runCommand';
 
 function writeJson(relativePath: string, data: object): void {
   const text = `${JSON.stringify(data)}\n`;
-  writeFileSync(path.join(__dirname, '..', relativePath), text);
+  writeFileSync(getRepositoryPath(relativePath), text);
   console.log(`Wrote ${relativePath} (${Math.round(Buffer.byteLength(text) / 1024)} KB)`);
 }
 
@@ -22,4 +23,4 @@ async function main(): Promise<void> {
   writeJson('app/src/services/geocoding/gazetteer.generated.json', buildGazetteerData(locations));
 }
 
-void main();
+runCommand(main);

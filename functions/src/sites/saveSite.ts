@@ -1,0 +1,47 @@
+import type { SaveSiteInput } from '@reefcall/core/sites/contracts';
+import type { Site } from '@reefcall/core/sites/site';
+import type { UserAccount } from '@reefcall/core/users/user';
+import { compact } from 'es-toolkit';
+
+import { assertEditable } from '../platform/authorization';
+import { createDocumentId, requireDocument } from '../platform/documents';
+import type { ProjectServices } from '../services';
+import { rebuildSiteTiles } from '../siteTiles/rebuildSiteTiles';
+import { deriveSiteFields, INITIAL_SITE_STATE } from './siteDocument';
+
+/** Creates a community site, or edits one that `user` created. A repeated create edits the first result. */
+export async function saveSite(
+  services: ProjectServices,
+  user: UserAccount,
+  input: SaveSiteInput,
+): Promise<Site> {
+  const reference = services.collections.sites.doc(
+    input.siteId ?? createDocumentId(user.id, input.requestId),
+  );
+  const fields = { ...input.fields, ...(await deriveSiteFields(input.fields)) };
+
+  const { site, storedGeohash } = await services.firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (input.siteId === null && !snapshot.exists) {
+      const newSite: Site = {
+        ...fields,
+        ...INITIAL_SITE_STATE,
+        id: reference.id,
+        source: 'community',
+        createdBy: user.id,
+        attribution: null,
+        createdAt: services.getCurrentTime(),
+      };
+      transaction.create(reference, newSite);
+      return { site: newSite, storedGeohash: null };
+    }
+
+    const storedSite = requireDocument(snapshot);
+    assertEditable(storedSite, storedSite.createdBy, user);
+    transaction.update(reference, fields);
+    return { site: { ...storedSite, ...fields }, storedGeohash: storedSite.geohash };
+  });
+
+  await rebuildSiteTiles(services, compact([site.geohash, storedGeohash, input.previousGeohash]));
+  return site;
+}
