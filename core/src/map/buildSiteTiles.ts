@@ -1,7 +1,7 @@
 import { groupBy, pick, sortBy, sumBy } from 'es-toolkit';
 
 import type { Site, SiteSummary } from '../sites/site';
-import { getParentCell, MAX_CELL_PRECISION, ROOT_CELL } from './cells';
+import { getParentCell, MAX_CELL_PRECISION } from './cells';
 import { createPointCluster, mergeClusters } from './cluster';
 import { getTileId, type SiteCluster, type SiteTile } from './siteTile';
 
@@ -25,8 +25,7 @@ const SUMMARY_FIELDS = [
 ] as const;
 
 export function createTile(cell: string, sites: SiteSummary[] = [], clusters: SiteCluster[] = []): SiteTile {
-  const parentCell = cell === ROOT_CELL ? null : getParentCell(cell);
-  return { id: getTileId(cell), cell, parentCell, sites, clusters };
+  return { id: getTileId(cell), cell, sites, clusters };
 }
 
 export function countSites({ sites, clusters }: Pick<SiteTile, 'sites' | 'clusters'>): number {

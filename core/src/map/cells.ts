@@ -3,6 +3,7 @@ import ngeohash from 'ngeohash';
 
 import { type Bounds, splitAtAntimeridian } from './bounds';
 
+export const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 /** A cell is a geohash prefix. The empty prefix is the whole world. */
 export const ROOT_CELL = '';
 /** Cells of this precision are about 1.2 km by 0.6 km. */
@@ -29,4 +30,8 @@ export function getCoveringCells(bounds: Bounds, maxCellCount: number = MAX_COVE
 
 export function getParentCell(cell: string): string {
   return cell.slice(0, -1);
+}
+
+export function getChildCells(cell: string): string[] {
+  return [...GEOHASH_ALPHABET].map((character) => cell + character);
 }

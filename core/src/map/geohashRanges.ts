@@ -1,6 +1,6 @@
 import type { Position } from '../geo/position';
 import { getBoundsAround } from './bounds';
-import { getCoveringCells } from './cells';
+import { GEOHASH_ALPHABET, getCoveringCells } from './cells';
 
 /** Selects the documents with `geohash >= start` and `geohash < end`. */
 export interface GeohashRange {
@@ -13,7 +13,6 @@ export interface RangeResult<Document> {
   documents: Document[];
 }
 
-const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 /** Sorts after every character of the alphabet. */
 const RANGE_END_SUFFIX = '~';
 

@@ -1,5 +1,6 @@
 import { range, sumBy } from 'es-toolkit';
 
+import { getPinFeatures } from './pinFeatures';
 import { capPins, createPin, PIN_KINDS } from './pins';
 
 function createPinGrid(kind, pinCount) {
@@ -26,5 +27,24 @@ describe('capPins', () => {
     const pins = capPins(pinsOverCap).filter((pin) => pin.kind === kind);
 
     expect(sumBy(pins, (pin) => pin.count)).toBe(200);
+  });
+});
+
+describe('getPinFeatures', () => {
+  const pins = [
+    createPin('site', { id: 'site', lat: 36, lng: 14 }, 'Cirkewwa'),
+    createPin('beacon', { id: 'beacon', lat: 36, lng: 14.1 }, 'Beacon'),
+  ];
+
+  it('shifts a Beacon that would cover a site', () => {
+    expect(getPinFeatures(pins, 'beacon', 5).features).toMatchObject([{ properties: { shifted: 1 } }]);
+  });
+
+  it('leaves a Beacon on its position once the zoom separates them', () => {
+    expect(getPinFeatures(pins, 'beacon', 12).features).toMatchObject([{ properties: { shifted: 0 } }]);
+  });
+
+  it('never shifts a site', () => {
+    expect(getPinFeatures(pins, 'site', 5).features).toMatchObject([{ properties: { shifted: 0 } }]);
   });
 });

@@ -13,8 +13,6 @@ export interface SiteCluster extends Cluster {
 export interface SiteTile {
   id: string;
   cell: string;
-  /** Null on the root tile. */
-  parentCell: string | null;
   sites: SiteSummary[];
   clusters: SiteCluster[];
 }

@@ -57,6 +57,16 @@ export function getViewportBounds({ center, zoom }: MapCamera, size: ViewSize): 
   };
 }
 
+/** Returns how far, in world coordinates, the middle of the padded area is above the middle of the view. */
+function getPaddingOffset(padding: ViewPadding, zoom: number): number {
+  return (padding.bottom - padding.top) / 2 / getWorldSize(zoom);
+}
+
+/** Returns the position in the middle of the area inside `padding`. */
+export function getPaddedCenter({ center, zoom }: MapCamera, padding: ViewPadding): Position {
+  return { lat: getLatitude(projectPosition(center).y - getPaddingOffset(padding, zoom)), lng: center.lng };
+}
+
 /** Returns the distance on the screen, in points, between two positions on one side of the antimeridian. */
 export function getScreenDistance(from: Position, to: Position, zoom: number): number {
   const start = projectPosition(from);
@@ -79,10 +89,9 @@ export function getCameraForBounds(
     Math.max(size.height - padding.top - padding.bottom, 1) / (southEast.y - northWest.y),
   );
   const zoom = clamp(Math.log2(fittedWorldSize / WORLD_SIZE_AT_ZOOM_0), minZoom, maxZoom);
-  const paddingOffset = (padding.bottom - padding.top) / 2 / getWorldSize(zoom);
   return {
     center: {
-      lat: getLatitude((northWest.y + southEast.y) / 2 + paddingOffset),
+      lat: getLatitude((northWest.y + southEast.y) / 2 + getPaddingOffset(padding, zoom)),
       lng: wrapLongitude((bounds.west + east) / 2),
     },
     zoom,

@@ -4,7 +4,7 @@ import {
   countSites,
   MAX_LEAF_SITE_COUNT,
 } from '@reefcall/core/map/buildSiteTiles';
-import { MAX_CELL_PRECISION } from '@reefcall/core/map/cells';
+import { getChildCells, MAX_CELL_PRECISION } from '@reefcall/core/map/cells';
 import { getCellRange } from '@reefcall/core/map/geohashRanges';
 import type { SiteTile } from '@reefcall/core/map/siteTile';
 import { uniq } from 'es-toolkit';
@@ -20,8 +20,11 @@ async function computeTile(
   cell: string,
 ): Promise<SiteTile> {
   if (cell.length < MAX_CELL_PRECISION) {
-    const childTiles = await transaction.get(collections.siteTiles.where('parentCell', '==', cell));
-    return buildParentTile(cell, getDocuments(childTiles));
+    // Reading by id locks only the children, so transactions on different tiles cannot deadlock.
+    const references = getChildCells(cell).map((childCell) => collections.siteTiles.doc(childCell));
+    const snapshots = await transaction.getAll(...references);
+    const childTiles = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+    return buildParentTile(cell, childTiles);
   }
   const { start, end } = getCellRange(cell);
   const sites = await transaction.get(

@@ -11,7 +11,7 @@ import {
   PointAnnotation,
 } from '@rnmapbox/maps';
 import { debounce } from 'es-toolkit';
-import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MapboxSource } from './MapboxSource';
@@ -45,8 +45,14 @@ export function MapboxMapView({
   const cameraRef = useRef<Camera>(null);
   const [defaultStop, setDefaultStop] = useState(() => toCameraStop(initialCamera));
   // `onMapIdle` waits for basemap tiles, so offline it cannot signal that the camera has stopped.
-  const [runDebounced] = useState(() => debounce((callback: () => void) => callback(), CAMERA_DEBOUNCE_MS));
-  useEffect(() => runDebounced.cancel, [runDebounced]);
+  const handleCameraChanged = useMemo(
+    () =>
+      debounce(({ properties }: MapState) => {
+        onCameraChange?.({ center: toPosition(properties.center), zoom: properties.zoom });
+      }, CAMERA_DEBOUNCE_MS),
+    [onCameraChange],
+  );
+  useEffect(() => handleCameraChanged.cancel, [handleCameraChanged]);
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera) => {
@@ -61,10 +67,6 @@ export function MapboxMapView({
         });
     },
   }));
-
-  function handleCameraChanged({ properties }: MapState): void {
-    runDebounced(() => onCameraChange?.({ center: toPosition(properties.center), zoom: properties.zoom }));
-  }
 
   return (
     <MapView
@@ -82,7 +84,7 @@ export function MapboxMapView({
       scaleBarEnabled={false}
       logoPosition={{ left: ORNAMENT_MARGIN, bottom: bottomInset + ORNAMENT_MARGIN }}
       attributionPosition={{ left: ORNAMENT_MARGIN, bottom: bottomInset + ORNAMENT_MARGIN + LOGO_HEIGHT }}
-      onCameraChanged={onCameraChange && handleCameraChanged}
+      onCameraChanged={handleCameraChanged}
       onPress={({ geometry }) => onPress?.(toPosition(geometry.coordinates))}
       onLongPress={({ geometry }) => onLongPress?.(toPosition(geometry.coordinates))}
     >

@@ -77,7 +77,7 @@ export interface MapViewProps {
   /** The height, in points, of whatever covers the bottom of the map. The logo and attribution sit above it. */
   bottomInset?: number;
   draggablePin?: DraggablePin;
-  /** Called when the camera has stopped moving. */
+  /** Called when the camera has stopped moving. Its identity must be stable. */
   onCameraChange?: (camera: MapCamera) => void;
   onPress?: (position: Position) => void;
   onLongPress?: (position: Position) => void;
