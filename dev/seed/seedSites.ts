@@ -1,4 +1,5 @@
 import type { Site } from '@reefcall/core/sites/site';
+import { createSearchKey } from '@reefcall/core/text/searchKey';
 import type { SiteFields } from '@reefcall/core/sites/siteSchemas';
 import { createDocumentId, requireDocument } from '@reefcall/functions/platform/documents';
 import type { ProjectServices } from '@reefcall/functions/services';
@@ -8,7 +9,6 @@ import { once } from 'es-toolkit';
 import { getRepositoryPath } from '../../scripts/repositoryPath';
 import { parseSites } from '../../scripts/siteImport/parseSites';
 import { readSourceFile } from '../../scripts/siteImport/readSourceFile';
-import { getNameKey } from '../../scripts/siteImport/siteIdentity';
 import { writeSites } from '../../scripts/siteImport/writeSites';
 import type { SeedUserId } from './seedUsers';
 
@@ -82,7 +82,7 @@ const getCatalogueSites = once(
 
 /** Returns the id that `seedSites` gives the site called `name`, ignoring case and accents. */
 export function getSeededSiteId(name: string): string {
-  const hasName = (site: { name: string }): boolean => getNameKey(site.name) === getNameKey(name);
+  const hasName = (site: { name: string }): boolean => createSearchKey(site.name) === createSearchKey(name);
   const communitySite = COMMUNITY_SITES.find(hasName);
   if (communitySite) return createDocumentId(communitySite.createdBy, communitySite.name);
 

@@ -1,11 +1,11 @@
 import {
-  createSearchKey,
   encodeRow,
   type GazetteerData,
   type GazetteerRow,
   MAX_PREFIX_LENGTH,
 } from '@reefcall/app/src/services/geocoding/gazetteerData';
 import { getDistanceKm } from '@reefcall/core/geo/position';
+import { createSearchKey } from '@reefcall/core/text/searchKey';
 import { clamp, mapValues, orderBy, range, round, uniq } from 'es-toolkit';
 
 import type { SearchableLocation } from './searchableLocations';

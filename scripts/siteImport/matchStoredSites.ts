@@ -1,8 +1,8 @@
 import { getDistanceKm } from '@reefcall/core/geo/position';
 import type { Site } from '@reefcall/core/sites/site';
+import { createSearchKey } from '@reefcall/core/text/searchKey';
 
 import type { ImportedSite } from './parseRecord';
-import { getNameKey } from './siteIdentity';
 
 /** Sources disagree on the position of one reef or wreck by up to this distance. */
 const SAME_SITE_DISTANCE_KM = 2;
@@ -20,13 +20,13 @@ export function matchStoredSites(importedSites: ImportedSite[], storedSites: Sit
     if (importedIds.has(site.id)) {
       matches.set(site.id, site);
     } else {
-      const nameKey = getNameKey(site.name);
+      const nameKey = createSearchKey(site.name);
       unmatchedSitesByName.set(nameKey, (unmatchedSitesByName.get(nameKey) ?? new Set<Site>()).add(site));
     }
   }
 
   for (const site of importedSites.filter(({ id }) => !matches.has(id))) {
-    const candidates = unmatchedSitesByName.get(getNameKey(site.name)) ?? new Set<Site>();
+    const candidates = unmatchedSitesByName.get(createSearchKey(site.name)) ?? new Set<Site>();
     const match = [...candidates].find(
       (candidate) => getDistanceKm(candidate, site) <= SAME_SITE_DISTANCE_KM,
     );

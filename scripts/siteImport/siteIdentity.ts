@@ -1,6 +1,6 @@
 import { formatPosition } from '@reefcall/core/geo/coordinateText';
 import type { Position } from '@reefcall/core/geo/position';
-import { getSearchWords } from '@reefcall/core/text/searchTerms';
+import { createSearchKey } from '@reefcall/core/text/searchKey';
 import { createDocumentId } from '@reefcall/functions/platform/documents';
 
 /** Matches "node/123", "osm:node/123" and "osm:n123". */
@@ -28,12 +28,9 @@ export function getSourceAttribution(sourceId: string | null): string | null {
   return NAMESPACE_ATTRIBUTIONS.get(sourceId?.split(':')[0] ?? '') ?? null;
 }
 
-export function getNameKey(name: string): string {
-  return getSearchWords(name).join(' ');
-}
-
 /** Returns the same document id on every import of a site. */
 export function createImportedSiteId(sourceId: string | null, name: string, position: Position): string {
-  const siteKey = sourceId ?? `${getNameKey(name)}@${formatPosition(position, ID_POSITION_DECIMAL_COUNT)}`;
+  const siteKey =
+    sourceId ?? `${createSearchKey(name)}@${formatPosition(position, ID_POSITION_DECIMAL_COUNT)}`;
   return createDocumentId('importedSite', siteKey);
 }

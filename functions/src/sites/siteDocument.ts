@@ -1,5 +1,5 @@
 import type { Site } from '@reefcall/core/sites/site';
-import { createSearchTerms } from '@reefcall/core/text/searchTerms';
+import { createSiteSearchTerms } from '@reefcall/core/sites/siteSearch';
 
 import { describeLocation } from '../locations/describeLocation';
 
@@ -14,5 +14,5 @@ export const INITIAL_SITE_STATE: Pick<Site, 'ratingAvg' | 'ratingCount' | 'ratin
 };
 
 export async function deriveSiteFields(site: Pick<Site, 'name' | 'lat' | 'lng'>): Promise<DerivedSiteFields> {
-  return { ...(await describeLocation(site)), searchTerms: createSearchTerms(site.name) };
+  return { ...(await describeLocation(site)), searchTerms: createSiteSearchTerms(site.name) };
 }

@@ -1,5 +1,3 @@
-import { getSearchWords } from '@reefcall/core/text/searchTerms';
-
 import { LOCATION_KINDS, type LocationKind } from './geocodingService';
 
 /** The contents of `gazetteer.generated.json`, which `npm run build:gazetteer` writes. */
@@ -27,10 +25,6 @@ export interface GazetteerRow {
 export const MAX_PREFIX_LENGTH = 3;
 
 const FIELD_SEPARATOR = '|';
-
-export function createSearchKey(text: string): string {
-  return getSearchWords(text).join(' ');
-}
 
 /** Omits `searchKey` when it is the name in lower case, as it is for most rows. */
 export function encodeRow({ name, regionIndex, kind, lat, lng, zoom, searchKey }: GazetteerRow): string {

@@ -1,14 +1,9 @@
+import { createSearchKey } from '@reefcall/core/text/searchKey';
 import { getSearchWords } from '@reefcall/core/text/searchTerms';
 import { memoize } from 'es-toolkit';
 
 import gazetteerJson from './gazetteer.generated.json';
-import {
-  createSearchKey,
-  decodeRow,
-  type GazetteerData,
-  type GazetteerRow,
-  MAX_PREFIX_LENGTH,
-} from './gazetteerData';
+import { decodeRow, type GazetteerData, type GazetteerRow, MAX_PREFIX_LENGTH } from './gazetteerData';
 import type { GeocodingResult } from './geocodingService';
 
 interface Candidate {

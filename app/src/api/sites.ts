@@ -1,0 +1,86 @@
+import { getDistanceKm, type Position } from '@reefcall/core/geo/position';
+import { getGeohashRangesAround } from '@reefcall/core/map/geohashRanges';
+import type { Site } from '@reefcall/core/sites/site';
+import { sortBy, uniqBy } from 'es-toolkit';
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+
+import type { FirebaseClient } from '../services/firebase/firebaseClient';
+import { fetchDocuments, getCollection } from './firestore';
+import { fetchPage, type Cursor, type Page } from './paging';
+
+const SITES_PER_SEARCH_TERM = 20;
+const SITES_PER_GEOHASH_RANGE = 50;
+const NEARBY_SITE_COUNT = 8;
+
+/** Smaller radii that a nearby search tries first, so that a dense area costs few reads. */
+const INNER_RADII_KM = [2, 10];
+
+function createVisibleSitesQuery(firebase: FirebaseClient): Query<Site> {
+  return query(getCollection(firebase, 'sites'), where('hidden', '==', false));
+}
+
+/** Fetches the most reviewed sites for each of `searchTerms`. */
+export async function fetchSitesByTerms(firebase: FirebaseClient, searchTerms: string[]): Promise<Site[]> {
+  const queries = searchTerms.map((term) =>
+    query(
+      createVisibleSitesQuery(firebase),
+      where('searchTerms', 'array-contains', term),
+      orderBy('ratingCount', 'desc'),
+      limit(SITES_PER_SEARCH_TERM),
+    ),
+  );
+  const results = await Promise.all(queries.map(fetchDocuments));
+  return uniqBy(results.flat(), (site) => site.id);
+}
+
+async function fetchSitesWithin(
+  firebase: FirebaseClient,
+  position: Position,
+  radiusKm: number,
+): Promise<Site[]> {
+  const queries = getGeohashRangesAround(position, radiusKm).map(({ start, end }) =>
+    query(
+      createVisibleSitesQuery(firebase),
+      where('geohash', '>=', start),
+      where('geohash', '<', end),
+      limit(SITES_PER_GEOHASH_RANGE),
+    ),
+  );
+  const results = await Promise.all(queries.map(fetchDocuments));
+  const sites = results.flat().filter((site) => getDistanceKm(position, site) <= radiusKm);
+  return sortBy(sites, [(site) => getDistanceKm(position, site)]).slice(0, NEARBY_SITE_COUNT);
+}
+
+/** Fetches at most `NEARBY_SITE_COUNT` sites within `radiusKm` of `position`, nearest first. */
+export async function fetchNearbySites(
+  firebase: FirebaseClient,
+  position: Position,
+  radiusKm: number,
+): Promise<Site[]> {
+  for (const innerRadiusKm of INNER_RADII_KM.filter((candidate) => candidate < radiusKm)) {
+    const sites = await fetchSitesWithin(firebase, position, innerRadiusKm);
+    if (sites.length === NEARBY_SITE_COUNT) return sites;
+  }
+  return fetchSitesWithin(firebase, position, radiusKm);
+}
+
+/** Fetches one page of sites by review count, then rating. */
+export function fetchPopularSites(firebase: FirebaseClient, cursor: Cursor | null): Promise<Page<Site>> {
+  return fetchPage(createVisibleSitesQuery(firebase), {
+    sortFields: [
+      ['ratingCount', 'desc'],
+      ['ratingAvg', 'desc'],
+    ],
+    cursor,
+  });
+}
+
+/** Fetches one page of the signed-in user's sites, newest first, including hidden ones. */
+export function fetchOwnSites(
+  firebase: FirebaseClient,
+  userId: string | null,
+  cursor: Cursor | null,
+): Promise<Page<Site>> {
+  const ownSitesQuery = query(getCollection(firebase, 'sites'), where('createdBy', '==', userId));
+  return fetchPage(ownSitesQuery, { sortFields: [['createdAt', 'desc']], cursor });
+}

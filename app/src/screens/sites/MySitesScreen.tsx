@@ -1,0 +1,4 @@
+// PLACEHOLDER: the owning role overwrites this file.
+export function MySitesScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER: the owning role overwrites this file.
+export function SiteFormScreen(): null {
+  return null;
+}
