@@ -1,4 +1,5 @@
 import type { Position } from '../geo/position';
+import type { Site } from '../sites/site';
 
 /** `reviews/{siteId}_{userId}`. It keeps the site's name and position, since the site can be deleted. */
 export interface Review extends Position {
@@ -19,4 +20,9 @@ export interface Review extends Position {
 
 export function getReviewId(siteId: string, userId: string): string {
   return `${siteId}_${userId}`;
+}
+
+/** Returns false for the site's creator and for a hidden site. A guest, with a null `userId`, can sign in first. */
+export function canReviewSite(site: Pick<Site, 'createdBy' | 'hidden'>, userId: string | null): boolean {
+  return !site.hidden && (userId === null || site.createdBy !== userId);
 }
