@@ -1,7 +1,11 @@
-import type { Beacon } from '@reefcall/core/beacons/beacon';
-
 import type { DateFormatters } from './dateFormatters';
 import { formatCount } from './text';
+
+interface PlannedTime {
+  plannedAt: number;
+  /** Undefined is the phone's time zone. */
+  timeZone: string | undefined;
+}
 
 const DAY_PHRASES: Partial<Record<string, string>> = {
   Yesterday: 'yesterday',
@@ -12,11 +16,20 @@ const DAY_PHRASES: Partial<Record<string, string>> = {
 /** "today at 14:00" or "on Fri 12 Mar at 14:00", in the Beacon's time zone. */
 export function formatPlannedTime(
   { formatRelativeDay, formatTime }: DateFormatters,
-  { plannedAt, timeZone }: Pick<Beacon, 'plannedAt' | 'timeZone'>,
+  { plannedAt, timeZone }: PlannedTime,
   currentTime: number,
 ): string {
   const day = formatRelativeDay(plannedAt, currentTime, timeZone);
   return `${DAY_PHRASES[day] ?? `on ${day}`} at ${formatTime(plannedAt, timeZone)}`;
+}
+
+/** "Local time · 12:00 your time", or undefined when the phone's clock shows the same time. */
+export function formatViewerTime(
+  { formatTime }: DateFormatters,
+  { plannedAt, timeZone }: PlannedTime,
+): string | undefined {
+  const viewerTime = formatTime(plannedAt);
+  return viewerTime === formatTime(plannedAt, timeZone) ? undefined : `Local time · ${viewerTime} your time`;
 }
 
 /** "Jonas is in", "You and Sofia are in" or "Jonas, Sofia and 3 others are in". */

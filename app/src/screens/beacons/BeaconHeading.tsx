@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
-import { formatPlannedTime } from '../../format/beaconText';
+import { formatPlannedTime, formatViewerTime } from '../../format/beaconText';
 import { formatDuration } from '../../format/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/spacing';
@@ -17,8 +17,7 @@ interface BeaconHeadingProps {
 
 export function BeaconHeading({ beacon, isActive, currentTime }: BeaconHeadingProps): ReactElement {
   const formatters = useFormatters();
-  const viewerTime = formatters.formatTime(beacon.plannedAt);
-  const isInOtherTimeZone = viewerTime !== formatters.formatTime(beacon.plannedAt, beacon.timeZone);
+  const viewerTime = formatViewerTime(formatters, beacon);
   // A phone whose clock is slow would otherwise show "1 day" for a new Beacon.
   const remainingMs = Math.min(beacon.expiresAt - currentTime, BEACON_DURATION_MS - 1);
 
@@ -42,7 +41,7 @@ export function BeaconHeading({ beacon, isActive, currentTime }: BeaconHeadingPr
       <AppText variant="heading" role="heading" color={isActive ? 'onSurface' : 'onSurfaceVariant'}>
         {isActive ? 'Diving' : 'Planned'} {formatPlannedTime(formatters, beacon, currentTime)}
       </AppText>
-      {isInOtherTimeZone && <AppText variant="secondary">Local time · {viewerTime} your time</AppText>}
+      {viewerTime !== undefined && <AppText variant="secondary">{viewerTime}</AppText>}
     </View>
   );
 }

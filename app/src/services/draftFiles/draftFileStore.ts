@@ -8,5 +8,6 @@ export interface DraftFileStore {
   /** Returns null when the file no longer exists. */
   getFileUri(fileName: string): string | null;
   deleteFile(fileName: string): Promise<void>;
+  /** Also deletes the cached copies of every picked photo. */
   deleteAllFiles(): Promise<void>;
 }

@@ -3,6 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { DraftFileStore } from './draftFileStore';
 
+/** Where expo-image-picker leaves originals, with their GPS data, and expo-image-manipulator its copies. */
+const PHOTO_CACHE_NAMES = ['ImagePicker', 'ImageManipulator'];
+
 export function createNativeDraftFileStore(): DraftFileStore {
   const directory = new Directory(Paths.document, 'drafts');
 
@@ -26,7 +29,10 @@ export function createNativeDraftFileStore(): DraftFileStore {
     },
 
     async deleteAllFiles() {
-      if (directory.exists) directory.delete();
+      const cacheDirectories = PHOTO_CACHE_NAMES.map((name) => new Directory(Paths.cache, name));
+      for (const photoDirectory of [directory, ...cacheDirectories]) {
+        if (photoDirectory.exists) photoDirectory.delete();
+      }
     },
   };
 }

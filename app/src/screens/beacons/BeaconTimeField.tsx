@@ -1,0 +1,62 @@
+import { BEACON_DURATION_MS } from '@reefcall/core/beacons/beacon';
+import { upperFirst } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { FormDateTimeField } from '../../components/form/FormDateTimeField';
+import { FilterPill } from '../../components/ui/FilterPill';
+import { HorizontalScroll } from '../../components/ui/HorizontalScroll';
+import { formatPlannedTime, formatViewerTime } from '../../format/beaconText';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
+import { SPACING } from '../../theme/spacing';
+import { getSuggestedTimes, type BeaconFormValues, type BeaconLocation } from './beaconForm';
+
+interface BeaconTimeFieldProps {
+  control: Control<BeaconFormValues>;
+}
+
+/** One tap picks a whole hour, and the picker any other time. Times are in the chosen site's time zone. */
+export function BeaconTimeField({ control }: BeaconTimeFieldProps): ReactElement {
+  const formatters = useFormatters();
+  const currentTime = useCurrentTime();
+  const { field } = useController({ control, name: 'plannedAt' });
+  const location: BeaconLocation | undefined = useWatch({ control, name: 'location' });
+  const timeZone = location?.site?.timeZone;
+
+  function formatValue(plannedAt: number): string {
+    return upperFirst(formatPlannedTime(formatters, { plannedAt, timeZone }, currentTime));
+  }
+
+  return (
+    <View style={styles.field}>
+      <FormDateTimeField
+        control={control}
+        name="plannedAt"
+        label="Planned time"
+        hint={formatViewerTime(formatters, { plannedAt: field.value, timeZone })}
+        mode="datetime"
+        timeZone={timeZone}
+        min={currentTime}
+        max={currentTime + BEACON_DURATION_MS}
+        formatValue={formatValue}
+      />
+      <HorizontalScroll>
+        {getSuggestedTimes(currentTime).map((time) => (
+          <FilterPill
+            key={time}
+            label={formatters.formatTime(time, timeZone)}
+            accessibilityLabel={formatValue(time)}
+            selected={time === field.value}
+            onPress={() => field.onChange(time)}
+          />
+        ))}
+      </HorizontalScroll>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+});
