@@ -1,0 +1,32 @@
+import type { Group } from '@reefcall/core/groups/group';
+import type { Message } from '@reefcall/core/groups/message';
+import { SECOND_MS } from '@reefcall/core/time/durations';
+import { range, sortBy } from 'es-toolkit';
+
+import { buildMessage } from './buildDocuments';
+import { readCollection, seedDocuments, seedGroup, seedMembership, seedUser } from './seedDocuments';
+
+/** Seeds "Friday Divers", with Jonas as its organiser and Amira as a member. */
+export async function seedClub(overrides: Partial<Group> = {}) {
+  const [organiser, member] = await Promise.all([
+    seedUser({ displayName: 'Jonas' }),
+    seedUser({ displayName: 'Amira' }),
+  ]);
+  const group = await seedGroup({ ownerId: organiser.id, ...overrides });
+  const membership = await seedMembership(group, member.id);
+  return { group, groupId: group.id, organiser, member, membership };
+}
+
+/** Seeds "Message 1" to "Message {messageCount}", one second apart and ending now. */
+export function seedNumberedMessages(messageCount: number, fields: Pick<Message, 'groupId' | 'userId'>) {
+  const startTime = Date.now() - messageCount * SECOND_MS;
+  const messages = range(1, messageCount + 1).map((number) =>
+    buildMessage({ ...fields, text: `Message ${number}`, sentAt: startTime + number * SECOND_MS }),
+  );
+  return seedDocuments('messages', messages);
+}
+
+/** Returns the text of every stored message, oldest first. */
+export async function readMessageTexts() {
+  return sortBy(await readCollection('messages'), ['sentAt']).map((message) => message.text);
+}
