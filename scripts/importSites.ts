@@ -58,4 +58,9 @@ async function main(): Promise<void> {
   );
 }
 
+// A reader such as `head` closes the pipe early, which is not a failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 runCommand(main);

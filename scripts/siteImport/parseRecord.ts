@@ -6,6 +6,7 @@ import type { Site } from '@reefcall/core/sites/site';
 import { siteDescriptionSchema, type SiteFields, siteNameSchema } from '@reefcall/core/sites/siteSchemas';
 import { mapValues, round } from 'es-toolkit';
 
+import { findBusinessTag } from './findBusinessTag';
 import { parseDifficulty, parseEntry } from './parseCategories';
 import { parseDepths } from './parseDepths';
 import { createImportedSiteId, getSourceAttribution, parseSourceId } from './siteIdentity';
@@ -20,21 +21,6 @@ interface Rejection {
 
 /** Seven decimals are about 1 cm, the precision of OpenStreetMap. */
 const POSITION_DECIMAL_COUNT = 7;
-
-/** OpenStreetMap tags that mark a business, with the values that do. */
-const BUSINESS_TAG_PATTERNS = {
-  amenity: /dive_cent(re|er)|school|restaurant|cafe|boat_rental/,
-  tourism: /hotel|guest_house|travel_agent/,
-  shop: /^(?!no$)[a-z_;]+$/,
-  office: /^(?!no$)[a-z_;]+$/,
-  club: /^(?!no$)[a-z_;]+$/,
-};
-
-function findBusinessTag({ values }: SourceRecord): string | null {
-  const [key] =
-    Object.entries(BUSINESS_TAG_PATTERNS).find(([tag, pattern]) => pattern.test(values.get(tag) ?? '')) ?? [];
-  return key ? `${key}=${values.get(key)}` : null;
-}
 
 function readPosition(record: SourceRecord): Position | Rejection {
   if (record.position) return record.position;

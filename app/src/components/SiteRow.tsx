@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getDistanceKm, type Position } from '@reefcall/core/geo/position';
 import type { SiteSummary } from '@reefcall/core/sites/site';
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { DIFFICULTY_LABELS, ENTRY_LABELS } from '../format/siteLabels';
 import { joinDetails } from '../format/text';
@@ -18,7 +18,7 @@ interface SiteRowProps {
   /** A third line, such as the region or the current conditions. */
   detail?: string | null;
   /** Defaults to the rating, or to a chevron for a site with no reviews. */
-  trailing?: ReactElement;
+  trailing?: ReactNode;
   /** Defaults to opening the site. */
   onPress?: () => void;
 }

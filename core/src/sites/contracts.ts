@@ -12,7 +12,7 @@ import { siteFieldsSchema } from './siteSchemas';
 const previousGeohashSchema = z
   .string()
   .regex(/^[0-9b-hjkmnp-z]{10}$/)
-  .optional();
+  .nullish();
 
 const saveSiteInputSchema = z.strictObject({
   /** Null creates a site. */

@@ -1,4 +1,23 @@
-// PLACEHOLDER: the owning role overwrites this file.
-export function SiteFormScreen(): null {
-  return null;
+import { createSiteDraft } from '@reefcall/core/sites/siteForm';
+import type { ReactElement } from 'react';
+
+import { ResourceView } from '../../components/ui/ResourceView';
+import { ScreenScroll } from '../../components/ui/ScreenScroll';
+import { StackScreen } from '../../components/ui/StackScreen';
+import { useSite } from '../../hooks/useSites';
+import type { StackScreenProps } from '../../navigation/routeTypes';
+import { SiteForm } from './SiteForm';
+
+export function SiteFormScreen({ route: { params } }: StackScreenProps<'SiteForm'>): ReactElement {
+  const site = useSite('siteId' in params ? params.siteId : null);
+
+  if ('position' in params) return <SiteForm draft={createSiteDraft(params.position)} editedSite={null} />;
+  if (site.data) return <SiteForm draft={site.data} editedSite={site.data} />;
+  return (
+    <StackScreen title="Edit site" backType="close">
+      <ScreenScroll>
+        <ResourceView resource={site}>{() => null}</ResourceView>
+      </ScreenScroll>
+    </StackScreen>
+  );
 }
