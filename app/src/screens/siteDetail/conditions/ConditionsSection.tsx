@@ -1,18 +1,17 @@
 import { findHourAt } from '@reefcall/core/conditions/forecast';
 import type { Site } from '@reefcall/core/sites/site';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { formatAge } from '../../../format/text';
 import { useForecast, useTides } from '../../../hooks/useConditions';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecentVisibility } from '../../../hooks/useReviews';
+import { SiteSection } from '../SiteSection';
 import { DayStrip } from './DayStrip';
-import { CARD_GAP, ForecastReadings } from './ForecastReadings';
+import { ForecastReadings } from './ForecastReadings';
 import { ForecastUnavailableCard } from './ForecastUnavailableCard';
 import { SunAndMoonCard } from './SunAndMoonCard';
 import { TideCard } from './TideCard';
@@ -35,11 +34,10 @@ export function ConditionsSection({ site }: ConditionsSectionProps): ReactElemen
   const forecast = data && findHourAt(data.hours, currentTime) ? data : undefined;
 
   return (
-    <View style={styles.section}>
-      <SectionHeader
-        title="Conditions"
-        detail={forecast && `Updated ${formatAge(forecast.fetchedAt, currentTime)}`}
-      />
+    <SiteSection
+      title="Conditions"
+      detail={forecast && `Updated ${formatAge(forecast.fetchedAt, currentTime)}`}
+    >
       <DayStrip forecast={forecast} selection={selection} currentTime={currentTime} />
       {forecast || status === 'loading' ? (
         <ForecastReadings forecast={forecast} selection={selection} visibilityTile={visibilityTile} />
@@ -64,10 +62,6 @@ export function ConditionsSection({ site }: ConditionsSectionProps): ReactElemen
         Times are local to the site, where it is {formatTime(currentTime, site.timeZone)}. A forecast is only
         a guide: judge the conditions when you get there.
       </AppText>
-    </View>
+    </SiteSection>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: CARD_GAP },
-});

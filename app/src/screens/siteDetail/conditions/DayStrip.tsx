@@ -7,7 +7,6 @@ import { AppText } from '../../../components/ui/AppText';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RADIUS } from '../../../theme/radius';
-import { MIN_TARGET_SIZE } from '../../../theme/spacing';
 import { useAppTheme } from '../../../theme/useAppTheme';
 import type { TimeSelection } from './useTimeSelection';
 
@@ -17,6 +16,7 @@ interface DayStripProps {
   currentTime: number;
 }
 
+export const DAY_TAB_HEIGHT = 46;
 const TAB_GAP = 6;
 /** Six tabs share the width of the screen. */
 const MAX_FONT_SCALE = 1.15;
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: TAB_GAP },
   tab: {
     flex: 1,
-    minHeight: MIN_TARGET_SIZE,
+    minHeight: DAY_TAB_HEIGHT,
     alignItems: 'center',
     paddingVertical: 6,
     borderRadius: RADIUS.field,

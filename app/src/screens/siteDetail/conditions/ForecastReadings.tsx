@@ -7,6 +7,7 @@ import type { IconName } from '../../../components/ui/Icon';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RADIUS } from '../../../theme/radius';
+import { CARD_GAP } from '../SiteSection';
 import { HourlyChart } from './HourlyChart';
 import { METRICS, type MetricField } from './metrics';
 import { READING_TILE_HEIGHT, ReadingTile, type ReadingTileProps } from './ReadingTile';
@@ -21,7 +22,6 @@ interface ForecastReadingsProps {
 
 type TileCaption = Pick<ReadingTileProps, 'caption' | 'arrowBearingDeg'>;
 
-export const CARD_GAP = 10;
 const CHART_HEIGHT = 116;
 
 function describeCurrent(towardsDeg: number | null = null): TileCaption {

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useReviewActions } from '../../components/reviews/useReviewActions';
+import { BottomActionBar } from '../../components/ui/BottomActionBar';
+import { Button } from '../../components/ui/Button';
+import { IconAction } from '../../components/ui/IconAction';
+import { useOpenDropBeacon } from '../../hooks/useOpenDropBeacon';
+import { useWriteGate } from '../../hooks/useWriteGate';
+
+interface SiteActionBarProps {
+  siteId: string;
+  canReview: boolean;
+}
+
+/** The screen width, at the default text size, that the main button's icon and full label need. */
+const MIN_FULL_LABEL_WIDTH = 360;
+
+export function SiteActionBar({ siteId, canReview }: SiteActionBarProps): ReactElement {
+  const navigation = useNavigation();
+  const { runGatedAction } = useWriteGate();
+  const { openReviewForm } = useReviewActions();
+  const openDropBeacon = useOpenDropBeacon();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
+
+  function openSightingForm(): void {
+    runGatedAction({
+      reason: 'log a sighting',
+      onAllowed: () => navigation.navigate('SightingForm', { siteId }),
+      allowsOffline: true,
+    });
+  }
+
+  return (
+    <BottomActionBar>
+      <Button
+        grow
+        variant="beacon"
+        icon={isNarrow ? undefined : 'access-point'}
+        label={isNarrow ? 'Drop Beacon' : 'Drop Beacon here'}
+        accessibilityLabel="Drop Beacon here"
+        onPress={() => openDropBeacon(siteId)}
+      />
+      {canReview && <IconAction icon="star-outline" label="Review" onPress={() => openReviewForm(siteId)} />}
+      <IconAction icon="camera-outline" label="Log sighting" onPress={openSightingForm} />
+    </BottomActionBar>
+  );
+}

@@ -1,0 +1,74 @@
+import { canReviewSite } from '@reefcall/core/reviews/review';
+import { useQueryClient } from '@tanstack/react-query';
+import { useDeferredValue, type ReactElement } from 'react';
+
+import { RemovedBanner } from '../../components/RemovedBanner';
+import { HeroScreen } from '../../components/ui/HeroScreen';
+import { ResourceView } from '../../components/ui/ResourceView';
+import { useSession } from '../../hooks/useSession';
+import { useSite } from '../../hooks/useSites';
+import type { StackScreenProps } from '../../navigation/routeTypes';
+import { AboutSection } from './AboutSection';
+import { ConditionsSection } from './conditions/ConditionsSection';
+import { NearbyEventsSection } from './NearbyEventsSection';
+import { ReviewsSection } from './ReviewsSection';
+import { SiteActionBar } from './SiteActionBar';
+import { SiteHeaderActions } from './SiteHeaderActions';
+import { SiteHero } from './SiteHero';
+import { SitePlaceholder } from './SitePlaceholder';
+import { useCachedSiteSummary } from './useCachedSiteSummary';
+
+export function SiteDetailScreen({ route }: StackScreenProps<'SiteDetail'>): ReactElement {
+  const { siteId } = route.params;
+  const queryClient = useQueryClient();
+  const { userId } = useSession();
+  const resource = useSite(siteId);
+  const cachedSummary = useCachedSiteSummary(siteId);
+  // The first render omits the sections below the fold, so the transition starts without waiting for them.
+  const isMounted = useDeferredValue(true, false);
+
+  const site = resource.data;
+  const summary = site === undefined ? cachedSummary : site;
+  const isHidden = site?.hidden === true;
+
+  function refetchSiteQueries(): Promise<void> {
+    return queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ queryKey }) => queryKey.includes(siteId),
+    });
+  }
+
+  return (
+    <HeroScreen
+      coverId={siteId}
+      palette="site"
+      title={summary?.name}
+      hero={summary && <SiteHero site={summary} />}
+      actions={site && !isHidden && <SiteHeaderActions site={site} />}
+      footer={
+        summary &&
+        !isHidden && <SiteActionBar siteId={siteId} canReview={!site || canReviewSite(site, userId)} />
+      }
+      onRefresh={refetchSiteQueries}
+    >
+      {site === undefined ? (
+        <SitePlaceholder site={resource} />
+      ) : (
+        <ResourceView resource={resource}>
+          {(loadedSite) => (
+            <>
+              {isHidden ? <RemovedBanner /> : <ConditionsSection site={loadedSite} />}
+              {isMounted && (
+                <>
+                  <AboutSection site={loadedSite} />
+                  <ReviewsSection site={loadedSite} />
+                  <NearbyEventsSection site={loadedSite} />
+                </>
+              )}
+            </>
+          )}
+        </ResourceView>
+      )}
+    </HeroScreen>
+  );
+}
