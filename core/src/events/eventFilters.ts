@@ -2,11 +2,10 @@ import { sortBy, uniqBy } from 'es-toolkit';
 
 import { getDistanceKm, type Position } from '../geo/position';
 import { NUMBER_LIMITS } from '../limits';
+import { getCalendarDate, type CalendarDate } from '../time/calendarDate';
 import { DAY_MS, HOUR_MS } from '../time/durations';
 import type { DiveEvent, EventType } from './event';
 import { isActive } from './eventState';
-import { getSchedule } from './schedule';
-import { getLocalDate, type LocalDate } from './wallClock';
 
 /** Local dates begin from 14 hours before UTC to 12 hours after it. */
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
@@ -16,8 +15,8 @@ const MAX_EVENT_DURATION_MS = (NUMBER_LIMITS.eventDayCount.max + 1) * DAY_MS;
 
 /** Inclusive. The dates are compared with an event's dates in the event's own time zone. */
 export interface DateRange {
-  firstDate: LocalDate;
-  lastDate: LocalDate;
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
 }
 
 export interface SearchArea {
@@ -52,8 +51,8 @@ export function getTimeBounds(dateRange: DateRange | null, now: number): TimeBou
 }
 
 function overlapsDateRange(event: DiveEvent, { firstDate, lastDate }: DateRange): boolean {
-  const { start, end } = getSchedule(event);
-  return getLocalDate(start) <= lastDate && getLocalDate(end) >= firstDate;
+  const { startAt, endAt, timeZone } = event;
+  return getCalendarDate(startAt, timeZone) <= lastDate && getCalendarDate(endAt, timeZone) >= firstDate;
 }
 
 function matchesFilters(event: DiveEvent, { types, dateRange, area }: EventFilters): boolean {

@@ -5,6 +5,7 @@ import type { DiveEvent } from './event';
 import { getLocalDate, getTimeOfDay, getWallClock } from './wallClock';
 
 export const REMINDER_LEAD_TIME_MS = DAY_MS;
+export const REMINDER_KEY_PREFIX = 'event_reminder_';
 
 export interface Reminder {
   /** The same on the server and on the phone. It changes with `startAt`, so a postponed event reminds again. */
@@ -25,7 +26,7 @@ export function describeStart(event: DiveEvent): string {
 
 export function createReminder(event: DiveEvent): Reminder {
   return {
-    key: `event_reminder_${event.id}_${event.startAt}`,
+    key: `${REMINDER_KEY_PREFIX}${event.id}_${event.startAt}`,
     title: `Coming up: ${event.title}`,
     body: `Starts ${describeStart(event)} local time at ${event.locationName}.`,
   };

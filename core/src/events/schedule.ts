@@ -1,13 +1,8 @@
 import { range } from 'es-toolkit';
 
+import { addCalendarDays } from '../time/calendarDate';
 import type { DiveEvent, ItineraryDay } from './event';
-import {
-  addCalendarDays,
-  getCalendarDayDifference,
-  getLocalDate,
-  getWallClock,
-  type WallClock,
-} from './wallClock';
+import { countMidnights, getLocalDate, getWallClock, shiftWallClock, type WallClock } from './wallClock';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -28,11 +23,11 @@ export function getSchedule(event: Pick<DiveEvent, 'startAt' | 'endAt' | 'timeZo
 
 /** Returns the number of calendar days that `schedule` touches. */
 export function getDayCount({ start, end }: Schedule): number {
-  return getCalendarDayDifference(start, end) + 1;
+  return countMidnights(start, end) + 1;
 }
 
 export function shiftSchedule({ start, end }: Schedule, dayCount: number): Schedule {
-  return { start: addCalendarDays(start, dayCount), end: addCalendarDays(end, dayCount) };
+  return { start: shiftWallClock(start, dayCount), end: shiftWallClock(end, dayCount) };
 }
 
 /** Returns `occurrenceCount` schedules a week apart, all at the wall-clock times of `firstSchedule`. */

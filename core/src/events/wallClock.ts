@@ -1,9 +1,7 @@
 import { memoize } from 'es-toolkit';
 
-import { DAY_MS } from '../time/durations';
+import { addCalendarDays, getDayDifference, type CalendarDate } from '../time/calendarDate';
 
-/** A calendar date with no time zone, as `yyyy-MM-dd`. It sorts as text. */
-export type LocalDate = string;
 /** A date and a time of day with no time zone, as `yyyy-MM-ddTHH:mm`. It sorts as text. */
 export type WallClock = string;
 
@@ -39,7 +37,7 @@ export function formatAsUtc(time: number): WallClock {
   return new Date(time).toISOString().slice(0, WALL_CLOCK_LENGTH);
 }
 
-export function getLocalDate(wallClock: WallClock): LocalDate {
+export function getLocalDate(wallClock: WallClock): CalendarDate {
   return wallClock.slice(0, LOCAL_DATE_LENGTH);
 }
 
@@ -48,13 +46,12 @@ export function getTimeOfDay(wallClock: WallClock): string {
   return wallClock.slice(LOCAL_DATE_LENGTH + 1);
 }
 
-/** Moves the date part of `value` by `dayCount` days and keeps its time of day, if it has one. */
-export function addCalendarDays(value: LocalDate | WallClock, dayCount: number): string {
-  const date = getLocalDate(formatAsUtc(Date.parse(getLocalDate(value)) + dayCount * DAY_MS));
-  return date + value.slice(LOCAL_DATE_LENGTH);
+/** Moves `wallClock` by `dayCount` days and keeps its time of day. */
+export function shiftWallClock(wallClock: WallClock, dayCount: number): WallClock {
+  return `${addCalendarDays(getLocalDate(wallClock), dayCount)}T${getTimeOfDay(wallClock)}`;
 }
 
 /** Returns the number of midnights from `from` to `to`. It is negative when `to` is on an earlier date. */
-export function getCalendarDayDifference(from: LocalDate | WallClock, to: LocalDate | WallClock): number {
-  return (Date.parse(getLocalDate(to)) - Date.parse(getLocalDate(from))) / DAY_MS;
+export function countMidnights(from: WallClock, to: WallClock): number {
+  return getDayDifference(getLocalDate(from), getLocalDate(to));
 }

@@ -6,7 +6,7 @@ import {
   shiftSchedule,
   type ItineraryText,
 } from '@reefcall/core/events/schedule';
-import { getCalendarDayDifference } from '@reefcall/core/events/wallClock';
+import { countMidnights } from '@reefcall/core/events/wallClock';
 import { isEqual, pick } from 'es-toolkit';
 
 import { convertSchedule } from './convertSchedule';
@@ -36,10 +36,7 @@ export function applyEdit(occurrence: DiveEvent, { original, details, location }
   const currentSchedule = getSchedule(occurrence);
   const schedule = isEqual(originalSchedule, details.schedule)
     ? currentSchedule
-    : shiftSchedule(
-        details.schedule,
-        getCalendarDayDifference(originalSchedule.start, currentSchedule.start),
-      );
+    : shiftSchedule(details.schedule, countMidnights(originalSchedule.start, currentSchedule.start));
   const mergedLocation = mergeValue(getEventLocation, location);
   const keepsTimes = schedule === currentSchedule && mergedLocation.timeZone === occurrence.timeZone;
   const itineraryTexts = mergeValue(

@@ -1,8 +1,7 @@
 import { AppError } from '@reefcall/core/errors';
 import type { RsvpInput } from '@reefcall/core/events/contracts';
 import { assertActive, isFull } from '@reefcall/core/events/eventState';
-import { getReminderTime } from '@reefcall/core/events/reminders';
-import { getRsvpId } from '@reefcall/core/events/rsvp';
+import { createRsvp, getRsvpId } from '@reefcall/core/events/rsvp';
 import type { UserAccount } from '@reefcall/core/users/user';
 
 import { assertNotBlocked } from '../moderation/blocks';
@@ -37,16 +36,6 @@ export async function joinEvent(
     }
 
     transaction.update(eventReference, { attendeeCount: event.attendeeCount + 1 });
-    transaction.set(rsvpReference, {
-      id: rsvpReference.id,
-      eventId,
-      userId: user.id,
-      status: 'going',
-      startAt: event.startAt,
-      endAt: event.endAt,
-      // A user who joins after the reminder time gets no reminder.
-      reminderSent: now > getReminderTime(event),
-      createdAt: now,
-    });
+    transaction.set(rsvpReference, createRsvp(event, user.id, now));
   });
 }

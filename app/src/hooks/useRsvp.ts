@@ -1,0 +1,81 @@
+import { joinEventContract, leaveEventContract } from '@reefcall/core/events/contracts';
+import type { DiveEvent } from '@reefcall/core/events/event';
+import { getReminderTime } from '@reefcall/core/events/reminders';
+import { createRsvp, type Rsvp } from '@reefcall/core/events/rsvp';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { callFunction } from '../api/callFunction';
+import { useServices } from '../services/appServices';
+import { useNotificationPermission } from './notifications/useNotificationPermission';
+import { getListKey } from './query/queryKeys';
+import { useFeedback } from './useFeedback';
+import { getUpcomingRsvpsKey, useIsGoing } from './useMyEvents';
+import { useWriteGate } from './useWriteGate';
+
+interface RsvpControls {
+  isGoing: boolean;
+  isPending: boolean;
+  joinEvent: () => void;
+  leaveEvent: () => void;
+}
+
+interface RsvpChange {
+  userId: string;
+  isGoing: boolean;
+}
+
+/** Joins and leaves one occurrence. Every control for the same event shares `isPending`. */
+export function useRsvp(event: DiveEvent): RsvpControls {
+  const { firebase } = useServices();
+  const { requestPermission } = useNotificationPermission();
+  const queryClient = useQueryClient();
+  const { runGatedAction } = useWriteGate();
+  const { showSuccess, showError, requestConfirmation } = useFeedback();
+  const mutationKey = ['rsvp', event.id];
+
+  /** The reply can arrive before the listener's snapshot, and the button must not revert in between. */
+  function updateCachedRsvps({ userId, isGoing }: RsvpChange): void {
+    queryClient.setQueryData<Rsvp[]>(getListKey('rsvps', getUpcomingRsvpsKey(userId)), (rsvps) => {
+      const otherRsvps = rsvps?.filter((rsvp) => rsvp.eventId !== event.id);
+      return isGoing ? otherRsvps?.concat(createRsvp(event, userId, Date.now())) : otherRsvps;
+    });
+  }
+
+  const { mutate: changeRsvp } = useMutation({
+    mutationKey,
+    mutationFn: ({ isGoing }: RsvpChange) =>
+      callFunction(firebase, isGoing ? joinEventContract : leaveEventContract, { eventId: event.id }),
+    meta: { invalidates: ['events'] },
+    onError: showError,
+    onSuccess: (_output, change) => {
+      updateCachedRsvps(change);
+      showSuccess(change.isGoing ? 'You’re going' : 'You’ve left this event');
+      if (change.isGoing && getReminderTime(event) > Date.now()) requestPermission();
+    },
+  });
+
+  async function confirmAndLeave(userId: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Leave this event?',
+      message:
+        event.capacity === null ? 'You can join again at any time.' : 'Another diver can take your place.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      isDestructive: true,
+    });
+    if (isConfirmed) changeRsvp({ userId, isGoing: false });
+  }
+
+  return {
+    isGoing: useIsGoing(event.id),
+    isPending: useIsMutating({ mutationKey }) > 0,
+    joinEvent: () =>
+      runGatedAction({
+        reason: 'join this event',
+        requiresSafetyNotice: true,
+        onAllowed: (userId) => changeRsvp({ userId, isGoing: true }),
+      }),
+    leaveEvent: () =>
+      runGatedAction({ reason: 'leave this event', onAllowed: (userId) => void confirmAndLeave(userId) }),
+  };
+}

@@ -1,0 +1,54 @@
+import type { DiveEvent } from '@reefcall/core/events/event';
+import { getCalendarDate } from '@reefcall/core/time/calendarDate';
+import type { ReactElement } from 'react';
+
+import { isMultiDay } from '../../../components/events/eventText';
+import { IconTile } from '../../../components/ui/IconTile';
+import { ListRow } from '../../../components/ui/ListRow';
+import type { DateFormatters } from '../../../format/dateFormatters';
+import { useFormatters } from '../../../hooks/useFormatters';
+
+interface ScheduleRowProps {
+  event: DiveEvent;
+  now: number;
+}
+
+function getYear(time: number, timeZone: string): number {
+  return parseInt(getCalendarDate(time, timeZone), 10);
+}
+
+/** "Fri 12 March" or "Fri 12 Mar – Sun 14 Mar", with the year when it is not the current one. */
+function formatDates(event: DiveEvent, now: number, { formatDate }: DateFormatters): string {
+  const { startAt, endAt, timeZone } = event;
+  const dates = isMultiDay(event)
+    ? `${formatDate(startAt, 'short', timeZone)} – ${formatDate(endAt, 'short', timeZone)}`
+    : formatDate(startAt, 'long', timeZone);
+  const year = getYear(isMultiDay(event) ? endAt : startAt, timeZone);
+  return year === getYear(now, timeZone) ? dates : `${dates} ${year}`;
+}
+
+/** "19:00–21:00", or "Starts 07:00 local time · 05:00 your time" when the phone's clock differs. */
+function formatTimes(event: DiveEvent, { formatDate, formatTime }: DateFormatters): string {
+  const { startAt, endAt, timeZone } = event;
+  const [localStart, localEnd] = [formatTime(startAt, timeZone), formatTime(endAt, timeZone)];
+  const isSameDate = getCalendarDate(startAt) === getCalendarDate(startAt, timeZone);
+  const viewerStart = isSameDate
+    ? formatTime(startAt)
+    : `${formatDate(startAt, 'weekday')} ${formatTime(startAt)}`;
+  const viewerSuffix = viewerStart === localStart ? '' : ` local time · ${viewerStart} your time`;
+  return isMultiDay(event)
+    ? `Starts ${localStart}${viewerSuffix}\nEnds ${localEnd} on the last day`
+    : `${localStart}–${localEnd}${viewerSuffix}`;
+}
+
+export function ScheduleRow({ event, now }: ScheduleRowProps): ReactElement {
+  const formatters = useFormatters();
+  return (
+    <ListRow
+      leading={<IconTile icon="calendar-blank" accent="event" />}
+      title={formatDates(event, now, formatters)}
+      subtitle={formatTimes(event, formatters)}
+      numberOfLines={0}
+    />
+  );
+}
