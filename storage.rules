@@ -29,5 +29,10 @@ service firebase.storage {
     match /featured/{fileName} {
       allow get: if fileName.matches('.+[.]jpg');
     }
+
+    // The server copies a reported photo here, under a random name that only its report holds.
+    match /evidence/{authorId}/{fileName} {
+      allow get: if fileName.matches('.+[.]jpg');
+    }
   }
 }

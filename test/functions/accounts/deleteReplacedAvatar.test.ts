@@ -1,0 +1,49 @@
+import { createDefaultProfile } from '@reefcall/core/users/user';
+import { deleteReplacedAvatar } from '@reefcall/functions/accounts/deleteReplacedAvatar';
+
+import { createTestServices } from '../../support/testServices';
+
+const NEW_AVATAR = 'users/sofia/avatars/new.jpg';
+const OLD_AVATAR = 'users/sofia/avatars/old.jpg';
+const SIGHTING_PHOTO = 'users/sofia/sightings/octopus.jpg';
+
+beforeEach(async () => {
+  const { bucket } = createTestServices();
+  for (const path of [NEW_AVATAR, OLD_AVATAR, SIGHTING_PHOTO]) {
+    await bucket.file(path).save('jpeg', { resumable: false, validation: false });
+  }
+});
+
+/** Runs the handler for a change of `avatarUrl`, and returns the paths that remain in the bucket. */
+async function changeAvatar(before: string | null, after: string | null) {
+  const services = createTestServices();
+  const profile = createDefaultProfile('sofia', 'Sofia', 0);
+  await deleteReplacedAvatar(services, {
+    before: { ...profile, avatarUrl: before },
+    after: { ...profile, avatarUrl: after },
+  });
+  const [files] = await services.bucket.getFiles({ prefix: 'users/sofia/' });
+  return files.map((file) => file.name).sort();
+}
+
+it('deletes the file of a replaced avatar', async () => {
+  expect(await changeAvatar(OLD_AVATAR, NEW_AVATAR)).toEqual([NEW_AVATAR, SIGHTING_PHOTO]);
+});
+
+it('deletes the file of a removed avatar', async () => {
+  expect(await changeAvatar(OLD_AVATAR, null)).toEqual([NEW_AVATAR, SIGHTING_PHOTO]);
+});
+
+it('keeps the file of an unchanged avatar', async () => {
+  expect(await changeAvatar(OLD_AVATAR, OLD_AVATAR)).toContain(OLD_AVATAR);
+});
+
+it('keeps a sighting photo that was used as the avatar', async () => {
+  expect(await changeAvatar(SIGHTING_PHOTO, null)).toContain(SIGHTING_PHOTO);
+});
+
+it('succeeds when the trigger is delivered twice', async () => {
+  await changeAvatar(OLD_AVATAR, NEW_AVATAR);
+
+  expect(await changeAvatar(OLD_AVATAR, NEW_AVATAR)).toEqual([NEW_AVATAR, SIGHTING_PHOTO]);
+});

@@ -1,0 +1,4 @@
+module.exports = {
+  testTimeout: 30_000,
+  transform: { '\\.ts$': '@swc/jest' },
+};
