@@ -44,3 +44,7 @@ export function listMapItems(contents: MapContents, bounds: Bounds, center: Posi
     ...sortByDistance(difference<MapItem>([...beacons, ...events, ...sites], leadingItems)),
   ];
 }
+
+export function getMapItemKey({ kind, document }: MapItem): string {
+  return `${kind}/${document.id}`;
+}

@@ -1,0 +1,26 @@
+import type { Position } from '@reefcall/core/geo/position';
+import { getMapItemKey, type MapItem } from '@reefcall/core/map/mapItems';
+import type { ReactElement } from 'react';
+
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Sheet } from '../../components/ui/Sheet';
+import { MapItemRow } from './MapItemRow';
+
+interface ClusterSheetProps {
+  /** The sheet is closed while this is empty. */
+  items: MapItem[];
+  origin: Position | null;
+  onDismiss: () => void;
+}
+
+export function ClusterSheet({ items, origin, onDismiss }: ClusterSheetProps): ReactElement {
+  return (
+    <Sheet visible={items.length > 0} onDismiss={onDismiss} title="At this spot">
+      <RowGroup variant="plain">
+        {items.map((item) => (
+          <MapItemRow key={getMapItemKey(item)} {...item} origin={origin} />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

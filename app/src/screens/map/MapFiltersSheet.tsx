@@ -1,0 +1,68 @@
+import { EVENT_TYPES } from '@reefcall/core/events/event';
+import type { ReactElement } from 'react';
+
+import { EVENT_TYPE_ICONS, EVENT_TYPE_LABELS } from '../../components/events/eventTypes';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { CheckRow } from '../../components/ui/CheckRow';
+import { IconTile } from '../../components/ui/IconTile';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Sheet } from '../../components/ui/Sheet';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import {
+  countActiveFilters,
+  resetMapFilters,
+  toggleEventType,
+  togglePinKind,
+  useMapStore,
+} from '../../stores/mapStore';
+import { PIN_KIND_STYLES } from './pinKindStyles';
+
+interface MapFiltersSheetProps {
+  visible: boolean;
+  onDismiss: () => void;
+}
+
+export function MapFiltersSheet({ visible, onDismiss }: MapFiltersSheetProps): ReactElement {
+  const kinds = useMapStore((state) => state.kinds);
+  const eventTypes = useMapStore((state) => state.eventTypes);
+
+  return (
+    <Sheet visible={visible} onDismiss={onDismiss} title="Filters">
+      <RowGroup variant="plain">
+        {PIN_KIND_STYLES.map(({ kind, label, icon, accent }) => (
+          <SwitchRow
+            key={kind}
+            title={label}
+            leading={<IconTile icon={icon} accent={accent} size={38} />}
+            value={kinds.includes(kind)}
+            onValueChange={() => togglePinKind(kind)}
+          />
+        ))}
+      </RowGroup>
+      {kinds.includes('event') && (
+        <>
+          <AppText variant="label">Event types</AppText>
+          <RowGroup variant="plain">
+            {EVENT_TYPES.map((type) => (
+              <CheckRow
+                key={type}
+                title={EVENT_TYPE_LABELS[type]}
+                icon={EVENT_TYPE_ICONS[type]}
+                iconColor="event"
+                checked={eventTypes.includes(type)}
+                onPress={() => toggleEventType(type)}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <Button
+        label="Show everything"
+        variant="outline"
+        disabled={countActiveFilters({ kinds, eventTypes }) === 0}
+        onPress={resetMapFilters}
+      />
+    </Sheet>
+  );
+}

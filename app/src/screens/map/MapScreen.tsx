@@ -1,0 +1,96 @@
+import type { Position } from '@reefcall/core/geo/position';
+import { containsPosition } from '@reefcall/core/map/bounds';
+import { listMapItems } from '@reefcall/core/map/mapItems';
+import { getPaddedCenter, getViewportBounds } from '@reefcall/core/map/viewport';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { useDevicePosition } from '../../hooks/useDevicePosition';
+import type { TabScreenProps } from '../../navigation/routeTypes';
+import type { MapViewHandle } from '../../services/map/mapView';
+import { useMapStore } from '../../stores/mapStore';
+import { AreaList } from './AreaList';
+import { AreaSheet } from './AreaSheet';
+import { formatAreaSummary } from './areaSummary';
+import { DiveMap } from './DiveMap';
+import { MapButtons } from './MapButtons';
+import { MapHeader } from './MapHeader';
+import { MapStatus } from './MapStatus';
+import { useMapCamera } from './useMapCamera';
+import { useMapContents } from './useMapContents';
+import { RESTING_SHEET_INDEX, useMapLayout } from './useMapLayout';
+
+/** Shows about the 30 km that a Beacon reaches. */
+const LOCATE_ZOOM = 9;
+const ZOOM_STEP = 2;
+
+export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
+  const layout = useMapLayout();
+  const mapRef = useRef<MapViewHandle>(null);
+  const { showPosition, zoomInto } = useMapCamera(mapRef, layout);
+  const { position: devicePosition } = useDevicePosition();
+  const [sheetIndex, setSheetIndex] = useState(RESTING_SHEET_INDEX);
+  const [collapsedHeight, restingHeight] = layout.sheetHeights;
+  const sheetTop = useSharedValue(0);
+
+  const camera = useMapStore((state) => state.camera);
+  const bounds = getViewportBounds(camera, layout.size);
+  const center = getPaddedCenter(camera, layout.padding);
+  const { contents, resource, isTruncated } = useMapContents(bounds);
+
+  function revealPosition(position: Position, zoom?: number): void {
+    setSheetIndex((index) => Math.min(index, RESTING_SHEET_INDEX));
+    showPosition(position, zoom);
+  }
+
+  const focus = route.params?.focus;
+  const revealFocus = useEffectEvent(revealPosition);
+  useEffect(() => {
+    if (focus) revealFocus(focus, focus.zoom);
+  }, [focus]);
+
+  return (
+    <View testID="map-screen" style={styles.screen} onLayout={layout.onLayout}>
+      <DiveMap
+        ref={mapRef}
+        contents={contents}
+        devicePosition={devicePosition}
+        bottomInset={sheetIndex < RESTING_SHEET_INDEX ? collapsedHeight : restingHeight}
+        onZoomInto={zoomInto}
+      />
+      <MapButtons
+        layout={layout}
+        sheetTop={sheetTop}
+        center={center}
+        onLocated={(position) => revealPosition(position, LOCATE_ZOOM)}
+      />
+      <AreaSheet
+        summary={formatAreaSummary(contents, bounds)}
+        heights={layout.sheetHeights}
+        index={sheetIndex}
+        onIndexChange={setSheetIndex}
+        sheetTop={sheetTop}
+      >
+        <AreaList
+          items={listMapItems(contents, bounds, center)}
+          resource={resource}
+          hasUnlistedSites={contents.clusters.some((cluster) => containsPosition(bounds, cluster))}
+          origin={devicePosition}
+          onZoomOut={() => revealPosition(center, camera.zoom - ZOOM_STEP)}
+        />
+      </AreaSheet>
+      <MapHeader onSelectPosition={revealPosition}>
+        <MapStatus
+          resource={resource}
+          isTruncated={isTruncated}
+          onZoomIn={() => revealPosition(center, camera.zoom + ZOOM_STEP)}
+        />
+      </MapHeader>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});

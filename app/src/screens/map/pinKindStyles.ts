@@ -1,0 +1,17 @@
+import type { PinKind } from '@reefcall/core/map/pins';
+
+import type { IconName } from '../../components/ui/Icon';
+
+interface PinKindStyle {
+  kind: PinKind;
+  label: string;
+  icon: IconName;
+  accent: 'primary' | 'beacon' | 'event';
+}
+
+/** In the order of the filter pills and switches. */
+export const PIN_KIND_STYLES: PinKindStyle[] = [
+  { kind: 'site', label: 'Sites', icon: 'diving-scuba-flag', accent: 'primary' },
+  { kind: 'beacon', label: 'Beacons', icon: 'access-point', accent: 'beacon' },
+  { kind: 'event', label: 'Events', icon: 'calendar-blank', accent: 'event' },
+];

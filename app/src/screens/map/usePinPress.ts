@@ -1,0 +1,49 @@
+import type { Bounds } from '@reefcall/core/map/bounds';
+import { listMapItems, type MapContents, type MapItem } from '@reefcall/core/map/mapItems';
+import type { PinProperties } from '@reefcall/core/map/pinFeatures';
+import { MAX_ZOOM } from '@reefcall/core/map/viewport';
+import { useCallback, useState } from 'react';
+
+import { useOpenContent } from '../../hooks/useOpenContent';
+import { useMapStore } from '../../stores/mapStore';
+import type { PinPressHandler } from './useMapSources';
+
+interface PinPress {
+  onPinPress: PinPressHandler;
+  /** The contents of a pressed cluster that no zoom can split. Empty when there is none. */
+  clusterItems: MapItem[];
+  closeCluster: () => void;
+}
+
+function listClusterItems(contents: MapContents, cluster: PinProperties): MapItem[] {
+  return listMapItems(contents, cluster, { lat: cluster.north, lng: cluster.west });
+}
+
+function canSplitCluster({ west, south, east, north }: PinProperties): boolean {
+  return (west < east || south < north) && Math.round(useMapStore.getState().camera.zoom) < MAX_ZOOM;
+}
+
+/** A pin opens its screen and a cluster zooms in. A cluster at one position lists what is there. */
+export function usePinPress(contents: MapContents, zoomInto: (bounds: Bounds) => void): PinPress {
+  const openContent = useOpenContent();
+  const [openCluster, setOpenCluster] = useState<PinProperties | null>(null);
+
+  const onPinPress = useCallback<PinPressHandler>(
+    (kind, pin) => {
+      if (pin.id !== undefined) {
+        openContent({ type: kind, id: pin.id });
+        return;
+      }
+      const loadedCount = listClusterItems(contents, pin).filter((item) => item.kind === kind).length;
+      if (canSplitCluster(pin) || loadedCount < pin.count) zoomInto(pin);
+      else setOpenCluster(pin);
+    },
+    [contents, openContent, zoomInto],
+  );
+
+  return {
+    onPinPress,
+    clusterItems: openCluster ? listClusterItems(contents, openCluster) : [],
+    closeCluster: () => setOpenCluster(null),
+  };
+}
