@@ -4,7 +4,7 @@ const REFUSED = { status: 'refused', errorCode: 'not_a_member' };
 const SENT = { status: 'sent', sentAt: 100 };
 
 function createEntry(requestId, groupId, delivery = { status: 'queued' }) {
-  return { requestId, groupId, text: 'Hello', createdAt: 0, delivery };
+  return { requestId, groupId, userId: 'author', text: 'Hello', createdAt: 0, delivery };
 }
 
 describe('findNextEntry', () => {
@@ -29,18 +29,18 @@ describe('isEntryDelivered', () => {
   it('matches a queued entry whose reply was lost', () => {
     const messages = [{ userId: 'author', requestId: 'a', sentAt: 100 }];
 
-    expect(isEntryDelivered(createEntry('a', 'club'), 'author', messages)).toBe(true);
+    expect(isEntryDelivered(createEntry('a', 'club'), messages)).toBe(true);
   });
 
   it("does not match another user's message with the same requestId", () => {
     const messages = [{ userId: 'other', requestId: 'a', sentAt: 100 }];
 
-    expect(isEntryDelivered(createEntry('a', 'club'), 'author', messages)).toBe(false);
+    expect(isEntryDelivered(createEntry('a', 'club'), messages)).toBe(false);
   });
 
   it('matches a sent entry that is older than the loaded messages', () => {
     const messages = [{ userId: 'other', requestId: 'b', sentAt: 101 }];
 
-    expect(isEntryDelivered(createEntry('a', 'club', SENT), 'author', messages)).toBe(true);
+    expect(isEntryDelivered(createEntry('a', 'club', SENT), messages)).toBe(true);
   });
 });

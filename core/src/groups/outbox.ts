@@ -8,6 +8,7 @@ export type Delivery =
 
 /** A message that was written on this phone. An outbox lists its entries in the order of writing. */
 export interface OutboxEntry extends SendMessageInput {
+  userId: string;
   createdAt: number;
   delivery: Delivery;
 }
@@ -23,9 +24,9 @@ export function findNextEntry(entries: OutboxEntry[]): OutboxEntry | undefined {
   return entries.find((entry) => entry.delivery.status === 'queued' && !isBehindRefusedEntry(entries, entry));
 }
 
-/** Returns true when `messages` contains the message that `userId` wrote as `entry`, or a later one. */
-export function isEntryDelivered(entry: OutboxEntry, userId: string, messages: Message[]): boolean {
-  const { requestId, delivery } = entry;
+/** Returns true when `messages` contains the message of `entry`, or one that was stored after it. */
+export function isEntryDelivered(entry: OutboxEntry, messages: Message[]): boolean {
+  const { userId, requestId, delivery } = entry;
   return messages.some(
     (message) =>
       (message.userId === userId && message.requestId === requestId) ||

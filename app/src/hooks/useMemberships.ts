@@ -1,0 +1,103 @@
+import type { Group } from '@reefcall/core/groups/group';
+import { getMembershipId, type GroupBan, type Membership } from '@reefcall/core/groups/membership';
+
+import {
+  createRoleHoldersQuery,
+  createRosterPreviewQuery,
+  createUserMembershipsQuery,
+  fetchBansPage,
+  fetchRosterPage,
+} from '../api/memberships';
+import { useServices } from '../services/appServices';
+import { createReadyResource, mapResource, type PagedResource, type Resource } from './query/resource';
+import { useDocument } from './query/useDocuments';
+import { useLiveList, useLiveLists } from './query/useLists';
+import { usePagedList } from './query/usePagedList';
+import { useProfile } from './useProfiles';
+import { useSession } from './useSession';
+
+const GUEST_MEMBERSHIPS = createReadyResource<Membership[]>([]);
+
+export function useOwnMemberships(): Resource<Membership[]> {
+  const { firebase } = useServices();
+  const { userId } = useSession();
+  const [memberships] = useLiveLists({
+    collectionName: 'memberships',
+    sources:
+      userId === null
+        ? []
+        : [{ queryKey: ['user', userId], createQuery: () => createUserMembershipsQuery(firebase, userId) }],
+    isUserData: true,
+  });
+  return memberships ?? GUEST_MEMBERSHIPS;
+}
+
+export function useOwnGroupIds(): Resource<string[]> {
+  return mapResource(useOwnMemberships(), (memberships) => memberships.map(({ groupId }) => groupId));
+}
+
+/** Returns undefined until the user's memberships are known. */
+export function useIsMember(groupId: string): boolean | undefined {
+  return useOwnGroupIds().data?.includes(groupId);
+}
+
+/** Puts the organiser first in `roster`. After a transfer, their membership can be on a page that is not loaded. */
+function useOrganiserFirst<Roster extends Resource<Membership[]>>(
+  roster: Roster,
+  group: Group | null | undefined,
+): Roster {
+  const id = group && getMembershipId(group.id, group.ownerId);
+  const listedOrganiser = roster.data?.find((membership) => membership.id === id);
+  const isUnlisted = roster.data !== undefined && listedOrganiser === undefined;
+  const unlistedOrganiser = useDocument({ collectionName: 'memberships', id: isUnlisted ? id : null });
+  // Loads in parallel with the membership, so the organiser's row needs no further round trip.
+  useProfile(group?.ownerId ?? null);
+
+  const organiser = listedOrganiser ?? unlistedOrganiser.data;
+  if (!organiser || roster.data === undefined) return roster;
+  return { ...roster, data: [organiser, ...roster.data.filter((membership) => membership !== organiser)] };
+}
+
+/** `group` can load after the roster: the two requests run in parallel. */
+export function useRosterPreview(groupId: string, group: Group | null | undefined): Resource<Membership[]> {
+  const { firebase } = useServices();
+  const roster = useLiveList({
+    collectionName: 'memberships',
+    queryKey: ['preview', groupId],
+    enabled: group !== null,
+    createQuery: () => createRosterPreviewQuery(firebase, groupId),
+  });
+  return useOrganiserFirst(roster, group);
+}
+
+export function useRoster(group: Group): PagedResource<Membership> {
+  const { firebase } = useServices();
+  const roster = usePagedList({
+    collectionName: 'memberships',
+    queryKey: [group.id],
+    staleTimeMs: 0,
+    fetchPage: (cursor) => fetchRosterPage(firebase, group.id, cursor),
+  });
+  return useOrganiserFirst(roster, group);
+}
+
+export function useRoleHolders(groupId: string, enabled: boolean): Resource<Membership[]> {
+  const { firebase } = useServices();
+  return useLiveList({
+    collectionName: 'memberships',
+    queryKey: ['roleHolders', groupId],
+    enabled,
+    isUserData: true,
+    createQuery: () => createRoleHoldersQuery(firebase, groupId),
+  });
+}
+
+/** Only the organiser can read the bans. */
+export function useGroupBans(groupId: string): PagedResource<GroupBan> {
+  const { firebase } = useServices();
+  return usePagedList({
+    collectionName: 'groupBans',
+    queryKey: [groupId],
+    fetchPage: (cursor) => fetchBansPage(firebase, groupId, cursor),
+  });
+}

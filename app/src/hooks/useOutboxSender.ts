@@ -1,0 +1,68 @@
+import { AppError, hasErrorCode, isTransientError } from '@reefcall/core/errors';
+import { sendMessageContract } from '@reefcall/core/groups/contracts';
+import { findNextEntry, type Delivery, type OutboxEntry } from '@reefcall/core/groups/outbox';
+import { SECOND_MS } from '@reefcall/core/time/durations';
+import { delay } from 'es-toolkit';
+import { useEffect } from 'react';
+
+import { callFunction } from '../api/callFunction';
+import { useServices } from '../services/appServices';
+import type { FirebaseClient } from '../services/firebase/firebaseClient';
+import { setDelivery, useOutboxStore } from '../stores/outboxStore';
+import { useFeedback } from './useFeedback';
+import { useIsOnline } from './useIsOnline';
+import { useSession } from './useSession';
+
+const INITIAL_RETRY_DELAY_MS = SECOND_MS;
+const MAX_RETRY_DELAY_MS = 15 * SECOND_MS;
+
+/** Sends `entry` once. It stays `queued` after a transient error; its `requestId` makes a retry safe. */
+async function sendEntry(
+  firebase: FirebaseClient,
+  { groupId, requestId, text }: OutboxEntry,
+): Promise<Delivery> {
+  try {
+    const { sentAt } = await callFunction(firebase, sendMessageContract, { groupId, requestId, text });
+    return { status: 'sent', sentAt };
+  } catch (error) {
+    // The Functions SDK omits an expired ID token when a weak signal prevents its refresh.
+    if (isTransientError(error) || hasErrorCode(error, 'unauthenticated')) return { status: 'queued' };
+    return { status: 'refused', errorCode: error instanceof AppError ? error.code : 'unknown' };
+  }
+}
+
+/** Sends `entry` with exponential backoff until the server answers. Resolves to null once `signal` aborts. */
+async function sendWithRetries(
+  firebase: FirebaseClient,
+  entry: OutboxEntry,
+  signal: AbortSignal,
+): Promise<Delivery | null> {
+  for (let retryCount = 0; !signal.aborted; retryCount += 1) {
+    const delivery = await sendEntry(firebase, entry);
+    if (delivery.status !== 'queued') return delivery;
+    await delay(Math.min(INITIAL_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS));
+  }
+  return null;
+}
+
+/** Sends the signed-in user's outbox one entry at a time while the phone is online. Mount it once. */
+export function useOutboxSender(): void {
+  const { firebase } = useServices();
+  const { userId } = useSession();
+  const { showMessage } = useFeedback();
+  const isOnline = useIsOnline();
+  const nextEntry = useOutboxStore(({ entries }) =>
+    findNextEntry(entries.filter((entry) => entry.userId === userId)),
+  );
+
+  useEffect(() => {
+    if (!isOnline || nextEntry === undefined) return;
+    const controller = new AbortController();
+    void sendWithRetries(firebase, nextEntry, controller.signal).then((delivery) => {
+      if (delivery === null) return;
+      setDelivery(nextEntry.requestId, delivery);
+      if (delivery.status === 'refused') showMessage('A chat message wasn’t sent.');
+    });
+    return () => controller.abort();
+  }, [firebase, isOnline, nextEntry, showMessage]);
+}

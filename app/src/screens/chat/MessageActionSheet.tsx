@@ -1,0 +1,84 @@
+import type { Message } from '@reefcall/core/groups/message';
+import type { ReactElement } from 'react';
+
+import { useModerationActions } from '../../components/moderation/useModerationActions';
+import { ActionSheet, type SheetAction } from '../../components/ui/ActionSheet';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useMemberActions } from '../../hooks/useMemberActions';
+import { useUserDisplay } from '../../hooks/useProfiles';
+import { useSession } from '../../hooks/useSession';
+import { useWriteGate } from '../../hooks/useWriteGate';
+import { useCopyText } from './useCopyText';
+
+interface MessageActionSheetProps {
+  message: Message;
+  isOrganiser: boolean;
+  onDelete: (messageId: string) => Promise<void>;
+  onDismiss: () => void;
+}
+
+export function MessageActionSheet({
+  message,
+  isOrganiser,
+  onDelete,
+  onDismiss,
+}: MessageActionSheetProps): ReactElement {
+  const { userId, blockedUserIds } = useSession();
+  const { runGatedAction } = useWriteGate();
+  const { requestConfirmation, showError, showSuccess } = useFeedback();
+  const copyText = useCopyText();
+  const author = useUserDisplay(message.userId);
+  const { removeMember } = useMemberActions(message, author.hasProfile ? author.displayName : 'this diver');
+  const moderationActions = useModerationActions({
+    targetType: 'message',
+    targetId: message.id,
+    authorId: author.hasProfile ? author.id : null,
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this message?',
+      message: 'It will be deleted for everyone in the group.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await onDelete(message.id);
+    showSuccess('Message deleted');
+  }
+
+  const copyAction: SheetAction = {
+    label: 'Copy text',
+    icon: 'content-copy',
+    onPress: () => copyText(message.text),
+  };
+  const deleteAction: SheetAction = {
+    label: 'Delete message',
+    icon: 'trash-can-outline',
+    isDestructive: true,
+    onPress: () =>
+      runGatedAction({
+        reason: 'delete this message',
+        onAllowed: () => void confirmDeletion().catch(showError),
+      }),
+  };
+  const organiserActions: SheetAction[] = isOrganiser
+    ? [
+        {
+          label: 'Remove from group',
+          icon: 'account-remove-outline',
+          isDestructive: true,
+          onPress: removeMember,
+        },
+      ]
+    : [];
+
+  function getActions(): SheetAction[] {
+    if (message.userId === userId) return [copyAction, deleteAction];
+    // A block hides the author's roster row, so this is the organiser's only way to remove them.
+    if (blockedUserIds.has(message.userId)) return [...moderationActions, ...organiserActions];
+    return [copyAction, ...moderationActions, ...(author.hasProfile ? organiserActions : [])];
+  }
+
+  return <ActionSheet visible title="Message options" actions={getActions()} onDismiss={onDismiss} />;
+}
