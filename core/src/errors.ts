@@ -17,6 +17,7 @@ export type ErrorCode =
   | 'unknown'
   // Sign-in
   | 'invalid_credentials'
+  | 'wrong_password'
   | 'email_in_use'
   | 'weak_password'
   | 'too_many_attempts'

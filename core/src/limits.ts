@@ -49,6 +49,7 @@ export const RATE_LIMITS = {
   events: { maxCount: 30, windowMs: DAY_MS },
   sites: { maxCount: 50, windowMs: DAY_MS },
   reports: { maxCount: 50, windowMs: DAY_MS },
+  exports: { maxCount: 20, windowMs: DAY_MS },
   messages: { maxCount: 60, windowMs: MINUTE_MS },
   joinsAndLeaves: { maxCount: 60, windowMs: MINUTE_MS },
   speciesSearches: { maxCount: 20, windowMs: MINUTE_MS },

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { formatCertification } from '../format/certification';
 import { useOpenContent } from '../hooks/useOpenContent';
 import { useUserDisplay } from '../hooks/useProfiles';
 import { ListRow } from './ui/ListRow';
@@ -17,13 +18,12 @@ interface UserRowProps {
 export function UserRow({ userId, subtitle, trailing, onPress }: UserRowProps): ReactElement {
   const user = useUserDisplay(userId);
   const openContent = useOpenContent();
-  const certification = user.certification ? `${user.certification} (self-stated)` : undefined;
   const openProfile = user.hasProfile ? () => openContent({ type: 'profile', id: userId }) : undefined;
 
   return (
     <ListRow
       title={user.displayName}
-      subtitle={subtitle ?? certification}
+      subtitle={subtitle ?? (user.certification && formatCertification(user.certification))}
       leading={<UserAvatar userId={userId} />}
       trailing={trailing}
       onPress={onPress ?? openProfile}

@@ -16,6 +16,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   unknown: 'Something went wrong. Try again.',
 
   invalid_credentials: 'That e-mail and password don’t match an account.',
+  wrong_password: 'That password isn’t right.',
   email_in_use: 'An account with this e-mail already exists. Sign in instead.',
   weak_password: 'Choose a stronger password.',
   too_many_attempts: 'Too many attempts. Wait a few minutes, or reset your password.',
@@ -53,6 +54,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   rate_limit_events: `You can create ${RATE_LIMITS.events.maxCount} events a day. Try again tomorrow.`,
   rate_limit_sites: `You can add ${RATE_LIMITS.sites.maxCount} sites a day. Try again tomorrow.`,
   rate_limit_reports: `You can send ${RATE_LIMITS.reports.maxCount} reports a day. Try again tomorrow.`,
+  rate_limit_exports: `You can export your data ${RATE_LIMITS.exports.maxCount} times a day. Try again tomorrow.`,
   rate_limit_messages: `You can send ${RATE_LIMITS.messages.maxCount} messages a minute. Wait a moment.`,
   rate_limit_joinsAndLeaves: `You can join or leave ${RATE_LIMITS.joinsAndLeaves.maxCount} times a minute. Wait a moment.`,
   rate_limit_speciesSearches: `You can run ${RATE_LIMITS.speciesSearches.maxCount} species searches a minute. Wait a moment, or type the name yourself.`,

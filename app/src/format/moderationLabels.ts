@@ -1,16 +1,4 @@
-import type { ReportReason, ReportTargetType } from '@reefcall/core/moderation/report';
-
-/** Each completes "Report …". */
-export const TARGET_TYPE_NOUNS: Record<ReportTargetType, string> = {
-  beacon: 'Beacon',
-  event: 'event',
-  group: 'group',
-  message: 'message',
-  profile: 'profile',
-  review: 'review',
-  sighting: 'sighting',
-  site: 'site',
-};
+import type { ModerationAction, ReportReason } from '@reefcall/core/moderation/report';
 
 export const REASON_LABELS: Record<ReportReason, string> = {
   spam: 'Spam',
@@ -18,4 +6,10 @@ export const REASON_LABELS: Record<ReportReason, string> = {
   harassment: 'Harassment',
   false_info: 'False info',
   other: 'Other',
+};
+
+export const OUTCOME_LABELS: Record<ModerationAction, string> = {
+  dismiss: 'Dismissed',
+  remove: 'Removed',
+  suspend: 'Suspended',
 };

@@ -4,6 +4,7 @@ import type { Profile } from '@reefcall/core/users/user';
 import { ANONYMOUS_NAME, fetchProfile } from '../api/publicProfiles';
 import { useServices } from '../services/appServices';
 import type { Resource } from './query/resource';
+import type { BlockOptions } from './query/useBlockFilter';
 import { useDocument, useDocuments, useLiveDocument } from './query/useDocuments';
 import { useSession } from './useSession';
 
@@ -17,9 +18,17 @@ export interface UserDisplay extends Pick<Profile, 'id' | 'displayName' | 'avata
 }
 
 /** The data is null for a removed or blocked user. A hidden profile is anonymous, with `createdAt` 0. */
-export function useProfile(userId: string | null): Resource<Profile | null> {
+export function useProfile(
+  userId: string | null,
+  options?: Pick<BlockOptions<'profiles'>, 'isBlockExempt'>,
+): Resource<Profile | null> {
   const { firebase } = useServices();
-  return useDocument({ ...PROFILE_OPTIONS, id: userId, fetchById: (id) => fetchProfile(firebase, id) });
+  return useDocument({
+    ...PROFILE_OPTIONS,
+    ...options,
+    id: userId,
+    fetchById: (id) => fetchProfile(firebase, id),
+  });
 }
 
 export function useOwnProfile(): Resource<Profile | null> {

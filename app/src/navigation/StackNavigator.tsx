@@ -83,8 +83,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="ExportData" component={ExportDataScreen} />
       <Stack.Screen name="RemoveAccount" component={RemoveAccountScreen} />
       <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-      <Stack.Screen name="Moderation" component={ModerationScreen} />
-      <Stack.Screen name="ReportCase" component={ReportCaseScreen} />
+      <Stack.Screen name="Moderation" component={ModerationScreen} initialParams={{ ignoresBlocks: true }} />
+      <Stack.Screen name="ReportCase" component={ReportCaseScreen} initialParams={{ ignoresBlocks: true }} />
     </Stack.Navigator>
   );
 }

@@ -60,8 +60,8 @@ export type StackParamList = {
   ExportData: undefined;
   RemoveAccount: undefined;
 
-  Moderation: undefined;
-  ReportCase: { caseId: string };
+  Moderation: ModerationParams | undefined;
+  ReportCase: { caseId: string } & ModerationParams;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

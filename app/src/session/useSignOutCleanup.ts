@@ -19,6 +19,11 @@ export function useSignOutCleanup(userId: string | null): void {
     resetUserStores();
     queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
     void queryClient.resetQueries();
-    void Promise.allSettled([draftFiles.deleteAllFiles(), notifications.cancelAll(), Image.clearDiskCache()]);
+    void Promise.allSettled([
+      draftFiles.deleteAllFiles(),
+      notifications.cancelAll(),
+      notifications.deletePushToken(),
+      Image.clearDiskCache(),
+    ]);
   }, [draftFiles, notifications, queryClient, userId]);
 }

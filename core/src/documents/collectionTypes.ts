@@ -1,3 +1,4 @@
+import type { AccountRemoval } from '../accountData/accountRemoval';
 import type { Beacon } from '../beacons/beacon';
 import type { FeaturedDestination } from '../discover/featured';
 import type { Boost } from '../events/boost';
@@ -15,8 +16,9 @@ import type { Sighting } from '../sightings/sighting';
 import type { Site } from '../sites/site';
 import type { Profile, UserAccount } from '../users/user';
 
-/** The document type of each collection that both the app and the server read. */
+/** The document type of each collection. The server's caches and counters are not listed. */
 export interface CollectionTypes {
+  accountRemovals: AccountRemoval;
   beacons: Beacon;
   blocks: Block;
   boosts: Boost;

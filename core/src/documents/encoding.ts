@@ -15,11 +15,15 @@ export type StoredDocument<Document> = {
     : Document[Field];
 };
 
+export function isTimestampField(field: string): boolean {
+  return TIMESTAMP_FIELD_PATTERN.test(field);
+}
+
 export function encodeDocument<Document extends object>(document: Document): StoredDocument<Document> {
   const entries = Object.entries(document)
     .filter(([field]) => field !== 'id')
     .map(([field, value]: [string, unknown]) => {
-      const isTimestamp = TIMESTAMP_FIELD_PATTERN.test(field) && typeof value === 'number';
+      const isTimestamp = isTimestampField(field) && typeof value === 'number';
       return [field, isTimestamp ? new Date(value) : value];
     });
   return Object.fromEntries(entries) as StoredDocument<Document>;
@@ -28,7 +32,7 @@ export function encodeDocument<Document extends object>(document: Document): Sto
 /** Returns a JSON-serialisable document, which the app's persisted cache requires. */
 export function decodeDocument<Document>(id: string, data: Record<string, unknown>): Document {
   const fields = mapValues(data, (value, field) =>
-    TIMESTAMP_FIELD_PATTERN.test(field) && value !== null ? (value as FirestoreTimestamp).toMillis() : value,
+    isTimestampField(field) && value !== null ? (value as FirestoreTimestamp).toMillis() : value,
   );
   return { ...fields, id } as Document;
 }

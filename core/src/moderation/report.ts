@@ -1,4 +1,4 @@
-import type { NotificationTarget } from '../notifications/notification';
+import type { ContentLink } from '../contentLink';
 
 export const REPORT_TARGET_TYPES = [
   'group',
@@ -11,6 +11,18 @@ export const REPORT_TARGET_TYPES = [
   'message',
 ] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
+
+/** What users call each target type. */
+export const TARGET_TYPE_NOUNS: Record<ReportTargetType, string> = {
+  beacon: 'Beacon',
+  event: 'event',
+  group: 'group',
+  message: 'message',
+  profile: 'profile',
+  review: 'review',
+  sighting: 'sighting',
+  site: 'site',
+};
 
 export const REPORT_REASONS = ['spam', 'unsafe', 'harassment', 'false_info', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
@@ -32,11 +44,11 @@ export interface ContentSnapshot {
   photoUrl: string | null;
 }
 
-/** `reports/{caseId}_{reporterId}`. */
+/** `reports/{id}`. `reporterId` and `authorId` become null when that user removes the account. */
 export interface Report extends ReportTarget {
   id: string;
   caseId: string;
-  reporterId: string;
+  reporterId: string | null;
   authorId: string | null;
   reason: ReportReason;
   details: string;
@@ -48,10 +60,12 @@ export interface Report extends ReportTarget {
 /** `reportCases/{id}`: the reports on one target that are resolved together. One row of the queue. */
 export interface ReportCase extends ReportTarget {
   id: string;
+  /** Equal for all cases on one target. The dates of a weekly series are one target. */
+  targetKey: string;
   authorId: string | null;
   snapshot: ContentSnapshot;
   /** The screen that shows the live content. */
-  link: NotificationTarget;
+  link: ContentLink;
   reasons: ReportReason[];
   reportCount: number;
   isUrgent: boolean;
@@ -60,4 +74,9 @@ export interface ReportCase extends ReportTarget {
   resolvedBy: string | null;
   resolvedAt: number | null;
   createdAt: number;
+}
+
+/** An urgent case is at the head of the queue. */
+export function isUrgentReason(reason: ReportReason): boolean {
+  return reason === 'unsafe' || reason === 'harassment';
 }

@@ -24,14 +24,19 @@ export function requireIdToken(_services: ServerServices, caller: Caller | null)
 }
 
 /** Reads `users/{uid}` on every call, because a removed user's ID token stays valid for an hour. */
+export async function requireAccount(services: ServerServices, caller: Caller | null): Promise<UserAccount> {
+  const { id } = requireIdToken(services, caller);
+  const user = (await services.collections.users.doc(id).get()).data();
+  if (user === undefined) throw new AppError('account_missing', `users/${id} does not exist`);
+  return user;
+}
+
 export async function requireActiveUser(
   services: ServerServices,
   caller: Caller | null,
 ): Promise<UserAccount> {
-  const { id } = requireIdToken(services, caller);
-  const user = (await services.collections.users.doc(id).get()).data();
-  if (user === undefined) throw new AppError('account_missing', `users/${id} does not exist`);
-  if (user.suspended) throw new AppError('account_suspended', `users/${id} has suspended=true`);
+  const user = await requireAccount(services, caller);
+  if (user.suspended) throw new AppError('account_suspended', `users/${user.id} has suspended=true`);
   return user;
 }
 

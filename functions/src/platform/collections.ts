@@ -19,6 +19,7 @@ export function getTypedCollection<Document extends object>(
 
 export function createCollections(firestore: Firestore): Collections {
   return {
+    accountRemovals: getTypedCollection(firestore, 'accountRemovals'),
     beacons: getTypedCollection(firestore, 'beacons'),
     blocks: getTypedCollection(firestore, 'blocks'),
     boosts: getTypedCollection(firestore, 'boosts'),

@@ -4,11 +4,10 @@ import {
   reportFormSchema,
   type ReportFormValues,
 } from '@reefcall/core/moderation/contracts';
-import type { ReportTarget } from '@reefcall/core/moderation/report';
+import { TARGET_TYPE_NOUNS, type ReportTarget } from '@reefcall/core/moderation/report';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { TARGET_TYPE_NOUNS } from '../../format/moderationLabels';
 import { useCallable } from '../../hooks/query/useCallable';
 import { useBlockActions } from '../../hooks/useBlockActions';
 import { AppText } from '../ui/AppText';

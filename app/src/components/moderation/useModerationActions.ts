@@ -1,6 +1,6 @@
+import { TARGET_TYPE_NOUNS } from '@reefcall/core/moderation/report';
 import { useContext } from 'react';
 
-import { TARGET_TYPE_NOUNS } from '../../format/moderationLabels';
 import { useBlockActions } from '../../hooks/useBlockActions';
 import { useSession } from '../../hooks/useSession';
 import { useWriteGate } from '../../hooks/useWriteGate';

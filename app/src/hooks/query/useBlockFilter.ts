@@ -1,8 +1,7 @@
-import { NavigationRouteContext } from '@react-navigation/native';
 import type { CollectionName, CollectionTypes } from '@reefcall/core/documents/collectionTypes';
 import { getAuthorId, isAffectedByBlocks } from '@reefcall/core/moderation/authorship';
-import { useContext } from 'react';
 
+import { useIgnoresBlocks } from '../useIgnoresBlocks';
 import { useSession } from '../useSession';
 import { mapResource, type Resource } from './resource';
 
@@ -15,12 +14,6 @@ export interface BlockOptions<Name extends CollectionName> {
 interface BlockFilter<Document> {
   filterList: (resource: Resource<Document[]>) => Resource<Document[]>;
   filterDocument: (resource: Resource<Document | null>) => Resource<Document | null>;
-}
-
-/** True on a screen that a moderator opened from Moderation. */
-function useIgnoresBlocks(): boolean {
-  const params: { ignoresBlocks?: boolean } | undefined = useContext(NavigationRouteContext)?.params;
-  return useSession().account?.isModerator === true && params?.ignoresBlocks === true;
 }
 
 /**

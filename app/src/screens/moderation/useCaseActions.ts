@@ -1,0 +1,68 @@
+import { resolveReportContract, undoResolutionContract } from '@reefcall/core/moderation/contracts';
+import { TARGET_TYPE_NOUNS, type ModerationAction, type ReportCase } from '@reefcall/core/moderation/report';
+import { useQueryClient } from '@tanstack/react-query';
+
+import { OUTCOME_LABELS } from '../../format/moderationLabels';
+import { removePagedItem } from '../../hooks/query/cachedLists';
+import { useCallable } from '../../hooks/query/useCallable';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useWriteGate } from '../../hooks/useWriteGate';
+
+interface CaseActions {
+  resolveCase: (action: ModerationAction) => void;
+  undoResolution: () => void;
+  isWorking: boolean;
+}
+
+/** The case leaves its list at once, so a moderator never waits between cases. A failure restores it. */
+export function useCaseActions({ id: caseId, targetType }: ReportCase): CaseActions {
+  const queryClient = useQueryClient();
+  const { runGatedAction } = useWriteGate();
+  const { requestConfirmation, showError, showMessage, showSuccess } = useFeedback();
+  const resolveMutation = useCallable(resolveReportContract, ['reportCases', `${targetType}s`]);
+  const undoMutation = useCallable(undoResolutionContract, ['reportCases', `${targetType}s`]);
+  const noun = TARGET_TYPE_NOUNS[targetType];
+
+  function confirmAction(action: ModerationAction): Promise<boolean> {
+    if (action === 'dismiss') return Promise.resolve(true);
+    const prompt =
+      action === 'remove'
+        ? {
+            title: `Remove this ${noun}?`,
+            message: 'Only its author and moderators will see it.',
+            confirmLabel: 'Remove',
+          }
+        : {
+            title: 'Suspend the author?',
+            message: `This also removes the ${noun}. The author can browse, but can’t post or join.`,
+            confirmLabel: 'Suspend',
+          };
+    return requestConfirmation({ ...prompt, isDestructive: true });
+  }
+
+  async function sendUndo(): Promise<void> {
+    removePagedItem(queryClient, 'reportCases', caseId);
+    await undoMutation.mutateAsync({ caseId });
+    showSuccess('Undone. It’s back in the queue.');
+  }
+
+  async function sendResolution(action: ModerationAction): Promise<void> {
+    if (!(await confirmAction(action))) return;
+    removePagedItem(queryClient, 'reportCases', caseId);
+    await resolveMutation.mutateAsync({ caseId, action });
+    showMessage(OUTCOME_LABELS[action], { label: 'Undo', onPress: () => runModeratorAction(sendUndo) });
+  }
+
+  function runModeratorAction(sendRequest: () => Promise<void>): void {
+    runGatedAction({ reason: 'moderate', onAllowed: () => void sendRequest().catch(showError) });
+  }
+
+  return {
+    resolveCase: (action) => runModeratorAction(() => sendResolution(action)),
+    undoResolution: () => runModeratorAction(sendUndo),
+    // The list recycles a row for the next case while this request is still pending.
+    isWorking: [resolveMutation, undoMutation].some(
+      ({ isPending, variables }) => isPending && variables.caseId === caseId,
+    ),
+  };
+}

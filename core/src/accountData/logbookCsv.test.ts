@@ -1,0 +1,44 @@
+import Papa from 'papaparse';
+
+import type { Sighting } from '../sightings/sighting';
+import { formatLogbookCsv } from './logbookCsv';
+
+const SIGHTING = {
+  photoUrl: 'photo.jpg',
+  taxonId: 0,
+  taxonName: 'Octopus',
+  lat: -8.5,
+  lng: 115,
+  seenAt: 0,
+  note: '',
+};
+
+function exportRow(overrides: Partial<Sighting>) {
+  const csv = formatLogbookCsv(
+    [{ ...SIGHTING, ...overrides } as Sighting],
+    (path) => `https://photos/${path}`,
+  );
+  return Papa.parse<Record<string, string>>(csv, { header: true }).data[0];
+}
+
+it.each(['=SUM(A1:A9)', '+1', '-1', '@A1', '=A1\n+A2'])('keeps the note %j as text', (note) => {
+  expect(exportRow({ note }).Note).toBe(`'${note}`);
+});
+
+it('keeps commas, quotes, accents and line breaks in a note', () => {
+  const note = 'Très "curious",\nthen gone';
+
+  expect(exportRow({ note }).Note).toBe(note);
+});
+
+it('keeps a negative latitude as a number', () => {
+  expect(exportRow({ lat: -8.5 }).Latitude).toBe('-8.5');
+});
+
+it('leaves the taxon id of a free-text name empty', () => {
+  expect(exportRow({ taxonId: 0 })['iNaturalist taxon id']).toBe('');
+});
+
+it('writes only the header for an empty logbook', () => {
+  expect(formatLogbookCsv([], String)).toMatch(/^\uFEFFDate,.*,Photo$/);
+});
