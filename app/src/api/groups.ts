@@ -3,6 +3,7 @@ import type { GeohashRange } from '@reefcall/core/map/geohashRanges';
 import { query, where, type Query } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
+import { fetchAllPages } from './fetchAllPages';
 import { getCollection } from './firestore';
 import { fetchPage, type Cursor, type Page } from './paging';
 
