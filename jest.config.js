@@ -76,7 +76,7 @@ module.exports = {
     createProject('app', createPhoneConfig(iosPreset), 'app/**/*.test.{ts,tsx}'),
     createProject('rules', serverConfig, 'test/rules/**/*.test.ts'),
     createProject('functions', serverConfig, 'test/{functions,scripts}/**/*.test.ts'),
-    createProject('screens', createAppConfig(iosPreset), 'test/screens/**/*.test.{ts,tsx}'),
+    createProject('screens', createAppConfig(iosPreset), 'test/{api,dev,screens}/**/*.test.{ts,tsx}'),
     createProject('acceptance-ios', createAppConfig(iosPreset), 'test/acceptance/*.test.tsx'),
     createProject('acceptance-android', createAppConfig(androidPreset), 'test/acceptance/*.test.tsx'),
   ],

@@ -67,10 +67,14 @@ export async function startEmulatorStack(portOffset: number, host = LOOPBACK_HOS
 
 /** Reuses the stack that runs on `portOffset`, or starts one. `stop` leaves a reused stack running. */
 export async function ensureEmulatorStack(portOffset: number): Promise<Stoppable> {
-  if (!(await isPortInUse(getEmulatorPorts(portOffset).storage))) return startEmulatorStack(portOffset);
+  if (!(await isStackRunning(portOffset))) return startEmulatorStack(portOffset);
 
   await waitUntil('the emulators are ready', () => isStackReady(portOffset), READY_TIMEOUT_MS);
   return { stop: () => Promise.resolve() };
+}
+
+export function isStackRunning(portOffset: number): Promise<boolean> {
+  return isPortInUse(getEmulatorPorts(portOffset).storage);
 }
 
 function isStackReady(portOffset: number): boolean {

@@ -1,5 +1,5 @@
 import { DEV_PROJECT_ID, getEmulatorPorts } from '../emulatorPorts';
-import { LOOPBACK_HOST } from './ports';
+import { sendEmulatorRequest } from './sendEmulatorRequest';
 import { bundleDevFunctions, getStackLogPath, readStackLog } from './stackFiles';
 
 type BackendList = {
@@ -18,12 +18,28 @@ export function assertFunctionsLoaded(portOffset: number): void {
 
 /** Rebundles the functions of a running stack and, if they changed, has the emulator load them again. */
 export async function reloadFunctions(portOffset: number): Promise<void> {
-  if (await bundleDevFunctions(portOffset)) {
-    // The hub answers this request after it has reloaded all function definitions.
-    const hubOrigin = `http://${LOOPBACK_HOST}:${getEmulatorPorts(portOffset).hub}`;
-    await fetch(`${hubOrigin}/functions/enableBackgroundTriggers`, { method: 'PUT' });
-  }
+  if (await bundleDevFunctions(portOffset)) await setTriggersEnabled(portOffset, true);
   assertFunctionsLoaded(portOffset);
+}
+
+/** Runs `action` so that none of its writes fires a trigger. */
+export async function runWithoutTriggers<Result>(
+  portOffset: number,
+  action: () => Promise<Result>,
+): Promise<Result> {
+  await setTriggersEnabled(portOffset, false);
+  try {
+    return await action();
+  } finally {
+    await setTriggersEnabled(portOffset, true);
+    await waitForQueuedFunctions(portOffset);
+  }
+}
+
+/** Enabling the triggers also reloads the bundle, and the hub answers when that is complete. */
+async function setTriggersEnabled(portOffset: number, isEnabled: boolean): Promise<void> {
+  const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
+  await sendEmulatorRequest(getEmulatorPorts(portOffset).hub, 'PUT', `/functions/${action}`);
 }
 
 /**
@@ -31,11 +47,11 @@ export async function reloadFunctions(portOffset: number): Promise<void> {
  * The emulator serves requests in sequence, so it answers a CORS preflight only after them.
  */
 export async function waitForQueuedFunctions(portOffset: number): Promise<void> {
-  const origin = `http://${LOOPBACK_HOST}:${getEmulatorPorts(portOffset).functions}`;
-  const { backends } = (await (await fetch(`${origin}/backends`)).json()) as BackendList;
+  const port = getEmulatorPorts(portOffset).functions;
+  const { backends } = JSON.parse(await sendEmulatorRequest(port, 'GET', '/backends')) as BackendList;
   const callable = backends
     .flatMap((backend) => backend.functionTriggers)
     .find((entry) => entry.httpsTrigger);
   if (!callable) return;
-  await fetch(`${origin}/${DEV_PROJECT_ID}/${callable.region}/${callable.name}`, { method: 'OPTIONS' });
+  await sendEmulatorRequest(port, 'OPTIONS', `/${DEV_PROJECT_ID}/${callable.region}/${callable.name}`);
 }

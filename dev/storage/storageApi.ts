@@ -1,46 +1,52 @@
-import { randomUUID } from 'node:crypto';
+import { memoize } from 'es-toolkit';
 
-import { parseMultipartUpload, type Upload } from './parseMultipartUpload';
+import { Bucket } from './bucket';
+import {
+  createJsonResponse,
+  NOT_FOUND_RESPONSE,
+  type StorageRequest,
+  type StorageResponse,
+} from './messages';
+import { handleUpload } from './uploads';
 
-type StorageRequest = { method: string; url: URL; contentType: string; body: Buffer };
-type StorageResponse = { status: number; contentType: string; body: Buffer | string };
-type StoredObject = Upload & { bucket: string; name: string; timeCreated: string; downloadTokens: string };
-type Bucket = { name: string; objects: Map<string, StoredObject> };
+/** The client SDK and firebase-admin put different prefixes before `/b/{bucket}/o/{object}`. */
+const PATH_PATTERN = /\/b\/([^/]+)\/o(?:\/([^/]+))?(?:\/rewriteTo\/b\/\1\/o\/([^/]+))?$/;
 
-/** The client SDK and firebase-admin use different prefixes before `/b/{bucket}/o/{object}`. */
-const RESOURCE_PATTERN = /\/b\/([^/]+)\/o(?:\/(.+))?$/;
+const DEFAULT_PAGE_SIZE = 1000;
 
-const NOT_FOUND = createJsonResponse({ error: { code: 404, message: 'Not Found.' } }, 404);
-
-/** Implements multipart upload, metadata, download, list and delete for the client SDK and firebase-admin. */
+/** Implements upload, metadata, download, list, delete, and copy within a bucket. */
 export function createStorageApi(): (request: StorageRequest) => StorageResponse {
-  const buckets = new Map<string, Bucket>();
+  const getBucket = memoize((name: string) => new Bucket(name));
 
   return (request) => {
     if (request.method === 'OPTIONS') return createJsonResponse({});
-    const [, bucketName, encodedObjectName] = RESOURCE_PATTERN.exec(request.url.pathname) ?? [];
-    if (!bucketName) return NOT_FOUND;
+    const segments = PATH_PATTERN.exec(request.url.pathname)?.slice(1) ?? [];
+    const [bucketName, objectName, copyName] = segments.map(
+      (segment) => segment && decodeURIComponent(segment),
+    );
+    if (!bucketName) return NOT_FOUND_RESPONSE;
 
-    const bucket = buckets.get(bucketName) ?? { name: bucketName, objects: new Map() };
-    buckets.set(bucketName, bucket);
-    return encodedObjectName
-      ? handleObjectRequest(bucket, decodeURIComponent(encodedObjectName), request)
-      : handleBucketRequest(bucket, request);
+    const bucket = getBucket(bucketName);
+    if (!objectName) return handleBucketRequest(bucket, request);
+    return copyName
+      ? copyObject(bucket, objectName, copyName)
+      : handleObjectRequest(bucket, objectName, request);
   };
 }
 
 function handleBucketRequest(bucket: Bucket, request: StorageRequest): StorageResponse {
   switch (request.method) {
     case 'POST':
-      return createJsonResponse(getMetadata(storeObject(bucket, request)));
+      return handleUpload(bucket, request);
     case 'GET': {
-      const prefix = request.url.searchParams.get('prefix') ?? '';
-      const objects = [...bucket.objects.values()].filter(({ name }) => name.startsWith(prefix));
-      return createJsonResponse({ items: objects.map(getMetadata) });
+      const { prefix = '', pageToken = '', maxResults } = Object.fromEntries(request.url.searchParams);
+      return createJsonResponse(
+        bucket.listObjects(prefix, pageToken, Number(maxResults ?? DEFAULT_PAGE_SIZE)),
+      );
     }
     // Not part of the Cloud Storage API: empties the bucket between tests.
     case 'DELETE':
-      bucket.objects.clear();
+      bucket.objectsByName.clear();
       return createJsonResponse({});
     default:
       throw new Error(`Method ${request.method} is not implemented for buckets.`);
@@ -48,41 +54,24 @@ function handleBucketRequest(bucket: Bucket, request: StorageRequest): StorageRe
 }
 
 function handleObjectRequest(bucket: Bucket, name: string, request: StorageRequest): StorageResponse {
-  const object = bucket.objects.get(name);
-  if (!object) return NOT_FOUND;
+  const object = bucket.objectsByName.get(name);
+  if (!object) return NOT_FOUND_RESPONSE;
 
   switch (request.method) {
     case 'GET':
       return request.url.searchParams.get('alt') === 'media'
-        ? { status: 200, contentType: object.contentType, body: object.content }
-        : createJsonResponse(getMetadata(object));
+        ? { status: 200, headers: { 'Content-Type': object.contentType }, body: object.content }
+        : createJsonResponse(object.metadata);
     case 'DELETE':
-      bucket.objects.delete(name);
+      bucket.objectsByName.delete(name);
       return createJsonResponse({});
     default:
       throw new Error(`Method ${request.method} is not implemented for objects.`);
   }
 }
 
-function storeObject(bucket: Bucket, request: StorageRequest): StoredObject {
-  const name = request.url.searchParams.get('name');
-  if (!name) throw new Error('The query parameter "name" is required.');
-
-  const object = {
-    ...parseMultipartUpload(request.contentType, request.body),
-    bucket: bucket.name,
-    name,
-    timeCreated: new Date().toISOString(),
-    downloadTokens: randomUUID(),
-  };
-  bucket.objects.set(name, object);
-  return object;
-}
-
-function getMetadata({ content, ...metadata }: StoredObject): object {
-  return { ...metadata, size: String(content.length), updated: metadata.timeCreated };
-}
-
-function createJsonResponse(value: object, status = 200): StorageResponse {
-  return { status, contentType: 'application/json', body: JSON.stringify(value) };
+function copyObject(bucket: Bucket, sourceName: string, copyName: string): StorageResponse {
+  const source = bucket.objectsByName.get(sourceName);
+  if (!source) return NOT_FOUND_RESPONSE;
+  return createJsonResponse({ done: true, resource: bucket.saveObject(copyName, source) });
 }

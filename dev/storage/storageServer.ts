@@ -12,14 +12,15 @@ export async function startStorageServer(host: string, port: number): Promise<St
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Access-Control-Allow-Methods', '*');
     response.setHeader('Access-Control-Allow-Headers', '*, Authorization');
+    response.setHeader('Access-Control-Expose-Headers', '*');
     try {
-      const { status, contentType, body } = handleRequest({
+      const { status, headers, body } = handleRequest({
         method: request.method ?? 'GET',
-        url: new URL(request.url ?? '/', 'http://storage'),
-        contentType: request.headers['content-type'] ?? '',
+        url: new URL(request.url ?? '/', `http://${request.headers.host}`),
+        headers: request.headers,
         body: await buffer(request),
       });
-      response.writeHead(status, { 'Content-Type': contentType }).end(body);
+      response.writeHead(status, headers).end(body);
     } catch (error) {
       response.writeHead(400, { 'Content-Type': 'text/plain' }).end(String(error));
     }

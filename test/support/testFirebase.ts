@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { getEmulatorAdminApp } from '../../dev/emulatorAdminApp';
 import { DEV_PROJECT_ID } from '../../dev/emulatorPorts';
 import { clearEmulatorData } from '../../dev/launcher/clearEmulatorData';
-import { waitForQueuedFunctions } from '../../dev/launcher/functionsEmulator';
+import { runWithoutTriggers, waitForQueuedFunctions } from '../../dev/launcher/functionsEmulator';
 import { getWorkerPortOffset } from './workerPortOffset';
 
 let projectId = DEV_PROJECT_ID;
@@ -32,6 +32,11 @@ export function getTestAuth() {
 
 export function clearTestData() {
   return clearEmulatorData(getWorkerPortOffset(), projectId);
+}
+
+/** Runs `seedData` with the triggers disabled. It takes seconds, so it suits only bulk data. */
+export function seedWithoutTriggers<Result>(seedData: () => Promise<Result>) {
+  return projectId === DEV_PROJECT_ID ? runWithoutTriggers(getWorkerPortOffset(), seedData) : seedData();
 }
 
 /** Resolves once the Functions emulator has run the triggers that it has received. */

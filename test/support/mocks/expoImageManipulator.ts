@@ -1,4 +1,4 @@
-import { devicePhotos } from '../device/photos';
+import { devicePhotos, type SaveOptions } from '../device/photos';
 
 type Size = { width: number; height: number };
 
@@ -8,8 +8,12 @@ function createImage(size: Size) {
   return {
     ...size,
     release: () => undefined,
-    async saveAsync({ format }: { format?: string } = {}) {
-      const image = { ...size, format, uri: `file:///cache/image-${devicePhotos.savedImages.length}.jpg` };
+    async saveAsync(options?: SaveOptions) {
+      const image = {
+        ...size,
+        ...options,
+        uri: `file:///cache/image-${devicePhotos.savedImages.length}.jpg`,
+      };
       devicePhotos.savedImages.push(image);
       return image;
     },

@@ -4,9 +4,16 @@ function createResult(assets: ImageFile[]) {
   return assets.length === 0 ? { canceled: true, assets: null } : { canceled: false, assets };
 }
 
-export async function requestCameraPermissionsAsync() {
-  const granted = devicePhotos.isCameraAllowed;
+function createPermissionResponse(granted: boolean) {
   return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted, expires: 'never' };
+}
+
+export async function requestCameraPermissionsAsync() {
+  return createPermissionResponse(devicePhotos.isCameraAllowed);
+}
+
+export async function requestMediaLibraryPermissionsAsync() {
+  return createPermissionResponse(devicePhotos.isLibraryAllowed);
 }
 
 export async function launchImageLibraryAsync({ selectionLimit }: { selectionLimit?: number } = {}) {
