@@ -1,14 +1,9 @@
 import { getEmulatorAdminApp } from '../emulatorAdminApp';
-import { DEV_PROJECT_ID } from '../emulatorPorts';
 import { createDevServerServices } from '../fakes/createDevServerServices';
 import { seedDevData } from '../seed';
-import { clearEmulatorData } from './clearEmulatorData';
-import { runWithoutTriggers } from './functionsEmulator';
+import { resetStack } from './resetStack';
 
-/** Replaces all data of the stack on `portOffset` with the seed, which writes its own derived fields. */
+/** Replaces all data of the stack with the seed. No trigger fires: the seed writes its own derived fields. */
 export function reseedStack(portOffset: number): Promise<void> {
-  return runWithoutTriggers(portOffset, async () => {
-    await clearEmulatorData(portOffset, DEV_PROJECT_ID);
-    await seedDevData(createDevServerServices(getEmulatorAdminApp(portOffset)));
-  });
+  return resetStack(portOffset, () => seedDevData(createDevServerServices(getEmulatorAdminApp(portOffset))));
 }

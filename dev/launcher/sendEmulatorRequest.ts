@@ -1,10 +1,19 @@
 import { LOOPBACK_HOST } from './ports';
 
 /** Sends a request to the emulator on `port` and returns the response body. Rejects on an error status. */
-export async function sendEmulatorRequest(port: number, method: string, path: string): Promise<string> {
+export async function sendEmulatorRequest(
+  port: number,
+  method: string,
+  path: string,
+  requestBody?: object,
+): Promise<string> {
   const url = `http://${LOOPBACK_HOST}:${port}${path}`;
   // A kept-alive socket goes stale unnoticed while Jest blocks the event loop to load the app.
-  const response = await fetch(url, { method, headers: { Connection: 'close' } });
+  const response = await fetch(url, {
+    method,
+    headers: { Connection: 'close' },
+    body: JSON.stringify(requestBody),
+  });
   const body = await response.text();
   if (!response.ok) throw new Error(`${method} ${url} returned status ${response.status}: ${body}`);
   return body;

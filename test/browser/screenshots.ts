@@ -13,6 +13,7 @@ import { reloadFunctions } from '../../dev/launcher/functionsEmulator';
 import { ensurePreviewServer } from '../../dev/launcher/metro';
 import { getPortOffset } from '../../dev/launcher/ports';
 import { reseedStack } from '../../dev/launcher/reseedStack';
+import { uploadRules } from '../../dev/launcher/resetStack';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { runCommand } from '../../scripts/runCommand';
 import { captureScene } from './captureScene';
@@ -52,7 +53,7 @@ function findScenes(pattern: RegExp) {
 }
 
 async function prepareStack(portOffset: number) {
-  await reloadFunctions(portOffset);
+  await Promise.all([uploadRules(portOffset), reloadFunctions(portOffset)]);
   const { users } = createDevServerServices(getEmulatorAdminApp(portOffset)).collections;
   const isSeeded = (await users.doc(TEST_LOGINS.diver.userId).get()).exists;
   if (!isSeeded) await reseedStack(portOffset);
