@@ -21,8 +21,9 @@ const ENTRY_PATTERNS: Record<SiteEntry, RegExp> = {
 
 function splitList(text: string): string[] {
   return text
+    .normalize('NFKC')
     .toLowerCase()
-    .replace(/(?<=^\d)[.,]0+$/, '')
+    .replace(/[.,]0*$/, '')
     .split(/[;:,/&–-]|\b(?:or|and|to)\b/)
     .map((item) => item.trim());
 }

@@ -32,7 +32,11 @@ function getUnitSystem(unit: string | undefined): UnitSystem {
 
 /** Returns the depths in a value, range or list, in metres. An unreadable depth is NaN. */
 function parseDepthList(text: string, columnUnit: string | undefined): number[] {
-  const items = text.toLowerCase().replace(QUALIFIER_PATTERN, '').split(LIST_SEPARATOR_PATTERN);
+  const items = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(QUALIFIER_PATTERN, '')
+    .split(LIST_SEPARATOR_PATTERN);
   const matches = items.map((item) => DEPTH_PATTERN.exec(item));
   const sharedUnit = matches.findLast((match) => match?.[2])?.[2] ?? columnUnit;
   return matches.map((match) =>

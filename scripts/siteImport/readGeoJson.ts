@@ -1,12 +1,12 @@
 import type { Position } from '@reefcall/core/geo/position';
 import { wrapLongitude } from '@reefcall/core/map/bounds';
+import { parseDecimal } from '@reefcall/core/text/parseDecimal';
 import { meanBy, omit, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { collectValues, type SourceFile, type SourceRecord } from './sourceRecord';
 
 const featureSchema = z.object({
-  type: z.literal('Feature'),
   id: z.union([z.string(), z.number()]).nullish(),
   properties: z.record(z.string(), z.unknown()).nullish(),
   geometry: z.object({ coordinates: z.array(z.unknown()).optional() }).nullish(),
@@ -17,7 +17,8 @@ const collectionSchema = z.object({
   attribution: z.string().optional(),
 });
 
-const vertexSchema = z.tuple([z.number(), z.number()], z.unknown());
+const degreesSchema = z.number().or(z.string().transform(parseDecimal).pipe(z.number()));
+const vertexSchema = z.tuple([degreesSchema, degreesSchema], z.unknown());
 
 /** In OpenStreetMap these are a right of way and a storey, not an entry type and a difficulty. */
 const UNRELATED_OSM_TAGS = ['access', 'level'];

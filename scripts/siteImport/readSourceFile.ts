@@ -14,7 +14,9 @@ export function readSourceFile(filePath: string): SourceFile {
       throw new Error(`the file is larger than the limit of ${MAX_FILE_SIZE_MB} MB; split it`);
     }
     const text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(filePath));
-    return /^\s*(\[\s*)?\{/.test(text) ? readGeoJson(text) : readCsv(text);
+    if (text.trim() === '') throw new Error('the file is empty');
+    const isJson = /json$/i.test(filePath) || text.trimStart().startsWith('{');
+    return isJson ? readGeoJson(text) : readCsv(text);
   } catch (error) {
     throw new Error(`Cannot import ${filePath}: ${(error as Error).message}`, { cause: error });
   }

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import type { Position } from '@reefcall/core/geo/position';
 import { getSearchWords } from '@reefcall/core/text/searchTerms';
 import { memoize } from 'es-toolkit';
@@ -58,13 +60,21 @@ export const FIELD_KEYS = {
 /** What spreadsheets and databases write in place of a missing value. */
 const MISSING_VALUE_PATTERN = /^(|[-–—?]+|#?n\/?a|null|none|nan|unknown|\\N)$/i;
 
+const CONTROL_CHARACTER_PATTERN = /(?!\s)\p{Cc}/gu;
+const EXPONENT_NUMBER_PATTERN = /^-?\d([.,]\d+)?e[+-]\d+$/i;
+
 /** Returns "maxdepthm" for "Max depth (m)", "max_depth_m" and "maxDepthM". */
 export const normalizeKey = memoize((key: string): string => getSearchWords(key).join(''));
+
+function cleanValue(value: string): string {
+  const text = stripVTControlCharacters(value).replace(CONTROL_CHARACTER_PATTERN, '').trim();
+  return EXPONENT_NUMBER_PATTERN.test(text) ? String(Number(text.replace(',', '.'))) : text;
+}
 
 export function collectValues(entries: [key: string, value: string][]): Map<string, string> {
   const values = new Map<string, string>();
   for (const [key, value] of entries) {
-    const text = value.trim();
+    const text = cleanValue(value);
     if (!MISSING_VALUE_PATTERN.test(text)) values.set(normalizeKey(key), text);
   }
   return values;

@@ -27,11 +27,12 @@ const MINUTES_PER_DEGREE = 60;
 function normalizeText(text: string): string {
   return text
     .toUpperCase()
-    .replace(/\b(LATITUDE|LONGITUDE|LAT|LONG?|LNG)\b[.:=]?|[()]/g, ' ')
+    .replace(/\b(LATITUDE|LONGITUDE|LAT|LONG?|LNG)\b[.:=]?/g, ' ')
     .replace(/[º˚*]|DEG/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
     .replace(/[−–]/g, '-')
+    .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -78,7 +79,7 @@ export function parseCoordinate(text: string, axis: Axis): number | null {
  * unless `text` has exactly one reading. It does not check the range.
  */
 export function parsePosition(text: string): Position | null {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeText(text).replace(/^\((.*)\)$/, '$1');
   const isSingleDecimal = /^[+-]?\d+,\d+$/.test(normalizedText);
   if (isSingleDecimal) return null;
 
