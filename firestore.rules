@@ -44,6 +44,11 @@ service cloud.firestore {
       return content.hidden == false || isUser(content[authorField]) || isModerator();
     }
 
+    // `exists` fails unless the query names one parent, for a moderator too.
+    function canReadParent(collection, id, authorField) {
+      return exists(getPath(collection, id)) && canRead(getData(collection, id), authorField);
+    }
+
     // Deleting a missing document is a retry, and changes nothing.
     function canDelete() {
       return request.auth != null
@@ -196,7 +201,7 @@ service cloud.firestore {
 
     // A query must name one eventId or the caller's userId, so nobody can list where another user will be.
     match /rsvps/{rsvpId} {
-      allow read: if isUser(resource.data.userId) || canRead(getData('events', resource.data.eventId), 'organiserId');
+      allow read: if isUser(resource.data.userId) || canReadParent('events', resource.data.eventId, 'organiserId');
     }
 
     match /boosts/{boostId} {
@@ -211,7 +216,7 @@ service cloud.firestore {
 
     // A query must name one groupId or the caller's userId.
     match /memberships/{membershipId} {
-      allow read: if isUser(resource.data.userId) || canRead(getData('groups', resource.data.groupId), 'ownerId');
+      allow read: if isUser(resource.data.userId) || canReadParent('groups', resource.data.groupId, 'ownerId');
     }
 
     match /groupBans/{banId} {

@@ -3,6 +3,7 @@ import type { ServerServices } from '@reefcall/functions/services';
 import { seedBeacons } from './seedBeacons';
 import { seedEvents } from './seedEvents';
 import { seedGroups } from './seedGroups';
+import { seedReports } from './seedReports';
 import { seedReviews } from './seedReviews';
 import { seedSites } from './seedSites';
 import { seedUsers } from './seedUsers';
@@ -15,4 +16,5 @@ export async function seedDevData(services: ServerServices): Promise<void> {
   await seedEvents(services);
   await seedBeacons(services);
   await seedReviews(services);
+  await seedReports(services);
 }

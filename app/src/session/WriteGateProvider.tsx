@@ -1,18 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import { REQUEST_TIMEOUT_MS } from '@reefcall/core/limits';
 import { onlineManager } from '@tanstack/react-query';
-import { useLayoutEffect, useMemo, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 
 import { ERROR_MESSAGES } from '../format/errorMessages';
 import { useFeedback } from '../hooks/useFeedback';
 import { useSession } from '../hooks/useSession';
 import { WriteGateContext, type GatedAction, type WriteGate } from '../hooks/useWriteGate';
-import { getGateStep } from './gateStep';
+import { getGateStep, type GateStep } from './gateStep';
+
+const RESUMABLE_STEPS: GateStep[] = ['sign_in', 'account_loading', 'safety_notice'];
 
 export function WriteGateProvider({ children }: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
   const { showMessage } = useFeedback();
   const session = useSession();
   const pendingAction = useRef<GatedAction | null>(null);
+  const [isAwaitingAccount, setIsAwaitingAccount] = useState(false);
 
   // A callback created before sign-in must see the session after it.
   const latestSession = useRef(session);
@@ -24,7 +36,8 @@ export function WriteGateProvider({ children }: PropsWithChildren): ReactElement
     function runGatedAction(action: GatedAction): void {
       const { userId } = latestSession.current;
       const step = getGateStep(action, latestSession.current, onlineManager.isOnline());
-      pendingAction.current = step === 'sign_in' || step === 'safety_notice' ? action : null;
+      pendingAction.current = RESUMABLE_STEPS.includes(step) ? action : null;
+      setIsAwaitingAccount(step === 'account_loading');
 
       switch (step) {
         case 'offline':
@@ -32,7 +45,7 @@ export function WriteGateProvider({ children }: PropsWithChildren): ReactElement
         case 'sign_in':
           return navigation.navigate('SignIn', { reason: action.reason });
         case 'account_loading':
-          return showMessage('Your account is still loading. Try again in a moment.');
+          return;
         case 'suspended':
           return showMessage(ERROR_MESSAGES.account_suspended);
         case 'safety_notice':
@@ -52,6 +65,19 @@ export function WriteGateProvider({ children }: PropsWithChildren): ReactElement
 
     return { runGatedAction, resumePendingAction, discardPendingAction };
   }, [navigation, showMessage]);
+
+  const hasAccount = Boolean(session.account);
+  useEffect(() => {
+    if (!isAwaitingAccount) return undefined;
+    if (hasAccount) return gate.resumePendingAction();
+
+    const timer = setTimeout(() => {
+      setIsAwaitingAccount(false);
+      gate.discardPendingAction();
+      showMessage(ERROR_MESSAGES.timeout);
+    }, REQUEST_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [gate, hasAccount, isAwaitingAccount, showMessage]);
 
   return <WriteGateContext value={gate}>{children}</WriteGateContext>;
 }
