@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` and does not navigate. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    if (!isEnabled) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;

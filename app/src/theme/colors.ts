@@ -52,13 +52,15 @@ export const COVER_COLORS: ColorTokens = {
 
 /** Avatar backgrounds. `AVATAR_TEXT_COLOR` has a contrast of at least 4.5:1 on each. */
 export const AVATAR_COLORS = [
-  '#2F637F',
   '#7F4A2F',
   '#652F7F',
   '#2B7545',
-  '#7F2F57',
-  '#6E6E26',
+  '#2F637F',
   '#3A4A94',
   '#1F6F6B',
+  '#8F3A34',
+  '#7F2F57',
+  '#6E6E26',
+  '#4A5F78',
 ] as const;
 export const AVATAR_TEXT_COLOR = '#FFFFFF';

@@ -4,7 +4,7 @@ import { Button as PaperButton } from 'react-native-paper';
 
 import type { ColorToken } from '../../theme/colors';
 import { RADIUS } from '../../theme/radius';
-import { MIN_TARGET_SIZE } from '../../theme/spacing';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme/spacing';
 import { COMPACT_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { Icon, type IconName } from './Icon';
@@ -57,6 +57,7 @@ export function Button({
 
   return (
     <PaperButton
+      compact
       mode={mode}
       buttonColor={background && colors[background]}
       textColor={colors[foreground]}
@@ -67,8 +68,8 @@ export function Button({
       accessibilityLabel={accessibilityLabel}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       style={[styles.button, { borderColor: colors.outlineVariant }, grow && styles.grow, style]}
-      contentStyle={styles[size]}
-      labelStyle={TYPOGRAPHY.button}
+      contentStyle={[styles[size], grow && styles.growContent]}
+      labelStyle={[size === 'small' ? TYPOGRAPHY.control : TYPOGRAPHY.button, styles.label]}
     >
       {label}
     </PaperButton>
@@ -78,6 +79,8 @@ export function Button({
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.pill },
   grow: { flex: 1 },
-  regular: { minHeight: 50 },
-  small: { minHeight: MIN_TARGET_SIZE },
+  regular: { minHeight: 50, paddingHorizontal: SPACING.md },
+  small: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.sm },
+  growContent: { paddingHorizontal: 0 },
+  label: { flexShrink: 1 },
 });
