@@ -173,9 +173,8 @@ export async function seedBeacons(services: ServerServices): Promise<void> {
   await Promise.all(
     SAMPLE_BEACONS.map(async (sample) => {
       const beacon = await buildBeacon(services, sample);
-      // The notifications come first, so the Beacon's trigger finds them and sends no others.
-      await seedNotifications(services, beacon);
       await beacons.doc(beacon.id).set(beacon);
+      await seedNotifications(services, beacon);
     }),
   );
 

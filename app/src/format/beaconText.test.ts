@@ -1,5 +1,8 @@
-import { formatJoiners, formatPlannedTime } from './beaconText';
+import { formatBeaconTitle, formatJoiners, formatPlannedTime } from './beaconText';
 import { createDateFormatters } from './dateFormatters';
+
+const CURRENT_TIME = Date.parse('2027-03-12T10:00Z');
+const formatters = createDateFormatters('en-GB', true);
 
 it.each([
   ['2027-03-12T21:00Z', 'today at 23:00'],
@@ -7,9 +10,7 @@ it.each([
 ])('formats plannedAt=%s in the time zone of the Beacon', (plannedAt, expected) => {
   const beacon = { plannedAt: Date.parse(plannedAt), timeZone: 'Africa/Cairo' };
 
-  expect(
-    formatPlannedTime(createDateFormatters('en-GB', true), beacon, Date.parse('2027-03-12T10:00Z')),
-  ).toBe(expected);
+  expect(formatPlannedTime(formatters, beacon, CURRENT_TIME)).toBe(expected);
 });
 
 it.each([
@@ -20,4 +21,14 @@ it.each([
   [false, ['Jonas', 'Sofia', 'Ken'], 7, 'Jonas, Sofia and 5 others are in'],
 ])('formats includesViewer=%p, joinerNames=%j, joinerCount=%d', (includesViewer, names, count, expected) => {
   expect(formatJoiners(includesViewer, names, count)).toBe(expected);
+});
+
+it.each([
+  ['Amira', '2027-03-12T14:00Z', 'Amira is diving at 14:00'],
+  [null, '2027-03-13T07:00Z', "You're diving tomorrow at 07:00"],
+  ['Amira', '2027-03-11T18:00Z', 'Amira planned a dive yesterday at 18:00'],
+])('formats the title for authorName=%s, plannedAt=%s', (authorName, plannedAt, expected) => {
+  const beacon = { plannedAt: Date.parse(plannedAt), timeZone: 'UTC' };
+
+  expect(formatBeaconTitle(formatters, beacon, authorName, CURRENT_TIME)).toBe(expected);
 });

@@ -23,6 +23,18 @@ export function formatPlannedTime(
   return `${DAY_PHRASES[day] ?? `on ${day}`} at ${formatTime(plannedAt, timeZone)}`;
 }
 
+/** "Amira is diving at 14:00" or "You planned a dive yesterday at 18:00". A null `authorName` is the viewer. */
+export function formatBeaconTitle(
+  formatters: DateFormatters,
+  beacon: PlannedTime,
+  authorName: string | null,
+  currentTime: number,
+): string {
+  const time = formatPlannedTime(formatters, beacon, currentTime).replace(/^today /, '');
+  if (beacon.plannedAt < currentTime) return `${authorName ?? 'You'} planned a dive ${time}`;
+  return authorName === null ? `You're diving ${time}` : `${authorName} is diving ${time}`;
+}
+
 /** "Local time · 12:00 your time", or undefined when the phone's clock shows the same time. */
 export function formatViewerTime(
   { formatTime }: DateFormatters,

@@ -6,6 +6,7 @@ import {
   leaveBeaconContract,
   type CreateBeaconInput,
 } from '@reefcall/core/beacons/contracts';
+import { hasErrorCode } from '@reefcall/core/errors';
 import { useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { union, without } from 'es-toolkit';
 
@@ -70,6 +71,8 @@ export function useCreateBeacon(): UseMutationResult<Beacon, Error, CreateBeacon
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input) => callFunction(firebase, createBeaconContract, input),
+    // After a lost reply, the repeated `requestId` returns the Beacon that the server stored.
+    retry: (retryCount, error) => retryCount === 0 && hasErrorCode(error, 'unreachable', 'contention'),
     onSuccess: (beacon) => queryClient.setQueryData(getDocumentKey('beacons', beacon.id), beacon),
   });
 }

@@ -15,7 +15,7 @@ interface BeaconAlertsPromptProps {
 
 /** Explains Beacon alerts before the phone asks for any permission. */
 export function BeaconAlertsPrompt({ onDecline }: BeaconAlertsPromptProps): ReactElement {
-  const { isLocating, enableAlerts } = useBeaconAlerts();
+  const { isBusy, enableAlerts } = useBeaconAlerts();
   const { formatDistance } = useFormatters();
 
   return (
@@ -37,7 +37,7 @@ export function BeaconAlertsPrompt({ onDecline }: BeaconAlertsPromptProps): Reac
           variant="beacon"
           size="small"
           label="Turn on alerts"
-          loading={isLocating}
+          loading={isBusy}
           onPress={enableAlerts}
         />
       </View>

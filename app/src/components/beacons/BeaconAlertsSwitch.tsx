@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { SwitchRow } from '../ui/SwitchRow';
 
 export function BeaconAlertsSwitch(): ReactElement {
-  const { isEnabled, isLocating, enableAlerts, disableAlerts } = useBeaconAlerts();
+  const { isEnabled, isBusy, enableAlerts, disableAlerts } = useBeaconAlerts();
   const { formatDistance } = useFormatters();
 
   return (
@@ -14,9 +14,9 @@ export function BeaconAlertsSwitch(): ReactElement {
       icon="access-point"
       iconColor="beacon"
       title="Beacon alerts"
-      subtitle={`When someone plans a dive within ${formatDistance(BEACON_ALERT_RADIUS_KM)}`}
+      subtitle={`Dives planned within ${formatDistance(BEACON_ALERT_RADIUS_KM)}`}
       value={isEnabled}
-      disabled={isLocating}
+      disabled={isBusy}
       onValueChange={isEnabled ? disableAlerts : enableAlerts}
     />
   );

@@ -2,7 +2,7 @@ import type { Beacon } from '@reefcall/core/beacons/beacon';
 import { getDistanceKm, type Position } from '@reefcall/core/geo/position';
 import type { ReactElement } from 'react';
 
-import { formatPlannedTime } from '../../format/beaconText';
+import { formatBeaconTitle } from '../../format/beaconText';
 import { joinDetails } from '../../format/text';
 import { useVisibleJoinerIds } from '../../hooks/useBeacons';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -28,13 +28,11 @@ export function BeaconRow({ beacon, origin }: BeaconRowProps): ReactElement {
   const { userId } = useSession();
   const author = useUserDisplay(beacon.userId);
   const joinerCount = useVisibleJoinerIds(beacon).length;
-
-  const subject = beacon.userId === userId ? "You're" : `${author.displayName} is`;
-  const plannedTime = formatPlannedTime(formatters, beacon, currentTime).replace(/^today /, '');
+  const authorName = beacon.userId === userId ? null : author.displayName;
 
   return (
     <ListRow
-      title={`${subject} diving ${plannedTime}`}
+      title={formatBeaconTitle(formatters, beacon, authorName, currentTime)}
       subtitle={joinDetails([
         beacon.siteId === null ? 'Approximate area' : beacon.locationName,
         origin && formatters.formatDistance(getDistanceKm(origin, beacon)),

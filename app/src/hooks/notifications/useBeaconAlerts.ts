@@ -10,7 +10,8 @@ import { useSaveAccountSettings } from './useSaveAccountSettings';
 
 interface BeaconAlerts {
   isEnabled: boolean;
-  isLocating: boolean;
+  /** True while the account loads or the phone finds its position. */
+  isBusy: boolean;
   /** Asks for the location permission, stores the position, then asks for the notification permission. */
   enableAlerts: () => void;
   /** Also erases the stored position. */
@@ -41,7 +42,7 @@ export function useBeaconAlerts(): BeaconAlerts {
 
   return {
     isEnabled: account?.beaconAlerts === true,
-    isLocating,
+    isBusy: account === undefined || isLocating,
     enableAlerts: () => void locateDevice(),
     disableAlerts,
   };

@@ -56,7 +56,7 @@ export function useInbox(userId: string): PagedResource<InboxNotification> {
   });
 }
 
-/** Marks one notification read, or the whole inbox. The loaded pages change at once and are not read again. */
+/** Marks one notification read, or the whole inbox. The loaded pages change at once. */
 export function useMarkRead(userId: string): UseMutationResult<void, Error, InboxNotification | 'all'> {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
@@ -76,6 +76,9 @@ export function useMarkRead(userId: string): UseMutationResult<void, Error, Inbo
     mutationFn: (selection) =>
       selection === 'all' ? markInboxRead(firebase, userId) : markNotificationsRead(firebase, [selection]),
     onMutate: markCachedPages,
-    onError: () => void queryClient.invalidateQueries({ queryKey }),
+    onSettled: (_output, error, selection) => {
+      // A page that loaded while the whole inbox was being marked is out of date.
+      if (error !== null || selection === 'all') void queryClient.invalidateQueries({ queryKey });
+    },
   });
 }

@@ -17,6 +17,7 @@ interface BeaconHeadingProps {
 
 export function BeaconHeading({ beacon, isActive, currentTime }: BeaconHeadingProps): ReactElement {
   const formatters = useFormatters();
+  const isUpcoming = isActive && beacon.plannedAt >= currentTime;
   const viewerTime = formatViewerTime(formatters, beacon);
   // A phone whose clock is slow would otherwise show "1 day" for a new Beacon.
   const remainingMs = Math.min(beacon.expiresAt - currentTime, BEACON_DURATION_MS - 1);
@@ -39,7 +40,7 @@ export function BeaconHeading({ beacon, isActive, currentTime }: BeaconHeadingPr
         )}
       </View>
       <AppText variant="heading" role="heading" color={isActive ? 'onSurface' : 'onSurfaceVariant'}>
-        {isActive ? 'Diving' : 'Planned'} {formatPlannedTime(formatters, beacon, currentTime)}
+        {isUpcoming ? 'Diving' : 'Planned for'} {formatPlannedTime(formatters, beacon, currentTime)}
       </AppText>
       {viewerTime !== undefined && <AppText variant="secondary">{viewerTime}</AppText>}
     </View>

@@ -34,12 +34,11 @@ export function BeaconView({ beacon }: BeaconViewProps): ReactElement {
   const window = useWindowDimensions();
   const currentTime = useCurrentTime([beacon.expiresAt]);
   const isActive = !beacon.hidden && isBeaconActive(beacon, currentTime);
+  const shareTitle = `A dive ${beacon.siteId === null ? 'in' : 'at'} ${beacon.locationName}`;
 
   const headerActions = (
     <>
-      {isActive && (
-        <ShareButton title={`A dive at ${beacon.locationName}`} link={{ type: 'beacon', id: beacon.id }} />
-      )}
+      {isActive && <ShareButton title={shareTitle} link={{ type: 'beacon', id: beacon.id }} />}
       <ContentMenu content={{ targetType: 'beacon', targetId: beacon.id, authorId: beacon.userId }} />
     </>
   );

@@ -1,5 +1,5 @@
 import SystemDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ComponentType, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -62,5 +62,6 @@ function AndroidDateTimePicker(props: DateTimePickerProps): null {
   return null;
 }
 
-export const NativeDateTimePicker: ComponentType<DateTimePickerProps> =
-  Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker;
+export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <AndroidDateTimePicker {...props} /> : <IosDateTimePicker {...props} />;
+}
