@@ -113,6 +113,10 @@ export function MapLibreMapView({
     mapRef.current = map;
     // Browser tests read the rendered pins through the container element.
     Object.assign(map.getContainer(), { map });
+    map.on('render', () => map.getContainer().setAttribute('aria-busy', 'true'));
+    map.on('idle', () =>
+      map.getContainer().setAttribute('aria-busy', String(!map.getSource(LAND_SOURCE_ID))),
+    );
     map.on('click', (event) => handleClick(event));
     map.on('contextmenu', (event) => handleContextMenu(event));
     map.on('moveend', () => handleMoveEnd(map));
@@ -129,7 +133,12 @@ export function MapLibreMapView({
 
   return (
     <View style={styles.container}>
-      <div ref={containerRef} aria-label={accessibilityLabel} style={{ position: 'absolute', inset: 0 }} />
+      <div
+        ref={containerRef}
+        aria-label={accessibilityLabel}
+        aria-busy
+        style={{ position: 'absolute', inset: 0 }}
+      />
       {loadedMap && draggablePin && <DraggableMarker map={loadedMap} pin={draggablePin} />}
       <Text style={[styles.attribution, { bottom: bottomInset, color: theme.labelColor }]}>
         Natural Earth

@@ -7,7 +7,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Feature, Point } from 'geojson';
 import { NativeModules } from 'react-native';
 
-// These helpers stand in for Mapbox's native side: they read the props of its host components and send them
+// These helpers simulate Mapbox's native side: they read the props of its host components and send them
 // native events, so the app's adapter and the library's own JavaScript both run.
 
 const MAIN_MAP = 'Dive map';
@@ -80,7 +80,7 @@ function getPinFeatures(kind: PinKind): Feature<Point, PinProperties>[] {
   return JSON.parse(getPinSource(kind).shape).features;
 }
 
-/** Returns the features that the Map tab gives Mapbox, before Mapbox's own clustering. */
+/** Returns the pins and clusters that the Map tab gives Mapbox. A cluster has no `id`. */
 export function listPins(kind: PinKind) {
   return getPinFeatures(kind).map(({ properties }) => properties);
 }

@@ -2,7 +2,14 @@ import { expression, validate } from '@mapbox/mapbox-gl-style-spec';
 import { PIN_KINDS } from '@reefcall/core/map/pins';
 
 import { toStyleSpecification } from '../../../dev/browser/styleSpecification';
-import { createDevicePositionLayers, createPinLayers, createRadiusLayers, PIN_CLUSTERING } from './mapLayers';
+import {
+  createDevicePositionLayers,
+  createHaloLayers,
+  createLabelLayers,
+  createPinLayers,
+  createRadiusLayers,
+  PIN_CLUSTERING,
+} from './mapLayers';
 import { getMapTheme } from './mapTheme';
 import { THEMES } from './themes';
 
@@ -17,6 +24,8 @@ describe.each(Object.entries(THEMES))('%s map layers', (_colorScheme, theme) => 
   it('validate against the Mapbox style specification', () => {
     const style = toStyleSpecification([
       { id: 'radius', shape, layers: createRadiusLayers('beacon', theme) },
+      { id: 'halo', shape, layers: createHaloLayers('beacon', theme) },
+      { id: 'label', shape, layers: createLabelLayers(theme) },
       { id: 'device', shape, layers: createDevicePositionLayers(theme) },
       ...PIN_KINDS.map((kind) => ({
         id: kind,

@@ -1,5 +1,4 @@
-import { PIN_OVERLAP_DISTANCE } from '@reefcall/core/map/pinFeatures';
-import { LABEL_MIN_ZOOM, type PinKind } from '@reefcall/core/map/pins';
+import { LABEL_MIN_ZOOM, PIN_DIAMETER, type PinKind } from '@reefcall/core/map/pins';
 import { MAX_ZOOM } from '@reefcall/core/map/viewport';
 import { mapValues } from 'es-toolkit';
 
@@ -11,17 +10,11 @@ const PIN_COLORS = { site: 'primary', event: 'event', beacon: 'beacon' } satisfi
   PinKind,
   ColorToken
 >;
-/** Where a shifted pin is drawn, in points from its position. */
-const PIN_SHIFTS: Record<PinKind, [number, number]> = { site: [0, 0], event: [25, -21], beacon: [-25, -21] };
 const TEXT_FONT = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
-const COUNT_TEXT_SIZE = 14;
-const LABEL_TEXT_SIZE = 12;
-const LABEL_DISTANCE = 22;
 
 const COUNT: MapExpression = ['get', 'count'];
 const IS_CLUSTER: MapExpression = ['>', COUNT, 1];
 const IS_SINGLE: MapExpression = ['==', COUNT, 1];
-const IS_SHIFTED: MapExpression = ['==', ['get', 'shifted'], 1];
 /** For example "58" or "1.2k". */
 const COUNT_TEXT: MapExpression = [
   'case',
@@ -30,24 +23,21 @@ const COUNT_TEXT: MapExpression = [
   ['concat', ['to-string', ['/', ['round', ['/', COUNT, 100]], 10]], 'k'],
 ];
 
-/** A feature can itself be a cluster from a site tile, so the map sums `count` and ignores `point_count`. */
+/**
+ * Merges pins that touch during a gesture, until they are laid out for the new zoom. A feature can itself be
+ * a cluster, so the map sums `count` and ignores `point_count`.
+ */
 export const PIN_CLUSTERING: MapSource['clustering'] = {
-  radius: PIN_OVERLAP_DISTANCE,
+  radius: PIN_DIAMETER,
   maxZoom: MAX_ZOOM,
   properties: mapValues(
-    { count: '+', shifted: 'max', west: 'min', south: 'min', east: 'max', north: 'max' } as const,
+    { count: '+', west: 'min', south: 'min', east: 'max', north: 'max' } as const,
     (operator, name): [MapExpression, MapExpression] => [
       [operator, ['accumulated'], ['get', name]],
       ['get', name],
     ],
   ),
 };
-
-/** Offsets are in points. `unit` is 1 for an icon and the text size for text, which is offset in ems. */
-function selectOffset(shiftedOffset: number[], defaultOffset: number[], unit: number): MapExpression {
-  const toLiteral = (offset: number[]): MapExpression => ['literal', offset.map((points) => points / unit)];
-  return ['case', IS_SHIFTED, toLiteral(shiftedOffset), toLiteral(defaultOffset)];
-}
 
 function createSiteClusterLayers({ colors }: AppTheme): MapLayer[] {
   const radius: MapExpression = ['step', COUNT, 15, 10, 18, 50, 21, 1000, 23];
@@ -72,42 +62,19 @@ function createSiteClusterLayers({ colors }: AppTheme): MapLayer[] {
   ];
 }
 
-function createBeaconHaloLayers({ colors }: AppTheme): MapLayer[] {
-  return [33, 24].map((radius) => ({
-    id: `beacon-halo-${radius}`,
-    type: 'circle',
-    filter: ['!', IS_SHIFTED],
-    paint: { circleRadius: radius, circleColor: colors.beacon, circleOpacity: 0.16 },
-  }));
-}
-
-function createSymbolLayers(kind: PinKind, { colors, colorScheme }: AppTheme): MapLayer[] {
+/** Draws features with `PinProperties`. */
+export function createPinLayers(kind: PinKind, theme: AppTheme): MapLayer[] {
+  const { colors, colorScheme } = theme;
   const isSite = kind === 'site';
-  const shift = PIN_SHIFTS[kind];
   const image = `${kind}-${colorScheme}`;
-  const shiftedLabelOffset = [shift[0] + Math.sign(shift[0]) * LABEL_DISTANCE, shift[1]];
   return [
-    {
-      id: `${kind}-label`,
-      type: 'symbol',
-      filter: IS_SINGLE,
-      minZoom: LABEL_MIN_ZOOM,
-      layout: {
-        textField: ['get', 'label'],
-        textFont: TEXT_FONT,
-        textSize: LABEL_TEXT_SIZE,
-        textAnchor: ['case', IS_SHIFTED, shift[0] < 0 ? 'right' : 'left', 'top'],
-        textOffset: selectOffset(shiftedLabelOffset, [0, LABEL_DISTANCE], LABEL_TEXT_SIZE),
-      },
-      paint: { textColor: colors.onSurface, textHaloColor: colors.surface, textHaloWidth: 1.5 },
-    },
+    ...(isSite ? createSiteClusterLayers(theme) : []),
     {
       id: `${kind}-pin`,
       type: 'symbol',
       filter: isSite ? IS_SINGLE : undefined,
       layout: {
         iconImage: isSite ? image : ['case', IS_CLUSTER, `${kind}-cluster-${colorScheme}`, image],
-        iconOffset: selectOffset(shift, [0, 0], 1),
         iconAllowOverlap: true,
         iconPadding: 0,
       },
@@ -119,8 +86,8 @@ function createSymbolLayers(kind: PinKind, { colors, colorScheme }: AppTheme): M
       layout: {
         textField: COUNT_TEXT,
         textFont: TEXT_FONT,
-        textSize: COUNT_TEXT_SIZE,
-        textOffset: selectOffset(shift, [0, 0], COUNT_TEXT_SIZE),
+        textSize: 14,
+        textPadding: 8,
         textAllowOverlap: true,
       },
       paint: { textColor: isSite ? colors.onSurface : colors.onPrimary },
@@ -128,13 +95,33 @@ function createSymbolLayers(kind: PinKind, { colors, colorScheme }: AppTheme): M
   ];
 }
 
-/** Draws features with `PinProperties`. */
-export function createPinLayers(kind: PinKind, theme: AppTheme): MapLayer[] {
+/** Goes under the pins of every kind: Mapbox keeps a label clear only of the symbols above it. */
+export function createLabelLayers({ colors }: AppTheme): MapLayer[] {
   return [
-    ...(kind === 'site' ? createSiteClusterLayers(theme) : []),
-    ...(kind === 'beacon' ? createBeaconHaloLayers(theme) : []),
-    ...createSymbolLayers(kind, theme),
+    {
+      id: 'pin-label',
+      type: 'symbol',
+      filter: IS_SINGLE,
+      minZoom: LABEL_MIN_ZOOM,
+      layout: {
+        textField: ['get', 'label'],
+        textFont: TEXT_FONT,
+        textSize: 12,
+        textVariableAnchor: ['top', 'bottom', 'left', 'right'],
+        textRadialOffset: 1.9,
+        textPadding: 0,
+      },
+      paint: { textColor: colors.onSurface, textHaloColor: colors.surface, textHaloWidth: 1.5 },
+    },
   ];
+}
+
+export function createHaloLayers(kind: PinKind, { colors }: AppTheme): MapLayer[] {
+  return [33, 24].map((radius) => ({
+    id: `halo-${radius}`,
+    type: 'circle',
+    paint: { circleRadius: radius, circleColor: colors[PIN_COLORS[kind]], circleOpacity: 0.16 },
+  }));
 }
 
 export function createRadiusLayers(kind: PinKind, { colors }: AppTheme): MapLayer[] {

@@ -2,42 +2,24 @@ import type { Feature, FeatureCollection, Point } from 'geojson';
 
 import type { Bounds } from './bounds';
 import { toCoordinates } from './coordinates';
-import { type Pin, PIN_KINDS, type PinKind } from './pins';
-import { getScreenDistance } from './viewport';
+import type { Pin } from './pins';
 
-/** Flat and numeric, so that the map can aggregate them when it clusters features. */
+/** The bounds are those of the true positions. They are flat, so that the map can aggregate them. */
 export interface PinProperties extends Bounds {
   count: number;
-  /** 1 when the pin is drawn beside its position, to uncover a pin of another kind. */
-  shifted: 0 | 1;
   /** Absent on a cluster. */
   id?: string;
   label?: string;
 }
 
-/** Pins that are closer than this, in points, overlap. */
-export const PIN_OVERLAP_DISTANCE = 44;
-
-function overlapsPin(pin: Pin, otherPins: Pin[], zoom: number): boolean {
-  return otherPins.some((otherPin) => getScreenDistance(pin, otherPin, zoom) < PIN_OVERLAP_DISTANCE);
-}
-
-/** Returns the GeoJSON of those `pins` that are of `kind`. */
-export function getPinFeatures(
-  pins: Pin[],
-  kind: PinKind,
-  zoom: number,
-): FeatureCollection<Point, PinProperties> {
-  const lowerPins = pins.filter((pin) => PIN_KINDS.indexOf(pin.kind) < PIN_KINDS.indexOf(kind));
-  const toFeature = (pin: Pin): Feature<Point, PinProperties> => ({
+function toFeature(pin: Pin): Feature<Point, PinProperties> {
+  return {
     type: 'Feature',
     geometry: { type: 'Point', coordinates: toCoordinates(pin) },
-    properties: {
-      ...pin.bounds,
-      count: pin.count,
-      shifted: overlapsPin(pin, lowerPins, zoom) ? 1 : 0,
-      ...(pin.id !== null && { id: pin.id, label: pin.label }),
-    },
-  });
-  return { type: 'FeatureCollection', features: pins.filter((pin) => pin.kind === kind).map(toFeature) };
+    properties: { ...pin.bounds, count: pin.count, ...(pin.id !== null && { id: pin.id, label: pin.label }) },
+  };
+}
+
+export function getPinFeatures(pins: Pin[]): FeatureCollection<Point, PinProperties> {
+  return { type: 'FeatureCollection', features: pins.map(toFeature) };
 }

@@ -1,7 +1,5 @@
-import { groupBy } from 'es-toolkit';
-
-import { getGeohash, type Position } from '../geo/position';
-import { type Cluster, createPointCluster, mergeClusters } from './cluster';
+import type { Position } from '../geo/position';
+import { type Cluster, createPointCluster } from './cluster';
 
 /** In drawing order, from the bottom up. */
 export const PIN_KINDS = ['site', 'event', 'beacon'] as const;
@@ -17,8 +15,8 @@ export interface Pin extends Cluster {
 
 export const MAX_PIN_COUNT = 500;
 export const LABEL_MIN_ZOOM = 12;
-/** Cells of this precision are about 38 m by 19 m. */
-const FINEST_MERGE_PRECISION = 8;
+/** In points. */
+export const PIN_DIAMETER = 32;
 
 export function createPin(kind: PinKind, document: Position & { id: string }, label: string): Pin {
   return { ...createPointCluster(document), kind, id: document.id, label };
@@ -26,25 +24,4 @@ export function createPin(kind: PinKind, document: Position & { id: string }, la
 
 export function createClusterPin(kind: PinKind, { lat, lng, count, bounds }: Cluster): Pin {
   return { lat, lng, count, bounds, kind, id: null, label: '' };
-}
-
-function mergePinsByCell(pins: Pin[], precision: number): Pin[] {
-  return PIN_KINDS.flatMap((kind) => {
-    const pinsByCell = groupBy(
-      pins.filter((pin) => pin.kind === kind),
-      (pin) => getGeohash(pin).slice(0, precision),
-    );
-    return Object.values(pinsByCell).flatMap((cellPins) =>
-      cellPins.length === 1 ? cellPins : createClusterPin(kind, mergeClusters(cellPins)),
-    );
-  });
-}
-
-/** Merges neighbours of one kind into clusters until at most `MAX_PIN_COUNT` pins remain. Drops none. */
-export function capPins(pins: Pin[]): Pin[] {
-  let cappedPins = pins;
-  for (let precision = FINEST_MERGE_PRECISION; cappedPins.length > MAX_PIN_COUNT; precision -= 1) {
-    cappedPins = mergePinsByCell(cappedPins, precision);
-  }
-  return cappedPins;
 }

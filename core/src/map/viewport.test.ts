@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { containsPosition, getBoundsAround, getPointBounds, wrapLongitude } from './bounds';
-import { getCameraForBounds, getScreenDistance, getViewportBounds } from './viewport';
+import { projectPosition } from './projection';
+import { getCameraForBounds, getViewportBounds } from './viewport';
 
 const SIZE = { width: 390, height: 844 };
 const PADDING = { top: 150, bottom: 300, horizontal: 40 };
@@ -54,8 +55,7 @@ describe('getCameraForBounds', () => {
 
     const { center, zoom } = getCameraForBounds(getPointBounds(position), SIZE, PADDING);
 
-    expect(center.lat).toBeLessThan(position.lat);
-    expect(getScreenDistance(center, position, zoom)).toBeCloseTo(75);
+    expect(projectPosition(center, zoom).y - projectPosition(position, zoom).y).toBeCloseTo(75);
   });
 });
 

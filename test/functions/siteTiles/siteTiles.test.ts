@@ -1,10 +1,10 @@
-import { buildSiteTiles } from '@reefcall/core/map/buildSiteTiles';
 import { rebuildAllSiteTiles } from '@reefcall/functions/siteTiles/rebuildAllSiteTiles';
 import { rebuildSiteTiles } from '@reefcall/functions/siteTiles/rebuildSiteTiles';
-import { range, sortBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import { buildSite } from '../../support/buildDocuments';
 import { readCollection, readDocument, seedDocuments, seedSite } from '../../support/seedDocuments';
+import { expectTilesToMatchSites } from '../../support/siteTiles';
 import { createTestServices } from '../../support/testServices';
 
 const services = createTestServices();
@@ -30,11 +30,6 @@ async function moveSite(site, position) {
 async function deleteSite(site) {
   await services.collections.sites.doc(site.id).delete();
   await rebuildSiteTiles(services, [site.geohash]);
-}
-
-async function expectTilesToMatchSites() {
-  const visibleSites = (await readCollection('sites')).filter((site) => !site.hidden);
-  expect(await readCollection('siteTiles')).toEqual(sortBy(buildSiteTiles(visibleSites), ['id']));
 }
 
 describe('rebuildSiteTiles', () => {

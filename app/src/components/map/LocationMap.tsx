@@ -8,7 +8,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { MapSource } from '../../services/map/mapView';
-import { createPinLayers, createRadiusLayers } from '../../theme/mapLayers';
+import { createHaloLayers, createPinLayers, createRadiusLayers } from '../../theme/mapLayers';
 import { SPACING } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { ThemedMap } from './ThemedMap';
@@ -53,8 +53,8 @@ export function LocationMap({
       },
       {
         id: 'location',
-        shape: getPinFeatures([pin], kind, LOCATION_ZOOM),
-        layers: createPinLayers(kind, theme),
+        shape: getPinFeatures([pin]),
+        layers: [...createHaloLayers(kind, theme), ...createPinLayers(kind, theme)],
       },
     ];
   }, [kind, lat, lng, radiusKm, theme]);

@@ -2,7 +2,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Position } from '@reefcall/core/geo/position';
 import { getMapItemKey, type MapItem } from '@reefcall/core/map/mapItems';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BeaconAlertsOffer } from '../../components/beacons/BeaconAlertsOffer';
 import { AppText } from '../../components/ui/AppText';
@@ -49,9 +49,11 @@ export function AreaList({
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={BeaconAlertsOffer}
       ListEmptyComponent={
-        <ResourceView resource={resource} skeleton={<SkeletonList count={3} />} compact>
-          {() => <AreaEmptyState onZoomOut={onZoomOut} />}
-        </ResourceView>
+        <View style={styles.placeholder}>
+          <ResourceView resource={resource} skeleton={<SkeletonList count={3} />} compact>
+            {() => <AreaEmptyState onZoomOut={onZoomOut} />}
+          </ResourceView>
+        </View>
       }
       ListFooterComponent={
         hasUnlistedSites ? (
@@ -66,5 +68,6 @@ export function AreaList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  placeholder: { paddingTop: SPACING.sm },
   footer: { paddingVertical: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import type { Position } from '@reefcall/core/geo/position';
 import { getMapItemKey, type MapItem } from '@reefcall/core/map/mapItems';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Sheet } from '../../components/ui/Sheet';
@@ -16,11 +17,13 @@ interface ClusterSheetProps {
 export function ClusterSheet({ items, origin, onDismiss }: ClusterSheetProps): ReactElement {
   return (
     <Sheet visible={items.length > 0} onDismiss={onDismiss} title="At this spot">
-      <RowGroup variant="plain">
-        {items.map((item) => (
-          <MapItemRow key={getMapItemKey(item)} {...item} origin={origin} />
-        ))}
-      </RowGroup>
+      <View testID="cluster-items">
+        <RowGroup variant="plain">
+          {items.map((item) => (
+            <MapItemRow key={getMapItemKey(item)} {...item} origin={origin} />
+          ))}
+        </RowGroup>
+      </View>
     </Sheet>
   );
 }

@@ -51,6 +51,9 @@ export function MapHeader({ onSelectPosition, children }: MapHeaderProps): React
       ]}
     >
       <View style={[styles.searchRow, styles.passThrough]}>
+        {isSearching && (
+          <RoundIconButton icon="chevron-left" accessibilityLabel="Close search" onPress={closeSearch} />
+        )}
         <SearchField
           placeholder="Search places and dive sites"
           value={searchText ?? ''}
@@ -58,9 +61,7 @@ export function MapHeader({ onSelectPosition, children }: MapHeaderProps): React
           onFocus={() => setSearchText((text) => text ?? '')}
           style={styles.searchField}
         />
-        {isSearching ? (
-          <RoundIconButton icon="close" accessibilityLabel="Close search" onPress={closeSearch} />
-        ) : (
+        {!isSearching && (
           <RoundIconButton
             icon="tune-variant"
             accessibilityLabel="Filters"

@@ -2,32 +2,33 @@ import type { Position } from '@reefcall/core/geo/position';
 import { toCoordinates } from '@reefcall/core/map/coordinates';
 import type { MapContents } from '@reefcall/core/map/mapItems';
 import { getPinFeatures, type PinProperties } from '@reefcall/core/map/pinFeatures';
-import {
-  capPins,
-  createClusterPin,
-  createPin,
-  type Pin,
-  PIN_KINDS,
-  type PinKind,
-} from '@reefcall/core/map/pins';
-import type { Feature } from 'geojson';
+import { layOutPins } from '@reefcall/core/map/pinLayout';
+import { createClusterPin, createPin, type Pin, PIN_KINDS, type PinKind } from '@reefcall/core/map/pins';
+import { round } from 'es-toolkit';
+import type { Feature, FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 
 import type { MapSource } from '../../services/map/mapView';
 import { useMapStore } from '../../stores/mapStore';
-import { createDevicePositionLayers, createPinLayers, PIN_CLUSTERING } from '../../theme/mapLayers';
+import {
+  createDevicePositionLayers,
+  createHaloLayers,
+  createLabelLayers,
+  createPinLayers,
+  PIN_CLUSTERING,
+} from '../../theme/mapLayers';
 import type { AppTheme } from '../../theme/themes';
 import { useAppTheme } from '../../theme/useAppTheme';
 
 export type PinPressHandler = (kind: PinKind, pin: PinProperties) => void;
 
 function createPins({ sites, clusters, beacons, events }: MapContents): Pin[] {
-  return capPins([
-    ...sites.map((site) => createPin('site', site, site.name)),
+  return [
     ...clusters.map((cluster) => createClusterPin('site', cluster)),
-    ...events.map((event) => createPin('event', event, event.title)),
+    ...sites.map((site) => createPin('site', site, site.name)),
     ...beacons.map((beacon) => createPin('beacon', beacon, 'Beacon')),
-  ]);
+    ...events.map((event) => createPin('event', event, event.title)),
+  ];
 }
 
 function createDeviceSource(position: Position | null, theme: AppTheme): MapSource {
@@ -41,25 +42,36 @@ function createDeviceSource(position: Position | null, theme: AppTheme): MapSour
   };
 }
 
-/** Returns the phone's own position, and above it one clustered source for each kind of pin. */
+/** Returns one clustered source for each kind of pin, above the sources that take no press. */
 export function useMapSources(
   contents: MapContents,
   devicePosition: Position | null,
   onPinPress: PinPressHandler,
 ): MapSource[] {
   const theme = useAppTheme();
-  // The map clusters at whole zoom levels.
-  const zoom = useMapStore((state) => Math.floor(state.camera.zoom));
+  const zoom = useMapStore((state) => round(state.camera.zoom, 1));
 
   return useMemo(() => {
-    const pins = createPins(contents);
+    const pins = layOutPins(createPins(contents), zoom);
+    const getShape = (kind: PinKind): FeatureCollection =>
+      getPinFeatures(pins.filter((pin) => pin.kind === kind));
     const createPinSource = (kind: PinKind): MapSource => ({
       id: kind,
-      shape: getPinFeatures(pins, kind, zoom),
+      shape: getShape(kind),
       layers: createPinLayers(kind, theme),
       clustering: PIN_CLUSTERING,
       onPress: ([feature]) => onPinPress(kind, feature?.properties as PinProperties),
     });
-    return [createDeviceSource(devicePosition, theme), ...PIN_KINDS.map(createPinSource)];
+    return [
+      {
+        id: 'halo',
+        shape: getShape('beacon'),
+        layers: createHaloLayers('beacon', theme),
+        clustering: PIN_CLUSTERING,
+      },
+      createDeviceSource(devicePosition, theme),
+      { id: 'label', shape: getPinFeatures(pins), layers: createLabelLayers(theme) },
+      ...PIN_KINDS.map(createPinSource),
+    ];
   }, [contents, devicePosition, onPinPress, theme, zoom]);
 }

@@ -12,7 +12,7 @@ import {
   moveMapCamera,
   pressPin,
 } from '../../../../test/support/map';
-import { createPinLayers, PIN_CLUSTERING } from '../../theme/mapLayers';
+import { createLabelLayers, createPinLayers, PIN_CLUSTERING } from '../../theme/mapLayers';
 import { getMapTheme } from '../../theme/mapTheme';
 import { THEMES } from '../../theme/themes';
 import { MapboxMapView } from './MapboxMapView';
@@ -76,10 +76,10 @@ it('clusters by the sum of the count property', async () => {
 });
 
 it('shows labels from zoom 12', async () => {
-  renderMap();
+  renderMap({ sources: [{ ...createSiteSource(), layers: createLabelLayers(THEMES.dark) }] });
   await layOutMap();
 
-  expect(getNativeProps('RNMBXSymbolLayer').find(({ id }) => id === 'site-label').minZoomLevel).toBe(12);
+  expect(getNativeProps('RNMBXSymbolLayer')).toMatchObject([{ minZoomLevel: 12 }]);
 });
 
 it('keeps the logo and attribution above bottomInset', async () => {
