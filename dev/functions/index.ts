@@ -1,4 +1,5 @@
 import './disableMetadataLookup';
+import './disableKeepAlive';
 
 import { createFunctions } from '@reefcall/functions/createFunctions';
 import { initializeApp } from 'firebase-admin/app';
