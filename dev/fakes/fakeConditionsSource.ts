@@ -38,7 +38,7 @@ function createHour({ lat, lng }: Position, time: number): CompleteReading {
       Math.max(-1.5, 29.5 - 28 * latitudeFactor ** 2 + 5.5 * latitudeFactor * season + 0.3 * seaBreeze),
       1,
     ),
-    waveHeightM: round(exposure * (0.15 + 0.0045 * windSpeedKn ** 2), 2),
+    waveHeightM: round(exposure * (0.15 + 0.003 * windSpeedKn ** 2), 2),
     currentSpeedKn: round(exposure * (0.1 + 0.9 * Math.abs(tidalStream)), 2),
     currentDirDeg: Math.round(floodDirectionDeg + (tidalStream < 0 ? 180 : 0)),
     windSpeedKn: round(windSpeedKn, 1),

@@ -8,6 +8,7 @@ import { findHourAt, type Forecast, type Reading } from '@reefcall/core/conditio
 import type { TidePrediction } from '@reefcall/core/conditions/tides';
 import type { Site } from '@reefcall/core/sites/site';
 import { HOUR_MS, MINUTE_MS } from '@reefcall/core/time/durations';
+import { useIsFetching } from '@tanstack/react-query';
 
 import { callFunction } from '../api/callFunction';
 import { joinDetails } from '../format/text';
@@ -23,13 +24,19 @@ const FORECAST_STALE_TIME_MS = 10 * MINUTE_MS;
 /** `geohash` is part of each query key, so moving a site refetches its forecast and tides. */
 type SiteKey = Pick<Site, 'id' | 'geohash'>;
 
-export function useForecast({ id, geohash }: SiteKey): Resource<Forecast> {
+/** A cached forecast that has no hour at `currentTime` counts as absent. */
+export function useForecast({ id, geohash }: SiteKey, currentTime: number): Resource<Forecast> {
   const { firebase } = useServices();
-  return useRequest({
-    queryKey: ['conditions', 'forecast', id, geohash],
+  const queryKey = ['conditions', 'forecast', id, geohash];
+  const isFetching = useIsFetching({ queryKey }) > 0;
+  const forecast = useRequest({
+    queryKey,
     fetchData: () => callFunction(firebase, getConditionsContract, { siteId: id }),
     staleTimeMs: FORECAST_STALE_TIME_MS,
   });
+
+  const hasEnded = forecast.data !== undefined && findHourAt(forecast.data.hours, currentTime) === null;
+  return hasEnded ? { ...forecast, data: undefined, status: isFetching ? 'loading' : 'error' } : forecast;
 }
 
 /** The data is null when no tide station is in range. */

@@ -1,4 +1,3 @@
-import { findHourAt } from '@reefcall/core/conditions/forecast';
 import type { Site } from '@reefcall/core/sites/site';
 import type { ReactElement } from 'react';
 
@@ -29,9 +28,7 @@ export function ConditionsSection({ site }: ConditionsSectionProps): ReactElemen
   const selection = useTimeSelection(site.timeZone, currentTime);
   const tides = useTides(site);
   const visibilityTile = <VisibilityTile visibility={useRecentVisibility(site.id)} />;
-  const { data, status, refetch } = useForecast(site);
-  // A cached forecast is of no use once its last hour has passed.
-  const forecast = data && findHourAt(data.hours, currentTime) ? data : undefined;
+  const { data: forecast, status, refetch } = useForecast(site, currentTime);
 
   return (
     <SiteSection

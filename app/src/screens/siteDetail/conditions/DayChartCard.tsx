@@ -36,6 +36,11 @@ export function DayChartCard({
     (index) => day.startTime + ((day.endTime - day.startTime) * index) / AXIS_INTERVAL_COUNT,
   );
 
+  function formatAxisLabel(time: number): string {
+    const hourText = formatTime(time, timeZone).replace(/[:.]00/, '');
+    return time === day.endTime && hourText === '00' ? '24' : hourText;
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -57,7 +62,7 @@ export function DayChartCard({
                   maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                   style={styles.axisLabel}
                 >
-                  {formatTime(time, timeZone).replace(/[:.]00/, '')}
+                  {formatAxisLabel(time)}
                 </AppText>
               ))}
             </View>

@@ -1,7 +1,7 @@
 import { getDaylight, getMoon, type MoonPhase } from '@reefcall/core/conditions/daylight';
 import type { ForecastDay } from '@reefcall/core/conditions/forecastDays';
 import type { Site } from '@reefcall/core/sites/site';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
@@ -57,7 +57,7 @@ function renderSunFact(icon: IconName, label: string, text: string): ReactElemen
   );
 }
 
-export function SunAndMoonCard({ site, day }: SunAndMoonCardProps): ReactElement {
+export const SunAndMoonCard = memo(function SunAndMoonCard({ site, day }: SunAndMoonCardProps): ReactElement {
   const { formatTime } = useFormatters();
   const { sunriseTime, sunsetTime, isPolarNight } = getDaylight(site, day);
   const isMidnightSun = sunriseTime === null && sunsetTime === null && !isPolarNight;
@@ -81,7 +81,7 @@ export function SunAndMoonCard({ site, day }: SunAndMoonCardProps): ReactElement
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },

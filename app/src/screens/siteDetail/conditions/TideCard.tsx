@@ -1,10 +1,11 @@
 import { isWithinDay } from '@reefcall/core/conditions/forecastDays';
 import { getTideState, type TidePrediction } from '@reefcall/core/conditions/tides';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Divider } from '../../../components/ui/Divider';
+import { Touchable } from '../../../components/ui/Touchable';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { SPACING } from '../../../theme/spacing';
 import { DayChartCard } from './DayChartCard';
@@ -24,6 +25,7 @@ export function TideCard({
   selection,
 }: TideCardProps): ReactElement | null {
   const { formatDistance, formatLength, formatTime } = useFormatters();
+  const [isAttributionExpanded, setIsAttributionExpanded] = useState(false);
   const { day, time, timeZone } = selection;
   if (!levels.some((level) => level.time >= day.endTime)) return null;
 
@@ -56,9 +58,20 @@ export function TideCard({
         Predicted for the {station.name} station, {formatDistance(station.distanceKm)} from this site. Heights
         are above chart datum.
       </AppText>
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.attribution}>
-        {station.attribution}
-      </AppText>
+      <Touchable
+        aria-expanded={isAttributionExpanded}
+        hitSlop={SPACING.sm}
+        onPress={() => setIsAttributionExpanded(!isAttributionExpanded)}
+      >
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={isAttributionExpanded ? undefined : 2}
+          style={styles.attribution}
+        >
+          {station.attribution}
+        </AppText>
+      </Touchable>
     </DayChartCard>
   );
 }

@@ -1,5 +1,5 @@
 import { VISIBILITY_WINDOW_DAYS, type RecentVisibility } from '@reefcall/core/conditions/visibility';
-import { convertLength } from '@reefcall/core/units/units';
+import { convertLength, type Measurement, type UnitSystem } from '@reefcall/core/units/units';
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../../format/text';
@@ -9,6 +9,14 @@ import { ReadingTile } from './ReadingTile';
 
 interface VisibilityTileProps {
   visibility: Resource<RecentVisibility>;
+}
+
+/** Divers estimate visibility, so a decimal means something only when it is low. */
+const MAX_DECIMAL_VISIBILITY = 5;
+
+function convertVisibility(visibilityM: number, units: UnitSystem): Measurement {
+  const { value, unit } = convertLength(visibilityM, units);
+  return { value: value > MAX_DECIMAL_VISIBILITY ? Math.round(value) : value, unit };
 }
 
 function getCaption({ data, status }: Resource<RecentVisibility>): string {
@@ -27,7 +35,7 @@ export function VisibilityTile({ visibility }: VisibilityTileProps): ReactElemen
     <ReadingTile
       label="Visibility"
       icon="eye-outline"
-      measurement={visibilityM === null ? null : convertLength(visibilityM, units)}
+      measurement={visibilityM === null ? null : convertVisibility(visibilityM, units)}
       caption={getCaption(visibility)}
       onPress={visibility.status === 'error' ? () => void visibility.refetch() : undefined}
     />
