@@ -2,10 +2,12 @@ import type { CreateReportInput } from '@reefcall/core/moderation/contracts';
 import type { ReportTarget, ReportTargetType } from '@reefcall/core/moderation/report';
 import type { UserAccount } from '@reefcall/core/users/user';
 import { createReport } from '@reefcall/functions/moderation/createReport';
+import { range } from 'es-toolkit';
 
 import {
   readCollection,
   seedBeacon,
+  seedDocuments,
   seedEvent,
   seedGroup,
   seedMembership,
@@ -72,4 +74,18 @@ export async function fileReport(
 export async function seedReportCase(targetType: ReportTargetType) {
   const scenario = await seedReportTarget(targetType);
   return { ...scenario, caseId: (await fileReport(scenario.reporter, scenario.target)).id };
+}
+
+/** Seeds one real case and copies of it, so that the queue has `caseCount` rows. */
+export async function seedModerationQueue(caseCount: number) {
+  const scenario = await seedReportCase('event');
+  const [reportCase] = await readCollection('reportCases');
+  const copies = range(1, caseCount).map((index) => ({
+    ...reportCase,
+    id: `case-${index}`,
+    targetKey: `event_${index}`,
+    createdAt: reportCase.createdAt + index,
+  }));
+  await seedDocuments('reportCases', copies);
+  return scenario;
 }

@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test';
 import { getBlockId } from '@reefcall/core/moderation/block';
 
 import { getSeededEventId } from '../../../dev/seed/seedEvents';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) await page.getByRole('button', { name }).first().click();
-}
 
 export const scenes: Scene[] = [
   {
@@ -14,7 +10,7 @@ export const scenes: Scene[] = [
     path: `/event/${getSeededEventId('photoNight')}`,
     login: 'moderator',
     steps: async (page) => {
-      await pressButtons(page, 'More options', 'Report event');
+      await pressButtons('More options', 'Report event')(page);
       await page.getByRole('radio', { name: 'Spam' }).click();
     },
   },
@@ -22,20 +18,20 @@ export const scenes: Scene[] = [
     name: 'moderation-queue',
     path: '/profile',
     login: 'moderator',
-    steps: (page) => pressButtons(page, 'Moderation'),
+    steps: pressButtons('Moderation'),
   },
   {
     name: 'moderation-case',
     path: '/profile',
     login: 'moderator',
-    steps: (page) => pressButtons(page, 'Moderation', 'Salt Pan Chimney'),
+    steps: pressButtons('Moderation', /Salt Pan Chimney/),
   },
   {
     name: 'moderation-history',
     path: '/profile',
     login: 'moderator',
     steps: async (page) => {
-      await pressButtons(page, 'Moderation');
+      await pressButtons('Moderation')(page);
       await page.getByRole('tab', { name: 'History' }).click();
     },
   },
@@ -48,19 +44,19 @@ export const scenes: Scene[] = [
       await collections.blocks
         .doc(id)
         .set({ id, blockerId: 'maya', blockedId: 'callum', createdAt: Date.now() });
-      await pressButtons(page, 'Settings', 'Blocked users');
+      await pressButtons('Settings', 'Blocked users')(page);
     },
   },
   {
     name: 'data-export',
     path: '/profile',
     login: 'diver',
-    steps: (page) => pressButtons(page, 'Settings', 'Export my data'),
+    steps: pressButtons('Settings', 'Export my data'),
   },
   {
     name: 'data-removal',
     path: '/profile',
     login: 'diver',
-    steps: (page) => pressButtons(page, 'Settings', 'Remove Account'),
+    steps: pressButtons('Settings', 'Remove Account'),
   },
 ];
