@@ -6,6 +6,7 @@ import { compact } from 'es-toolkit';
 import { limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
+import { fetchAllPages } from './fetchAllPages';
 import { fetchDocuments, getCollection } from './firestore';
 import { fetchPage, type Cursor, type Page } from './paging';
 
@@ -46,31 +47,23 @@ export function fetchEventsAnywhere(
   });
 }
 
-async function fetchEventsInRange(
-  firebase: FirebaseClient,
-  { start, end }: GeohashRange,
-): Promise<DiveEvent[]> {
+function fetchEventsInRange(firebase: FirebaseClient, { start, end }: GeohashRange): Promise<DiveEvent[]> {
   const rangeQuery = createScheduledQuery(
     firebase,
     where('geohash', '>=', start),
     where('geohash', '<', end),
     where('endAt', '>', new Date()),
   );
-  const events: DiveEvent[] = [];
-  let cursor: Cursor | null = null;
-  do {
-    const page: Page<DiveEvent> = await fetchPage(rangeQuery, {
+  return fetchAllPages((cursor) =>
+    fetchPage(rangeQuery, {
       sortFields: [
         ['geohash', 'asc'],
         ['endAt', 'asc'],
       ],
       cursor,
       pageSize: GEOHASH_RANGE_PAGE_SIZE,
-    });
-    events.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
-  return events;
+    }),
+  );
 }
 
 /** Fetches every upcoming event in `ranges`: they arrive in geohash order, so any of them can be the soonest. */

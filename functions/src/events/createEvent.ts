@@ -5,14 +5,15 @@ import type { UserAccount } from '@reefcall/core/users/user';
 import { pick } from 'es-toolkit';
 
 import { createDocumentId } from '../platform/documents';
-import type { ProjectServices } from '../services';
+import type { ServerServices } from '../services';
 import { assertGroupAttachable } from './assertGroupAttachable';
 import { assertFutureStart, convertSchedule } from './convertSchedule';
 import { resolveLocation } from './eventLocation';
+import { updateEvent } from './updateEvent';
 
 /** Creates one document per weekly occurrence. A retry with the same `requestId` creates nothing. */
 export async function createEvent(
-  services: ProjectServices,
+  services: ServerServices,
   user: UserAccount,
   { requestId, details, occurrenceCount }: CreateEventInput,
 ): Promise<CreateEventOutput> {
@@ -41,12 +42,15 @@ export async function createEvent(
     }),
   );
 
-  await services.firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(events.doc(eventId))).exists) return;
+  const isRetry = await services.firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(events.doc(eventId))).exists) return true;
     for (const occurrence of occurrences) {
       assertFutureStart(occurrence, now);
       transaction.create(events.doc(occurrence.id), occurrence);
     }
+    return false;
   });
+  // After a lost reply the organiser can edit the form before retrying, and those edits must apply.
+  if (isRetry) await updateEvent(services, user, { eventId, scope: 'following', details });
   return { eventId };
 }

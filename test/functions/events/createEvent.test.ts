@@ -101,6 +101,15 @@ describe('createEvent', () => {
     expect(await readEvents()).toHaveLength(3);
   });
 
+  it('applies the details that changed before a retry', async () => {
+    const services = createServicesAt(NOW);
+    await createEvent(services, organiser, VALID_INPUT);
+
+    await createEvent(services, organiser, { ...VALID_INPUT, details: buildDetails({ title: 'Gala' }) });
+
+    expect((await readEvents()).map((event) => event.title)).toEqual(['Gala', 'Gala', 'Gala']);
+  });
+
   it('attaches the event to a group that the user organises', async () => {
     const group = await seedGroup({ ownerId: organiser.id });
 

@@ -1,5 +1,4 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { hasEnded } from '@reefcall/core/events/eventState';
 import { getDistanceKm, type Position } from '@reefcall/core/geo/position';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,22 +14,27 @@ import { Icon } from '../ui/Icon';
 import { EventBadges } from './EventBadges';
 import { EventDateTile } from './EventDateTile';
 import { EventStatusBadge } from './EventStatusBadge';
-import { formatRemainingCapacity, formatShortSchedule } from './eventText';
+import { formatAttendeeCount, formatRemainingCapacity, formatShortSchedule } from './eventText';
 
 interface EventCardProps {
   event: DiveEvent;
-  /** The card shows the distance from this position. Without one it shows the event's region. */
+  /** The card shows the distance from this position. Without one it shows the event's country. */
   origin?: Position | null;
 }
 
 /** The typical height, for skeletons. */
 export const EVENT_CARD_HEIGHT = 132;
 
+/** Returns the last part of `event.region`: "Egypt" for "South Sinai, Egypt". */
+function getCountry(event: DiveEvent): string | undefined {
+  return event.region.split(', ').at(-1);
+}
+
 export const EventCard = memo(function EventCard({ event, origin }: EventCardProps): ReactElement {
   const formatters = useFormatters();
   const openContent = useOpenContent();
   const now = useCurrentTime([event.boostedUntil]);
-  const area = origin ? formatters.formatDistance(getDistanceKm(origin, event)) : event.region;
+  const area = origin ? formatters.formatDistance(getDistanceKm(origin, event)) : getCountry(event);
   return (
     <Card
       testID={`event-card-${event.id}`}
@@ -52,7 +56,7 @@ export const EventCard = memo(function EventCard({ event, origin }: EventCardPro
       <View style={styles.footer}>
         <Icon name="account-multiple-outline" size={17} color="onSurfaceVariant" />
         <AppText variant="secondary" style={styles.text}>
-          {`${event.attendeeCount} ${hasEnded(event, now) ? 'went' : 'going'}`}
+          {formatAttendeeCount(event, now)}
         </AppText>
         <EventStatusBadge
           event={event}

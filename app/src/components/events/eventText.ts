@@ -35,10 +35,14 @@ export function formatRemainingCapacity(event: DiveEvent, now: number): string |
   return remainingCapacity && isActive(event, now) ? `${formatCount(remainingCapacity, 'place')} left` : null;
 }
 
-/** "8 of 12 going", "21 going" or "21 went". */
+/** "21 going", "21 went" or "21 had joined". */
+export function formatAttendeeCount(event: DiveEvent, now: number): string {
+  if (event.status === 'cancelled') return `${event.attendeeCount} had joined`;
+  return `${event.attendeeCount} ${hasEnded(event, now) ? 'went' : 'going'}`;
+}
+
+/** "8 of 12 going" while a capacity applies, and otherwise the attendee count. */
 export function formatAttendance(event: DiveEvent, now: number): string {
-  if (hasEnded(event, now)) return `${event.attendeeCount} went`;
-  return event.capacity === null
-    ? `${event.attendeeCount} going`
-    : `${event.attendeeCount} of ${event.capacity} going`;
+  if (event.capacity === null || !isActive(event, now)) return formatAttendeeCount(event, now);
+  return `${event.attendeeCount} of ${event.capacity} going`;
 }

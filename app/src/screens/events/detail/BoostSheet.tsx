@@ -59,6 +59,7 @@ export function BoostSheet({ event, now, visible, onDismiss }: BoostSheetProps):
     return (
       <>
         {purchase.isError && <Notice variant="error" message={getErrorMessage(purchase.error)} />}
+        {purchase.data === 'cancelled' && <Notice message="Purchase cancelled. You haven’t been charged." />}
         {purchase.data === 'refused' && (
           <Notice variant="error" message="The store refused the payment. You haven’t been charged." />
         )}
@@ -81,7 +82,7 @@ export function BoostSheet({ event, now, visible, onDismiss }: BoostSheetProps):
         <ListRow
           leading={<IconTile icon="compass-outline" accent="warning" />}
           title="A spot on Discover"
-          subtitle="Shown to divers everywhere, with or without an account."
+          subtitle="Shown to divers all over the world."
         />
         <ListRow
           leading={<IconTile icon="lightning-bolt" accent="warning" />}

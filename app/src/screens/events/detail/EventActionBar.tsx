@@ -14,11 +14,14 @@ interface EventActionBarProps {
 
 function RsvpButton({ event }: EventActionBarProps): ReactElement {
   const { isGoing, isPending, joinEvent, leaveEvent } = useRsvp(event);
+  const labelSuffix = event.seriesId === null ? '' : ' this date';
   if (isGoing)
-    return <Button grow variant="outline" label="Leave" loading={isPending} onPress={leaveEvent} />;
+    return (
+      <Button grow variant="outline" label={`Leave${labelSuffix}`} loading={isPending} onPress={leaveEvent} />
+    );
   // The user's own join can fill the event before its reply arrives.
   if (isFull(event) && !isPending) return <Button grow disabled label="Full" />;
-  return <Button grow label="Join" loading={isPending} onPress={joinEvent} />;
+  return <Button grow label={`Join${labelSuffix}`} loading={isPending} onPress={joinEvent} />;
 }
 
 export function EventActionBar({ event }: EventActionBarProps): ReactElement {

@@ -35,10 +35,12 @@ function formatTimes(event: DiveEvent, { formatDate, formatTime }: DateFormatter
   const viewerStart = isSameDate
     ? formatTime(startAt)
     : `${formatDate(startAt, 'weekday')} ${formatTime(startAt)}`;
-  const viewerSuffix = viewerStart === localStart ? '' : ` local time · ${viewerStart} your time`;
+  if (viewerStart === localStart) {
+    return isMultiDay(event) ? `Starts ${localStart} · ends ${localEnd}` : `${localStart}–${localEnd}`;
+  }
   return isMultiDay(event)
-    ? `Starts ${localStart}${viewerSuffix}\nEnds ${localEnd} on the last day`
-    : `${localStart}–${localEnd}${viewerSuffix}`;
+    ? `Starts ${localStart} local time · ${viewerStart} your time\nEnds ${localEnd} local time`
+    : `${localStart}–${localEnd} local time · ${viewerStart} your time`;
 }
 
 export function ScheduleRow({ event, now }: ScheduleRowProps): ReactElement {

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { FieldGroup } from '../../../components/form/FieldGroup';
 import { CheckRow } from '../../../components/ui/CheckRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
-import { useMyGroups } from '../../../hooks/useMyGroups';
+import { useMyGroups } from '../../../hooks/useGroups';
 import { useSession } from '../../../hooks/useSession';
 import type { EventFieldProps } from './eventFormValues';
 
@@ -12,10 +12,7 @@ import type { EventFieldProps } from './eventFormValues';
 export function GroupField({ form }: EventFieldProps): ReactElement | null {
   const { userId } = useSession();
   const { field } = useController({ control: form.control, name: 'groupId' });
-  const groups =
-    useMyGroups()
-      .data?.map(({ group }) => group)
-      .filter((group) => group.ownerId === userId && !group.hidden) ?? [];
+  const groups = useMyGroups().data?.filter((group) => group.ownerId === userId && !group.hidden) ?? [];
   if (groups.length === 0) return null;
   return (
     <FieldGroup label="Group" hint="The event is also listed on the group’s page.">

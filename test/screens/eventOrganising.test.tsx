@@ -1,0 +1,369 @@
+import type { DiveEvent } from '@reefcall/core/events/event';
+import { sortSoonestFirst } from '@reefcall/core/events/eventFilters';
+import { DAY_MS } from '@reefcall/core/time/durations';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { confirmDialog } from '../support/confirmDialog';
+import { failRequests } from '../support/device/network';
+import { findButton, getEventUrl, seedSeries, waitForEventCards } from '../support/events';
+import { pressButton } from '../support/pressButton';
+import { renderApp } from '../support/renderApp';
+import {
+  readCollection,
+  readDocument,
+  seedDocument,
+  seedEvent,
+  seedGroup,
+  seedRsvp,
+  seedSite,
+  seedUser,
+  type TestUser,
+} from '../support/seedDocuments';
+
+const NEXT_YEAR = new Date().getFullYear() + 1;
+
+let user: TestUser;
+
+beforeEach(async () => {
+  user = await seedUser();
+});
+
+async function enterText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function selectOption(name: string) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function pickWallClock(label: string, wallClock: string) {
+  await pressButton(label);
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', Date.parse(`${wallClock}Z`));
+}
+
+async function selectSearchResult(placeholder: string, name: string) {
+  fireEvent.changeText(await screen.findByPlaceholderText(placeholder), name.toLowerCase());
+  fireEvent.press(await screen.findByText(name));
+}
+
+/** Opens the form and fills in a valid event at a venue in Dahab. */
+async function fillNewEventForm() {
+  const app = await renderApp({ user, url: 'reefcall://events' });
+  await pressButton('Create');
+  await pressButton('Club night');
+  await enterText('Title', 'Pool night');
+  await selectOption('Other venue');
+  await enterText('Venue name', 'Lagoon pool');
+  await pressButton('Position');
+  await selectSearchResult('Search for a town', 'Dahab');
+  return app;
+}
+
+async function submitNewEvent() {
+  await pressButton('Create event');
+  await findButton('Edit');
+  return sortSoonestFirst(await readCollection('events'));
+}
+
+async function openOwnEvent(overrides: Partial<DiveEvent> = {}) {
+  const event = await seedEvent({ organiserId: user.id, ...overrides });
+  return { event, app: await renderApp({ user, url: getEventUrl(event) }) };
+}
+
+describe('creating an event', () => {
+  it('stores a weekly series at the local time of the venue', async () => {
+    await fillNewEventForm();
+    await pickWallClock('Starts', `${NEXT_YEAR}-05-10T08:00`);
+    await selectOption('Weekly');
+    await enterText('Number of dates', '2');
+    expect(screen.getByText(/ 17 May$/)).toBeOnTheScreen();
+
+    const events = await submitNewEvent();
+
+    const expectedTimes = [`${NEXT_YEAR}-05-10T05:00Z`, `${NEXT_YEAR}-05-17T05:00Z`].map(Date.parse);
+    expect(events.map((event) => event.startAt)).toEqual(expectedTimes);
+  });
+
+  it('stores the chosen site and group', async () => {
+    const [site, group] = await Promise.all([seedSite(), seedGroup({ ownerId: user.id })]);
+    await fillNewEventForm();
+    await selectOption('Dive site');
+    await pressButton('Site');
+    await selectSearchResult('Search dive sites', site.name);
+    await selectOption(group.name);
+
+    expect(await submitNewEvent()).toMatchObject([
+      { siteId: site.id, locationName: site.name, groupId: group.id },
+    ]);
+  });
+
+  it('keeps the itinerary text when the trip moves', async () => {
+    await fillNewEventForm();
+    await pickWallClock('Starts', `${NEXT_YEAR}-03-26T08:00`);
+    await pickWallClock('Ends', `${NEXT_YEAR}-03-29T16:00`);
+    await enterText('Day 4 title', 'Ras Mohammed');
+
+    await pickWallClock('Starts', `${NEXT_YEAR}-04-02T08:00`);
+    const [event] = await submitNewEvent();
+
+    expect(event.itinerary.at(-1)).toMatchObject({
+      dayIndex: 3,
+      date: `${NEXT_YEAR}-04-05`,
+      title: 'Ras Mohammed',
+    });
+  });
+
+  it('creates one event when the first reply is lost', async () => {
+    const app = await fillNewEventForm();
+    app.loseNextReply('createEvent');
+    await pressButton('Create event');
+    await screen.findByText(/reach Reefcall/);
+
+    expect(await submitNewEvent()).toHaveLength(1);
+  });
+
+  it.each([
+    ['The end must be after the start', () => pickWallClock('Ends', '2020-01-01T10:00')],
+    [
+      'That start time has already passed. Choose a later one.',
+      () => pickWallClock('Starts', '2020-01-01T10:00'),
+    ],
+    [
+      'A weekly series can have up to 12 dates',
+      () => selectOption('Weekly').then(() => enterText('Number of dates', '13')),
+    ],
+    ['Choose a dive site', () => selectOption('Dive site')],
+  ])('keeps the form and says "%s"', async (expectedMessage, enterInvalidValue) => {
+    await fillNewEventForm();
+    await enterInvalidValue();
+
+    await pressButton('Create event');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pool night');
+  });
+});
+
+describe('changing an event', () => {
+  it('keeps a join that was made while the form was open', async () => {
+    const { event } = await openOwnEvent();
+    await pressButton('Edit');
+    await enterText('Title', 'Tiran at dawn');
+    await seedRsvp(event, 'attendee');
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Changes saved');
+    expect(await readDocument('events', event.id)).toMatchObject({
+      title: 'Tiran at dawn',
+      attendeeCount: 1,
+    });
+  });
+
+  it('refuses a capacity below attendance and keeps the form', async () => {
+    await openOwnEvent({ capacity: 5, attendeeCount: 3 });
+    await pressButton('Edit');
+    await enterText('Capacity (optional)', '2');
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(/lower than the number of divers already going/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Capacity (optional)')).toHaveDisplayValue('2');
+  });
+
+  it('asks before it drops an itinerary day that has text', async () => {
+    await openOwnEvent({
+      startAt: Date.parse(`${NEXT_YEAR}-03-01T08:00Z`),
+      endAt: Date.parse(`${NEXT_YEAR}-03-02T14:00Z`),
+      itinerary: [0, 1].map((dayIndex) => ({
+        dayIndex,
+        date: `${NEXT_YEAR}-03-0${dayIndex + 1}`,
+        title: 'Dive',
+        notes: '',
+      })),
+    });
+    await pressButton('Edit');
+    await pickWallClock('Ends', `${NEXT_YEAR}-03-01T16:00`);
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Drop 1 itinerary day?')).toBeOnTheScreen();
+  });
+
+  it('edits this and following dates', async () => {
+    const [, secondDate] = await seedSeries({ organiserId: user.id, title: 'Pool night' });
+    await renderApp({ user, url: getEventUrl(secondDate) });
+    await pressButton('Edit');
+    await selectOption('This and following dates');
+    await enterText('Title', 'Gala');
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Changes saved');
+    const events = sortSoonestFirst(await readCollection('events'));
+    expect(events.map((event) => event.title)).toEqual(['Pool night', 'Gala', 'Gala']);
+  });
+
+  it('cancels one date after a confirmation', async () => {
+    const [, secondDate] = await seedSeries({ organiserId: user.id });
+    await renderApp({ user, url: getEventUrl(secondDate) });
+
+    await pressButton('Cancel event');
+    await pressButton('This date');
+    await confirmDialog('Cancel event');
+
+    await screen.findByText('This date will not take place.');
+    const events = sortSoonestFirst(await readCollection('events'));
+    expect(events.map((event) => event.status)).toEqual(['scheduled', 'cancelled', 'scheduled']);
+  });
+
+  it('offers no organiser actions to another user', async () => {
+    await openOwnEvent({ organiserId: 'another-user' });
+
+    await findButton('Join');
+
+    expect(screen.queryByRole('button', { name: /^(Edit|Boost|Cancel event)$/ })).toBeNull();
+  });
+});
+
+describe('My events', () => {
+  it('shows the soonest joined event that is not cancelled as Next up', async () => {
+    const [, secondDate, thirdDate] = await seedSeries();
+    const cancelledEvent = await seedEvent({ status: 'cancelled' });
+    await Promise.all([cancelledEvent, secondDate, thirdDate].map((event) => seedRsvp(event, user.id)));
+
+    await renderApp({ user, url: 'reefcall://profile' });
+
+    expect(await screen.findByTestId(/^event-row-/)).toHaveProp('testID', `event-row-${secondDate.id}`);
+  });
+
+  it('separates going, organising and past events', async () => {
+    const eventsByTab = {
+      Going: await seedEvent(),
+      Organising: await seedEvent({ organiserId: user.id }),
+      Past: await seedEvent({ startAt: Date.now() - DAY_MS }),
+    };
+    await Promise.all([seedRsvp(eventsByTab.Going, user.id), seedRsvp(eventsByTab.Past, user.id)]);
+    await renderApp({ user, url: 'reefcall://profile' });
+
+    await pressButton('My events');
+
+    for (const [name, event] of Object.entries(eventsByTab)) {
+      fireEvent.press(await screen.findByRole('tab', { name }));
+      await waitForEventCards([event]);
+    }
+  });
+});
+
+describe('local reminders', () => {
+  async function joinAndWaitForReminder() {
+    const { event, app } = await openOwnEvent();
+    await pressButton('Join');
+    await waitFor(() => expect(app.notifications.scheduled).toHaveLength(1));
+    return { event, app };
+  }
+
+  it('moves the reminder of a postponed event', async () => {
+    const { event, app } = await joinAndWaitForReminder();
+
+    await seedDocument('events', { ...event, startAt: event.startAt + DAY_MS, endAt: event.endAt + DAY_MS });
+
+    await waitFor(() => expect(app.notifications.scheduled).toMatchObject([{ deliverAt: event.startAt }]));
+  });
+
+  it.each([
+    [
+      'the event is cancelled',
+      (event: DiveEvent) => seedDocument('events', { ...event, status: 'cancelled' }),
+    ],
+    [
+      'the event is hidden',
+      (event: DiveEvent) => seedDocument('events', { ...event, organiserId: 'another-user', hidden: true }),
+    ],
+    ['the user leaves', () => pressButton('Leave').then(() => confirmDialog('Leave'))],
+    [
+      'the user turns reminders off',
+      () =>
+        seedDocument('users', {
+          ...user,
+          notificationSettings: { ...user.notificationSettings, eventReminders: false },
+        }),
+    ],
+  ])('cancels the reminder when %s', async (_name, applyChange) => {
+    const { event, app } = await joinAndWaitForReminder();
+
+    await applyChange(event);
+
+    await waitFor(() => expect(app.notifications.scheduled).toEqual([]));
+  });
+});
+
+describe('Boost', () => {
+  async function buyBoost() {
+    await pressButton('Boost');
+    await pressButton('Buy Boost');
+  }
+
+  it('labels the event Boosted after a purchase', async () => {
+    await openOwnEvent();
+
+    await buyBoost();
+
+    expect(await screen.findByText('Boosted')).toBeOnTheScreen();
+  });
+
+  it.each(['cancelled', 'refused'] as const)('creates no Boost from a %s purchase', async (status) => {
+    const { app } = await openOwnEvent();
+    app.purchases.status = status;
+
+    await buyBoost();
+
+    await screen.findByText(/You haven’t been charged/);
+    expect(await readCollection('boosts')).toEqual([]);
+  });
+
+  it('offers no payment while a Boost is active', async () => {
+    await openOwnEvent({ boostedUntil: Date.now() + DAY_MS });
+
+    await pressButton('Boost');
+
+    expect(await screen.findByText('This event is already Boosted.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Buy Boost' })).toBeNull();
+  });
+
+  it('says that Boosts are not on sale when there is no store', async () => {
+    await renderApp({
+      user,
+      url: getEventUrl(await seedEvent({ organiserId: user.id })),
+      services: { purchases: null },
+    });
+
+    await pressButton('Boost');
+
+    expect(await screen.findByText('Boosts are not on sale yet.')).toBeOnTheScreen();
+  });
+
+  it('redeems an interrupted purchase on the next start', async () => {
+    const { event, app } = await openOwnEvent();
+    failRequests(/redeemBoost/);
+    await buyBoost();
+    await findButton('Finish Boost');
+
+    await app.restartApp({ url: getEventUrl(event), isOffline: false });
+
+    expect(await screen.findByText('Boosted')).toBeOnTheScreen();
+  });
+
+  it('finishes an interrupted purchase without a second payment', async () => {
+    const { app } = await openOwnEvent();
+    failRequests(/redeemBoost/);
+    await buyBoost();
+    await findButton('Finish Boost');
+    await app.goOnline();
+
+    await pressButton('Finish Boost');
+
+    await screen.findByText('Boosted');
+    expect(app.purchases.transactionIds).toHaveLength(1);
+  });
+});
