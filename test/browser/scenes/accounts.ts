@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
-
-/** Returns steps that press the buttons with `names`, in order. */
-function pressButtons(...names: string[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
 
 async function submitWrongPassword(page: Page) {
   await pressButtons('Sign in')(page);
@@ -38,10 +32,10 @@ export const scenes: Scene[] = [
     name: 'settings-sign-out',
     path: '/profile',
     login: 'diver',
-    steps: pressButtons('Settings', 'Sign out'),
+    steps: pressButtons('Settings', /Sign out/),
   },
-  { name: 'info-safety', path: '/profile', steps: pressButtons('Safety notice') },
-  { name: 'info-guidelines', path: '/profile', steps: pressButtons('Settings', 'Community guidelines') },
-  { name: 'info-privacy', path: '/profile', steps: pressButtons('Settings', 'Privacy') },
-  { name: 'info-credits', path: '/profile', steps: pressButtons('Settings', 'Data credits') },
+  { name: 'info-safety', path: '/profile', steps: pressButtons(/Safety notice/) },
+  { name: 'info-guidelines', path: '/profile', steps: pressButtons('Settings', /Community guidelines/) },
+  { name: 'info-privacy', path: '/profile', steps: pressButtons('Settings', /Privacy/) },
+  { name: 'info-credits', path: '/profile', steps: pressButtons('Settings', /Data credits/) },
 ];

@@ -13,8 +13,8 @@ interface ContourCoverProps extends ViewProps {
   palette?: CoverPalette;
 }
 
-const TOP_RIGHT = { x: 0.9, y: 0 };
-const BOTTOM_LEFT = { x: 0.25, y: 1 };
+const GRADIENT_START = { x: 0.7, y: 0 };
+const GRADIENT_END = { x: 0.4, y: 1 };
 
 /** A gradient with contour lines. Its children get the cover's dark theme in both colour schemes. */
 export function ContourCover({
@@ -31,8 +31,8 @@ export function ContourCover({
       <LinearGradient
         aria-hidden
         colors={gradientColors}
-        start={TOP_RIGHT}
-        end={BOTTOM_LEFT}
+        start={GRADIENT_START}
+        end={GRADIENT_END}
         style={StyleSheet.absoluteFill}
       >
         <Svg

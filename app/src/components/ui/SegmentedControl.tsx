@@ -43,7 +43,7 @@ export function SegmentedControl<Value>({
       accessibilityLabel={accessibilityLabel}
       style={[styles.control, { backgroundColor: colors.surface, borderColor }]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'primary' : 'onSurface';
         return (
@@ -53,7 +53,11 @@ export function SegmentedControl<Value>({
             accessibilityLabel={option.accessibilityLabel ?? option.label}
             {...(type === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: accents.primary.tint }]}
+            style={[
+              styles.segment,
+              index > 0 && { borderLeftWidth: 1, borderColor: colors.outlineVariant },
+              isSelected && { backgroundColor: accents.primary.tint },
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={18} color={color} />}
             <AppText

@@ -71,7 +71,7 @@ export function createCoverPattern(id: string, palette: CoverPalette): CoverPatt
   const radii = range(RING_COUNT).map((index) => 17 + 15 * index + 0.9 * index ** 2);
 
   return {
-    gradientColors: [`hsl(${hue}, 54%, 37%)`, `hsl(${hue + 16}, 52%, 24%)`, `hsl(${hue + 30}, 48%, 13%)`],
+    gradientColors: [`hsl(${hue}, 56%, 35%)`, `hsl(${hue + 16}, 52%, 24%)`, `hsl(${hue + 30}, 48%, 13%)`],
     contourPath: radii.map((radius) => createContourRing(id, center, radius)).join(''),
   };
 }

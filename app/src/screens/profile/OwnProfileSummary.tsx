@@ -33,7 +33,7 @@ export function OwnProfileSummary({ profile }: OwnProfileSummaryProps): ReactEle
           {profile.certification !== '' && (
             <AppText variant="secondary">{formatCertification(profile.certification)}</AppText>
           )}
-          {!profile.hidden && <TextLink label="Edit profile" onPress={editProfile} />}
+          {!profile.hidden && <TextLink label="Edit profile" onPress={editProfile} style={styles.link} />}
         </View>
       </View>
       {profile.bio !== '' && <AppText>{profile.bio}</AppText>}
@@ -44,5 +44,6 @@ export function OwnProfileSummary({ profile }: OwnProfileSummaryProps): ReactEle
 const styles = StyleSheet.create({
   summary: { gap: SPACING.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  details: { flex: 1, alignItems: 'flex-start' },
+  details: { flex: 1 },
+  link: { alignSelf: 'flex-start' },
 });
