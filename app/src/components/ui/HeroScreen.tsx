@@ -48,9 +48,9 @@ export function HeroScreen({
 }: HeroScreenProps): ReactElement {
   const theme = useAppTheme();
   const isFocused = useIsFocused();
-  const headerHeight = useSafeAreaInsets().top + HEADER_BAR_HEIGHT;
+  const insets = useSafeAreaInsets();
   const paddingBottom = useScrollEndPadding();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, insets.top);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isCollapsed ? 1 : 0, { duration: FADE_DURATION_MS }),
@@ -73,7 +73,7 @@ export function HeroScreen({
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
       >
-        <ContourCover id={coverId} palette={palette} style={{ paddingTop: headerHeight }}>
+        <ContourCover id={coverId} palette={palette} style={{ paddingTop: insets.top + HEADER_BAR_HEIGHT }}>
           <View style={styles.hero}>{hero}</View>
         </ContourCover>
         <OfflineBar />

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
 
@@ -18,6 +18,11 @@ const BOTTOM_OFFSET = 72;
 
 export function MessageSnackbar({ text, action, onDismiss }: MessageSnackbarProps): ReactElement {
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+
+  useEffect(() => {
+    // The snackbar is a live region, which only Android announces.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
 
   return (
     <Portal>

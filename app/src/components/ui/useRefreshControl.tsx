@@ -7,6 +7,7 @@ import { useAppTheme } from '../../theme/useAppTheme';
 /** Returns a scroll view's `refreshControl`, which spins for a pull and not for a background refetch. */
 export function useRefreshControl(
   onRefresh: (() => unknown) | undefined,
+  topOffset = 0,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useAppTheme();
   const isOnline = useIsOnline();
@@ -27,6 +28,7 @@ export function useRefreshControl(
         // An offline refetch is paused, so it does not settle until the phone reconnects.
         refreshing={isRefreshing && isOnline}
         onRefresh={() => void refreshContent()}
+        progressViewOffset={topOffset}
         tintColor={colors.primary}
         colors={[colors.primary]}
         progressBackgroundColor={colors.surface}

@@ -24,12 +24,12 @@ export function OwnProfile({ userId }: OwnProfileProps): ReactElement {
   const { account } = useSession();
   const contactSupport = useContactSupport();
   const profile = useOwnProfile();
-  const speciesCount = useContributionCount('sightings', userId);
+  const sightingCount = useContributionCount('sightings', userId);
   const reviewCount = useContributionCount('reviews', userId);
   const siteCount = useContributionCount('sites', userId);
 
   function refreshCounts(): Promise<unknown> {
-    return Promise.all([speciesCount.refetch(), reviewCount.refetch(), siteCount.refetch()]);
+    return Promise.all([sightingCount.refetch(), reviewCount.refetch(), siteCount.refetch()]);
   }
 
   return (
@@ -55,7 +55,7 @@ export function OwnProfile({ userId }: OwnProfileProps): ReactElement {
         </ResourceView>
       )}
       <StatRow>
-        <StatTile label="Sightings" value={speciesCount.data} onPress={() => navigate('Logbook')} />
+        <StatTile label="Sightings" value={sightingCount.data} onPress={() => navigate('Logbook')} />
         <StatTile label="Reviews" value={reviewCount.data} onPress={() => navigate('MyReviews')} />
         <StatTile label="Sites added" value={siteCount.data} onPress={() => navigate('MySites')} />
       </StatRow>
