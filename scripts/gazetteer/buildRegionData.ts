@@ -1,23 +1,50 @@
 import { getCountryTimezones } from '@countrystatecity/countries';
 import lookUpTimeZone from '@photostructure/tz-lookup';
+import type { Position } from '@reefcall/core/geo/position';
+import { createPositionIndex } from '@reefcall/functions/locations/positionIndex';
 import type { Region, RegionData } from '@reefcall/functions/locations/regionData';
-import { countBy, groupBy, maxBy, pick, round, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, pick, round, uniq, uniqBy } from 'es-toolkit';
 
 import type { RegionSample } from './regionSamples';
 import { CREDITS, type DiveLocation } from './sources';
 
-/** A region keeps one sample in each grid cell of this size. */
-const SAMPLE_GRID_DEGREES = 0.25;
+const SAMPLE_GRID_DEGREES = 0.3;
 
-function getGridCell({ lat, lng }: RegionSample): string {
+function getGridCell({ lat, lng }: Position): string {
   return `${Math.floor(lat / SAMPLE_GRID_DEGREES)},${Math.floor(lng / SAMPLE_GRID_DEGREES)}`;
 }
 
-/** Returns the zone that contains the most `samples`, among `countryTimeZones` when the source lists any. */
-function findMainTimeZone(samples: RegionSample[], countryTimeZones: string[]): string {
-  const sampleCounts = countBy(samples, ({ lat, lng }) => lookUpTimeZone(lat, lng));
-  const candidates = countryTimeZones.length > 0 ? countryTimeZones : Object.keys(sampleCounts);
-  return maxBy(candidates, (zone) => sampleCounts[zone] ?? 0) as string;
+/** Keeps one sample for each region and grid cell, and every sample that those would mislabel. */
+function thinSamples(samples: RegionSample[]): RegionSample[] {
+  const gridSamples = uniqBy(samples, (sample) => `${sample.label}@${getGridCell(sample)}`);
+  const index = createPositionIndex(gridSamples);
+  const borderSamples = samples.filter(
+    (sample) => index.findNearest(sample, Infinity)?.label !== sample.label,
+  );
+  return [...gridSamples, ...borderSamples];
+}
+
+/** Builds the regions of one country. A region takes the time zone of the nearest sample in `timeZones`. */
+function buildCountryRegions(samples: RegionSample[], timeZones: string[]): Region[] {
+  const zonedSamples = samples.map((sample) => ({
+    ...sample,
+    timeZone: lookUpTimeZone(sample.lat, sample.lng),
+  }));
+  const zoneIndex = createPositionIndex(zonedSamples);
+
+  return Object.values(groupBy(thinSamples(samples), ({ label }) => label)).map((regionSamples) => {
+    const { label, countryCode, lat, lng } = regionSamples[0] as RegionSample;
+    const zonedSample = zoneIndex.findNearest({ lat, lng }, Infinity, ({ timeZone }) =>
+      timeZones.includes(timeZone),
+    );
+    const positions = regionSamples.map((sample) => `${round(sample.lat, 2)},${round(sample.lng, 2)}`);
+    return {
+      label,
+      countryCode,
+      timeZone: zonedSample?.timeZone ?? timeZones[0] ?? lookUpTimeZone(lat, lng),
+      samples: uniq(positions).join(' '),
+    };
+  });
 }
 
 /** Builds the data with which the server labels a position. */
@@ -27,23 +54,12 @@ export async function buildRegionData(
 ): Promise<RegionData> {
   const timeZonesByCountryCode: Record<string, string[]> = {};
   const regions: Region[] = [];
+  const samplesByCountryCode = groupBy(samples, (sample) => sample.countryCode);
 
-  for (const [countryCode, countrySamples] of Object.entries(
-    groupBy(samples, (sample) => sample.countryCode),
-  )) {
+  for (const [countryCode, countrySamples] of Object.entries(samplesByCountryCode)) {
     const timeZones = uniq(await getCountryTimezones(countryCode));
     timeZonesByCountryCode[countryCode] = timeZones;
-    for (const [label, regionSamples] of Object.entries(groupBy(countrySamples, (sample) => sample.label))) {
-      const positions = uniqBy(regionSamples, getGridCell).map(
-        ({ lat, lng }) => `${round(lat, 2)},${round(lng, 2)}`,
-      );
-      regions.push({
-        label,
-        countryCode,
-        timeZone: findMainTimeZone(regionSamples, timeZones),
-        samples: positions.join(' '),
-      });
-    }
+    regions.push(...buildCountryRegions(countrySamples, timeZones));
   }
 
   const seas = diveLocations

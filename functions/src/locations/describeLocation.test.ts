@@ -10,6 +10,13 @@ it.each([
   ['a small island', 36.053, 14.188, 'Gozo, Malta', 'Europe/Malta'],
   ['an island with its own time zone', 28.9, -13.7, 'Lanzarote, Spain', 'Atlantic/Canary'],
   ['an island on the antimeridian', -16.77, 179.93, 'Taveuni, Fiji', 'Pacific/Fiji'],
+  [
+    'a reef outside every time zone of its country',
+    -13.8,
+    146.55,
+    'Osprey Reef, Australia',
+    'Australia/Brisbane',
+  ],
   ['the open ocean', 20, -40, 'North Atlantic Ocean', 'Etc/GMT+3'],
 ])('describes %s', async (_description, lat, lng, region, timeZone) => {
   expect(await describeLocation({ lat, lng })).toMatchObject({ region, timeZone });
