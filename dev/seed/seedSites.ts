@@ -4,11 +4,8 @@ import type { SiteFields } from '@reefcall/core/sites/siteSchemas';
 import { createDocumentId, requireDocument } from '@reefcall/functions/platform/documents';
 import type { ProjectServices } from '@reefcall/functions/services';
 import { saveSite } from '@reefcall/functions/sites/saveSite';
-import { once } from 'es-toolkit';
 
-import { getRepositoryPath } from '../../scripts/repositoryPath';
-import { parseSites } from '../../scripts/siteImport/parseSites';
-import { readSourceFile } from '../../scripts/siteImport/readSourceFile';
+import { readStarterCatalogue } from '../../scripts/siteImport/starterCatalogue';
 import { writeSites } from '../../scripts/siteImport/writeSites';
 import type { SeedUserId } from './seedUsers';
 
@@ -76,17 +73,13 @@ const COMMUNITY_SITES: (SiteFields & { createdBy: SeedUserId })[] = [
   },
 ];
 
-const getCatalogueSites = once(
-  () => parseSites(readSourceFile(getRepositoryPath('data', 'starter-sites.geojson'))).sites,
-);
-
 /** Returns the id that `seedSites` gives the site called `name`, ignoring case and accents. */
 export function getSeededSiteId(name: string): string {
   const hasName = (site: { name: string }): boolean => createSearchKey(site.name) === createSearchKey(name);
   const communitySite = COMMUNITY_SITES.find(hasName);
   if (communitySite) return createDocumentId(communitySite.createdBy, communitySite.name);
 
-  const catalogueSite = getCatalogueSites().find(hasName);
+  const catalogueSite = readStarterCatalogue().sites.find(hasName);
   if (!catalogueSite) throw new Error(`No seeded site has name="${name}"`);
   return catalogueSite.id;
 }
@@ -101,5 +94,5 @@ export async function seedSites(services: ProjectServices): Promise<void> {
     const user = requireDocument(await services.collections.users.doc(createdBy).get());
     await saveSite(services, user, { siteId: null, requestId: fields.name, fields });
   }
-  await writeSites(services, getCatalogueSites());
+  await writeSites(services, readStarterCatalogue().sites);
 }

@@ -1,12 +1,8 @@
 import { describeLocation } from '@reefcall/functions/locations/describeLocation';
 
-import { getRepositoryPath } from '../repositoryPath';
-import { parseSites } from './parseSites';
-import { readSourceFile } from './readSourceFile';
+import { readStarterCatalogue } from './starterCatalogue';
 
-const { sites, skipMessages, warnings } = parseSites(
-  readSourceFile(getRepositoryPath('data', 'starter-sites.geojson')),
-);
+const { sites, skipMessages, warnings } = readStarterCatalogue();
 
 it('imports at least 200 sites without a skipped row or a warning', () => {
   expect(sites.length).toBeGreaterThanOrEqual(200);

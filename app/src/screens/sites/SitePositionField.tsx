@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from '../../components/form/FormTextField';
 import { PositionPicker } from '../../components/map/PositionPicker';
+import { useMapStore } from '../../stores/mapStore';
 import { SPACING } from '../../theme/spacing';
 import { CoordinatesPill } from './CoordinatesPill';
 import { DuplicateSiteWarning } from './DuplicateSiteWarning';
@@ -19,6 +20,8 @@ interface SitePositionFieldProps {
   editedSiteId?: string;
 }
 
+const SITE_ZOOM = 12;
+
 /** The pin and the coordinates text, which are two views of one form value. */
 export function SitePositionField({
   control,
@@ -27,6 +30,8 @@ export function SitePositionField({
 }: SitePositionFieldProps): ReactElement {
   const { field } = useController({ control, name: 'coordinates' });
   const [isTextFieldVisible, setIsTextFieldVisible] = useState(false);
+  // A new site opens at the scale of the Map tab, where the user chose its position.
+  const initialZoom = useMapStore(({ camera }) => (editedSiteId ? SITE_ZOOM : camera.zoom));
 
   // While the text is incomplete, the pin stays at the last valid position.
   const [pinPosition, setPinPosition] = useState(initialPosition);
@@ -37,6 +42,7 @@ export function SitePositionField({
     <View style={styles.field}>
       <View>
         <PositionPicker
+          initialZoom={initialZoom}
           position={pinPosition}
           onChange={(position) => field.onChange(formatPosition(position))}
         />
@@ -49,7 +55,7 @@ export function SitePositionField({
           control={control}
           name="coordinates"
           label="Coordinates"
-          hint="Decimal, or as a GPS shows them: N27 57.672 E34 26.406"
+          hint="Decimal, or GPS style: N27 57.672 E34 26.406"
           autoCapitalize="characters"
           autoCorrect={false}
           autoFocus
