@@ -179,7 +179,7 @@ describe('visibility', () => {
   it('shows no number when there is no report', async () => {
     await openSite(await seedSite());
 
-    expect(await screen.findByLabelText('Visibility: No reports in 30 days')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Visibility: No recent reports')).toBeOnTheScreen();
   });
 });
 

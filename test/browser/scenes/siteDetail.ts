@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getPreviewUrl } from '../../../dev/launcher/metro';
 import { getPortOffset } from '../../../dev/launcher/ports';
 import { getSeededSiteId } from '../../../dev/seed/seedSites';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
 const REEF_PATH = `/site/${getSeededSiteId('Jackson Reef')}`;
@@ -16,10 +17,6 @@ function scrollToText(page: Page, text: string) {
   });
 }
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export const scenes: Scene[] = [
   { name: 'site-detail', path: REEF_PATH },
   {
@@ -27,7 +24,7 @@ export const scenes: Scene[] = [
     path: REEF_PATH,
     steps: async (page) => {
       await page.getByRole('tab', { name: /\d m$/ }).nth(2).click();
-      await pressButton(page, /^Max current/);
+      await pressButtons(/^Max current/)(page);
       await page.getByLabel('Current by hour').click();
     },
   },
@@ -48,8 +45,8 @@ export const scenes: Scene[] = [
       await page.goto(getPreviewUrl(getPortOffset('dev'), TIDAL_SITE_PATH));
     },
   },
-  { name: 'site-reviews', path: REEF_PATH, steps: (page) => pressButton(page, 'See all reviews') },
-  { name: 'review-form', path: REEF_PATH, login: 'diver', steps: (page) => pressButton(page, 'Review') },
+  { name: 'site-reviews', path: REEF_PATH, steps: pressButtons('See all reviews') },
+  { name: 'review-form', path: REEF_PATH, login: 'diver', steps: pressButtons('Review') },
   {
     name: 'my-reviews',
     path: '/profile',

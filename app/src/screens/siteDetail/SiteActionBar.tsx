@@ -15,7 +15,7 @@ interface SiteActionBarProps {
 }
 
 /** The screen width, at the default text size, that the main button's icon and full label need. */
-const MIN_FULL_LABEL_WIDTH = 360;
+const MIN_FULL_LABEL_WIDTH = 375;
 
 export function SiteActionBar({ siteId, canReview }: SiteActionBarProps): ReactElement {
   const navigation = useNavigation();

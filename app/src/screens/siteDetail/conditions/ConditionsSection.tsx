@@ -50,7 +50,7 @@ export function ConditionsSection({ site }: ConditionsSectionProps): ReactElemen
           compact
           icon="waves"
           accent="neutral"
-          title="Tides didn't load"
+          title="Tides didn’t load"
           action={{ label: 'Retry', onPress: () => void tides.refetch() }}
         />
       )}

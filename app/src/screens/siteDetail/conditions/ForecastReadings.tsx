@@ -53,9 +53,10 @@ export function ForecastReadings({
 
     const { label, convertValue } = METRICS[field];
     const value = reading?.[field] ?? null;
+    const isPeakSpeed = time === null && field !== 'waterTempC';
     return (
       <ReadingTile
-        label={time === null ? `Max ${label.toLowerCase()}` : label}
+        label={isPeakSpeed ? `Max ${label.toLowerCase()}` : label}
         icon={icon}
         measurement={value === null ? null : convertValue(value, units)}
         {...(value === null ? { caption: 'No forecast' } : caption)}

@@ -17,7 +17,7 @@ export function ForecastUnavailableCard({ onRetry }: ForecastUnavailableCardProp
 
   function retryRequest(): void {
     if (isOnline) onRetry();
-    else showMessage("You're still offline. Conditions will load when you reconnect.");
+    else showMessage('You’re still offline. Conditions will load when you reconnect.');
   }
 
   return (
@@ -25,9 +25,7 @@ export function ForecastUnavailableCard({ onRetry }: ForecastUnavailableCardProp
       <ListRow
         leading={<IconTile icon="cloud-off-outline" accent="neutral" />}
         title="Conditions unavailable – retry"
-        subtitle={
-          isOnline ? "We couldn't get a forecast for this site." : 'No forecast is saved on this phone.'
-        }
+        subtitle={isOnline ? 'The forecast didn’t load.' : 'You have no saved forecast.'}
         numberOfLines={0}
         trailing={<Icon name="refresh" color="primary" />}
         onPress={retryRequest}

@@ -23,7 +23,7 @@ function getCaption({ data, status }: Resource<RecentVisibility>): string {
   if (status === 'offline') return 'Not available offline';
   if (status === 'error') return 'Tap to retry';
   if (data === undefined) return 'Loading…';
-  if (data.diveCount === 0) return `No reports in ${VISIBILITY_WINDOW_DAYS} days`;
+  if (data.diveCount === 0) return 'No recent reports';
   return `${formatCount(data.diveCount, 'dive')}, last ${VISIBILITY_WINDOW_DAYS} days`;
 }
 
