@@ -1,5 +1,5 @@
 import { use, useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
@@ -31,6 +31,7 @@ type InputOverrides = Pick<
   | 'onSubmitEditing'
   | 'placeholder'
   | 'returnKeyType'
+  | 'selectTextOnFocus'
   | 'submitBehavior'
   | 'accessibilityLabel'
 >;
@@ -42,6 +43,8 @@ interface FormTextFieldProps<Values extends FieldValues, Output>
   maxLength?: number;
   /** A suffix such as "m". */
   unit?: string;
+  /** Another field that is validated again when this one changes. */
+  deps?: FieldPath<Values>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -54,6 +57,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   type = 'text',
   maxLength,
   unit,
+  deps,
   style,
   ...inputOverrides
 }: FormTextFieldProps<Values, Output>): ReactElement {
@@ -61,7 +65,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps } });
   const [isMasked, setIsMasked] = useState(type === 'password');
   // The floating label covers the outline with the colour behind the field.
   const backgroundColor = use(IsInSheetContext) ? colors.surface : colors.background;
