@@ -77,7 +77,8 @@ export default defineConfig(
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [typescriptConfigs.strict],
+    // Expo's configuration has already registered the plugin and the parser.
+    extends: typescriptConfigs.strict.map(({ rules = {} }) => ({ rules })),
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
