@@ -1,83 +1,26 @@
-const androidPreset = require('jest-expo/android/jest-preset');
-const iosPreset = require('jest-expo/ios/jest-preset');
-
-// Keeps Node's fetch, which reaches the emulators, in place of Expo's native implementation.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
-process.env.TZ = 'UTC';
-
-/** Packages that publish only ES modules, at least under the React Native export conditions. */
-const ES_MODULE_PACKAGES = '@neaps|@rapideditor|flatqueue|geokdbush|kdbush|tinyqueue';
-const REACT_NATIVE_PACKAGES =
-  '@?react-native|@?expo|@react-navigation|standard-navigation|@rnmapbox|@shopify/flash-list|@gorhom';
-
-const SWC_TRANSFORMER = ['@swc/jest', { jsc: { target: 'es2022' } }];
-
-const sharedConfig = {
-  roots: ['app', 'benchmarks', 'core', 'dev', 'functions', 'scripts', 'test'],
-  // This package declares no `require` export, so Jest's CommonJS resolver needs its path.
-  moduleNameMapper: { '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor' },
-};
-
-const nodeConfig = {
-  ...sharedConfig,
-  transform: { '\\.m?[jt]s$': SWC_TRANSFORMER },
-  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
-};
-
-const serverConfig = {
-  ...nodeConfig,
-  globalSetup: './test/support/jest/startEmulators.ts',
-  globalTeardown: './test/support/jest/stopEmulators.ts',
-  setupFilesAfterEnv: ['./test/support/jest/setUpServerTests.ts'],
-};
-
-function createPhoneConfig(preset) {
-  const platform = preset.haste.defaultPlatform;
-  return {
-    ...sharedConfig,
-    // Projects with one id share a transform cache.
-    id: `reefcall-${platform}`,
-    haste: preset.haste,
-    moduleFileExtensions: [...preset.moduleFileExtensions, 'cjs', 'mjs'],
-    moduleNameMapper: { ...preset.moduleNameMapper, ...sharedConfig.moduleNameMapper },
-    resolver: './test/support/jest/resolver.js',
-    testEnvironment: preset.testEnvironment,
-    transform: {
-      [`/node_modules/(@?firebase|${ES_MODULE_PACKAGES})/.+\\.m?js$`]: SWC_TRANSFORMER,
-      '\\.m?[jt]sx?$': ['./test/support/jest/babelTransformer.js', { platform }],
-      ...preset.transform,
-    },
-    transformIgnorePatterns: [`/node_modules/(?!@?firebase/|${ES_MODULE_PACKAGES}|${REACT_NATIVE_PACKAGES})`],
-    setupFiles: [...preset.setupFiles, './test/support/jest/mockNativeModules.ts'],
-  };
-}
-
-function createAppConfig(preset) {
-  return {
-    ...createPhoneConfig(preset),
-    globalSetup: './test/support/jest/startEmulatorsForApp.ts',
-    globalTeardown: serverConfig.globalTeardown,
-    setupFilesAfterEnv: ['./test/support/jest/setUpAppTests.ts'],
-  };
-}
-
-function createProject(displayName, config, ...patterns) {
-  return { ...config, displayName, testMatch: patterns.map((pattern) => `<rootDir>/${pattern}`) };
-}
+const {
+  androidAppConfig,
+  createProject,
+  iosAppConfig,
+  iosConfig,
+  nodeConfig,
+  runnerConfig,
+  serverConfig,
+} = require('./test/support/jest/configs');
 
 module.exports = {
+  ...runnerConfig,
   // Each worker has its own emulator stack.
   maxWorkers: 2,
-  testTimeout: 90_000,
-  // The Firebase client SDK leaves timers that delay the exit by 45 s.
-  forceExit: true,
+  // A worker retains each copy of the app that it loads.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
-    createProject('unit', nodeConfig, '{core,dev,functions,scripts}/**/*.test.ts'),
-    createProject('app', createPhoneConfig(iosPreset), 'app/**/*.test.{ts,tsx}'),
+    createProject('unit', nodeConfig, '{benchmarks,core,dev,functions,scripts}/**/*.test.ts'),
+    createProject('app', iosConfig, 'app/**/*.test.{ts,tsx}'),
     createProject('rules', serverConfig, 'test/rules/**/*.test.ts'),
     createProject('functions', serverConfig, 'test/{functions,scripts}/**/*.test.ts'),
-    createProject('screens', createAppConfig(iosPreset), 'test/{api,dev,screens}/**/*.test.{ts,tsx}'),
-    createProject('acceptance-ios', createAppConfig(iosPreset), 'test/acceptance/*.test.tsx'),
-    createProject('acceptance-android', createAppConfig(androidPreset), 'test/acceptance/*.test.tsx'),
+    createProject('screens', iosAppConfig, 'test/{api,dev,screens}/**/*.test.{ts,tsx}'),
+    createProject('acceptance-ios', iosAppConfig, 'test/acceptance/*.test.tsx'),
+    createProject('acceptance-android', androidAppConfig, 'test/acceptance/*.test.tsx'),
   ],
 };

@@ -11,6 +11,6 @@ export interface Scene {
   path: string | ((services: ServerServices) => Promise<string>);
   /** Who is signed in. The default is a guest. */
   login?: TestLoginName;
-  /** Runs once per appearance, between loading `path` and the screenshot. */
+  /** Runs between loading `path` and the screenshots. */
   steps?: (page: Page, services: ServerServices) => Promise<unknown>;
 }

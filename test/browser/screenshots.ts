@@ -71,23 +71,20 @@ async function main() {
   const browser = await chromium.launch(getLaunchOptions());
   const viewport = { ...PHONE_CONTEXT.viewport, width };
   const outputDirectory = path.join('screenshots', String(width));
+  const captureOptions = { portOffset, colorSchemes, outputDirectory, viewport, deviceScaleFactor: scale };
   let errorCount = 0;
 
   for (const sheetScenes of chunk(scenes, IMAGES_PER_SHEET / colorSchemes.length)) {
-    const imagePaths = [];
+    const sheetImagePaths = [];
     for (const scene of sheetScenes) {
-      for (const colorScheme of colorSchemes) {
-        const outputPath = path.join(outputDirectory, `${scene.name}-${colorScheme}.png`);
-        const options = { portOffset, outputPath, colorScheme, viewport, deviceScaleFactor: scale };
-        const errors = await captureScene(browser, scene, options);
-        for (const error of errors) console.error(`${outputPath}: ${error.slice(0, MAX_ERROR_LENGTH)}`);
-        errorCount += errors.length;
-        imagePaths.push(outputPath);
-      }
+      const { imagePaths, errors } = await captureScene(browser, scene, captureOptions);
+      for (const error of errors) console.error(`${scene.name}: ${error.slice(0, MAX_ERROR_LENGTH)}`);
+      errorCount += errors.length;
+      sheetImagePaths.push(...imagePaths);
     }
     const sceneNames = sheetScenes.map(({ name }) => name);
     const sheetPath = path.join(outputDirectory, `sheet-${sceneNames[0]}.png`);
-    await writeContactSheet(imagePaths, viewport, sheetPath);
+    await writeContactSheet(sheetImagePaths, viewport, sheetPath);
     console.log(`${sheetPath}: ${sceneNames.join(', ')}`);
   }
 

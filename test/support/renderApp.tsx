@@ -24,6 +24,11 @@ type LaunchOptions = {
   isOffline?: boolean;
 };
 
+type RestartOptions = LaunchOptions & {
+  /** Runs while the app is not running. */
+  onStopped?: () => Promise<unknown>;
+};
+
 type RenderAppOptions<Overrides> = LaunchOptions & {
   /** Who is signed in at launch. The default is a guest. */
   user?: { id: string };
@@ -66,10 +71,11 @@ export async function renderApp<Overrides extends Partial<AppServices>>({
   }
 
   /** Ends the app and launches it again. AsyncStorage, secure storage and the device's fakes survive. */
-  async function restartApp(options: LaunchOptions = {}) {
-    await delay(CACHE_SAVE_DELAY_MS);
+  async function restartApp({ onStopped, ...options }: RestartOptions = {}) {
     await screen.unmountAsync();
+    await delay(CACHE_SAVE_DELAY_MS);
     await terminate(app.firebase.firestore);
+    await onStopped?.();
     await reloadStores();
     app.firebase = await createTestClient(undefined, secureStorage);
     await launchApp(options);
