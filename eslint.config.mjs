@@ -113,4 +113,6 @@ export default defineConfig(
     },
   },
   securityRules.configs['flat/recommended'],
+  // Guests read the site tiles and featured destinations by design.
+  { files: ['*.rules'], rules: { '@firebase/security-rules/no-open-reads': 'off' } },
 );

@@ -31,7 +31,7 @@ const RELOAD_DEBOUNCE_MS = 300;
 async function main(): Promise<void> {
   const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
   const portOffset = getPortOffset('dev');
-  await assertPortsFree({ 'Metro, phone': METRO_PORTS.phone, 'Metro, preview': METRO_PORTS.preview });
+  await assertPortsFree({ "the phone's Metro": METRO_PORTS.phone });
 
   console.log('Starting the emulators and the browser preview…');
   const servers = await Promise.all([

@@ -1,10 +1,12 @@
 import { getRepositoryPath } from '../../scripts/repositoryPath';
 import { startBackgroundProcess, type Stoppable } from './backgroundProcess';
-import { isPortInUse, LOOPBACK_HOST } from './ports';
+import { assertPortsFree, isPortInUse, LOOPBACK_HOST } from './ports';
 
 export const METRO_PORTS = { phone: 8081, preview: 8082 };
 
 export const PREVIEW_ORIGIN = `http://${LOOPBACK_HOST}:${METRO_PORTS.preview}`;
+
+const PREVIEW_DIRECTORY = getRepositoryPath('dev/browser');
 
 export const EXPO_CLI_PATH = getRepositoryPath('node_modules/.bin/expo');
 
@@ -20,15 +22,23 @@ export function getPreviewUrl(portOffset: number, path = '/'): string {
 
 /** Reuses the preview's Metro server, or starts one. `stop` leaves a reused server running. */
 export async function ensurePreviewServer(): Promise<Stoppable> {
-  if (await isPortInUse(METRO_PORTS.preview)) return { stop: () => Promise.resolve() };
+  if (await isPreviewServerRunning()) return { stop: () => Promise.resolve() };
+  await assertPortsFree({ "the preview's Metro": METRO_PORTS.preview });
 
   return startBackgroundProcess({
     name: "The preview's Metro server",
     command: EXPO_CLI_PATH,
     args: ['start', '--localhost', `--port=${METRO_PORTS.preview}`],
-    cwd: getRepositoryPath('dev/browser'),
+    cwd: PREVIEW_DIRECTORY,
     env: { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1' },
     logPath: getRepositoryPath('dev/browser/.expo/metro.log'),
     isReady: () => isPortInUse(METRO_PORTS.preview),
   });
+}
+
+/** False when the port belongs to another program, or to the preview of another checkout. */
+async function isPreviewServerRunning(): Promise<boolean> {
+  if (!(await isPortInUse(METRO_PORTS.preview))) return false;
+  const { headers } = await fetch(`${PREVIEW_ORIGIN}/status`);
+  return decodeURI(headers.get('X-React-Native-Project-Root') ?? '') === PREVIEW_DIRECTORY;
 }

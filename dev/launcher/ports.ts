@@ -7,12 +7,12 @@ export const LOOPBACK_HOST = '127.0.0.1';
 const DEFAULT_PORT_OFFSETS = { dev: 0, test: 10 };
 
 export function getPortOffset(purpose: keyof typeof DEFAULT_PORT_OFFSETS): number {
-  const { PORT_OFFSET } = process.env;
-  if (!PORT_OFFSET) return DEFAULT_PORT_OFFSETS[purpose];
-  if (!/^\d{0,3}0$/.test(PORT_OFFSET)) {
-    throw new Error(`PORT_OFFSET=${PORT_OFFSET} must be a multiple of 10 from 0 to 9990.`);
+  const setting = process.env.PORT_OFFSET;
+  if (!setting) return DEFAULT_PORT_OFFSETS[purpose];
+  if (!/^\d{0,3}0$/.test(setting)) {
+    throw new Error(`PORT_OFFSET=${setting} must be a multiple of 10 from 0 to 9990.`);
   }
-  return Number(PORT_OFFSET);
+  return Number(setting);
 }
 
 export async function isPortInUse(port: number): Promise<boolean> {

@@ -12,7 +12,7 @@ export function findExecutable(product: string, ...commands: string[]): string {
 }
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
-  const commands = CHROMIUM_PATH ? [CHROMIUM_PATH] : ['chromium', 'chromium-browser', 'google-chrome'];
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const commands = configuredPath ? [configuredPath] : ['chromium', 'chromium-browser', 'google-chrome'];
   return findExecutable('Chromium (on PATH or in CHROMIUM_PATH)', ...commands);
 }
