@@ -1,10 +1,18 @@
 import type { Group } from '@reefcall/core/groups/group';
 import type { Message } from '@reefcall/core/groups/message';
 import { SECOND_MS } from '@reefcall/core/time/durations';
+import { createDefaultProfile } from '@reefcall/core/users/user';
 import { range, sortBy } from 'es-toolkit';
 
 import { buildMessage } from './buildDocuments';
-import { readCollection, seedDocuments, seedGroup, seedMembership, seedUser } from './seedDocuments';
+import {
+  readCollection,
+  seedDocument,
+  seedDocuments,
+  seedGroup,
+  seedMembership,
+  seedUser,
+} from './seedDocuments';
 
 /** Seeds "Friday Divers", with Jonas as its organiser and Amira as a member. */
 export async function seedClub(overrides: Partial<Group> = {}) {
@@ -15,6 +23,14 @@ export async function seedClub(overrides: Partial<Group> = {}) {
   const group = await seedGroup({ ownerId: organiser.id, ...overrides });
   const membership = await seedMembership(group, member.id);
   return { group, groupId: group.id, organiser, member, membership };
+}
+
+/** Seeds the profiles and memberships of "Member 1" to "Member {memberCount}", who joined in that order. */
+export async function seedNumberedMembers(memberCount: number, group: Group) {
+  for (const number of range(1, memberCount + 1)) {
+    const profile = createDefaultProfile(`member-${number}`, `Member ${number}`, Date.now());
+    await Promise.all([seedDocument('profiles', profile), seedMembership(group, profile.id)]);
+  }
 }
 
 /** Seeds "Message 1" to "Message {messageCount}", one second apart and ending now. */

@@ -61,7 +61,7 @@ export function useOutboxSender(): void {
     void sendWithRetries(firebase, nextEntry, controller.signal).then((delivery) => {
       if (delivery === null) return;
       setDelivery(nextEntry.requestId, delivery);
-      if (delivery.status === 'refused') showMessage('A chat message wasn’t sent.');
+      if (delivery.status === 'refused') showMessage('A group message wasn’t sent.');
     });
     return () => controller.abort();
   }, [firebase, isOnline, nextEntry, showMessage]);

@@ -51,6 +51,7 @@ export function Composer({ groupId, onSend }: ComposerProps): ReactElement {
     >
       <BaseTextInput
         multiline
+        numberOfLines={draft === '' ? 1 : undefined}
         accessibilityLabel="Message"
         placeholder="Message"
         placeholderTextColor={colors.onSurfaceVariant}

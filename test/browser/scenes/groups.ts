@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+
+import { GROUP_IDS } from '../../../dev/seed/seedGroups';
+import { pressButtons } from '../pressButtons';
+import type { Scene } from '../scene';
+
+const CLUB_PATH = `/group/${GROUP_IDS.sinaiShoreDivers}`;
+
+async function sendOfflineMessage(page: Page) {
+  await pressButtons('Open chat')(page);
+  await page.getByText('Jonas · Guide').waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Room for one more and a camera?');
+  await pressButtons('Send')(page);
+}
+
+export const scenes: Scene[] = [
+  { name: 'groups-guest', path: '/groups' },
+  { name: 'groups', path: '/groups', login: 'diver' },
+  { name: 'group', path: CLUB_PATH, login: 'diver' },
+  { name: 'chat', path: CLUB_PATH, login: 'organiser', steps: pressButtons('Open chat') },
+  { name: 'chat-offline', path: CLUB_PATH, login: 'diver', steps: sendOfflineMessage },
+  { name: 'group-guest', path: `/group/${GROUP_IDS.scapaFlowExpedition}` },
+  { name: 'group-roster', path: CLUB_PATH, login: 'organiser', steps: pressButtons('Manage') },
+  { name: 'group-member', path: CLUB_PATH, login: 'organiser', steps: pressButtons(/Amira/) },
+  { name: 'group-form', path: '/groups', login: 'diver', steps: pressButtons('Create') },
+  { name: 'group-menu', path: CLUB_PATH, login: 'organiser', steps: pressButtons('More options') },
+  {
+    name: 'groups-no-match',
+    path: '/groups',
+    steps: (page) => page.getByLabel('Search groups').fill('Baltic'),
+  },
+];
