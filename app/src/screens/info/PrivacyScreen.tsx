@@ -17,7 +17,7 @@ const SECTIONS: InfoSection[] = [
   {
     icon: 'crosshairs-gps',
     title: 'Your location',
-    text: 'It is read only while the app is open, and rounded to about 2 km before it is stored or shared. Turning Beacon alerts off erases the stored position.',
+    text: 'It is read only while the app is open, and rounded to about 2 km before it is stored or shared. A pin that you set yourself is exact. Turning Beacon alerts off erases the stored position.',
   },
   {
     icon: 'camera-outline',
