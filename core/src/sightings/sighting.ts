@@ -1,4 +1,6 @@
 import type { Position } from '../geo/position';
+import { getPhotoDirectory } from '../photos/photo';
+import type { Taxon } from './taxon';
 
 /** The `taxonId` of a species name that was typed as free text. */
 export const FREE_TEXT_TAXON_ID = 0;
@@ -21,4 +23,28 @@ export interface Sighting extends Position {
   /** The server time of the first write. */
   createdAt: number;
   hidden: boolean;
+}
+
+export type SightingLocation = Pick<Sighting, 'siteId' | 'siteName' | 'lat' | 'lng'>;
+
+export type SightingPhotoPaths = Pick<Sighting, 'photoUrl' | 'thumbnailUrl'>;
+
+/** The fields of a sighting that its author enters, apart from the photo. */
+export type SightingContent = Taxon & SightingLocation & Pick<Sighting, 'seenAt' | 'depthM' | 'note'>;
+
+export function getSightingId(userId: string, requestId: string): string {
+  return `${userId}_${requestId}`;
+}
+
+/** Returns the path prefix of every file that is uploaded for a sighting, by a failed save too. */
+export function getSightingPhotoPrefix({ id, userId }: Pick<Sighting, 'id' | 'userId'>): string {
+  return `${getPhotoDirectory(userId, 'sightings')}${id}_`;
+}
+
+export function getSightingPhotoPaths(
+  sighting: Pick<Sighting, 'id' | 'userId'>,
+  uploadTime: number,
+): SightingPhotoPaths {
+  const basePath = `${getSightingPhotoPrefix(sighting)}${uploadTime}`;
+  return { photoUrl: `${basePath}.jpg`, thumbnailUrl: `${basePath}-thumbnail.jpg` };
 }

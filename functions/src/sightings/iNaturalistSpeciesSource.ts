@@ -17,21 +17,25 @@ export function createINaturalistSpeciesSource(
   origin: string,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): SpeciesSource {
+  async function fetchTaxa(searchText: string): Promise<Taxon[]> {
+    const parameters = new URLSearchParams({ q: searchText, per_page: String(RESULTS_PER_PAGE) });
+    const response = await fetch(`${origin}/v1/taxa?${parameters.toString()}`, {
+      headers: { 'User-Agent': USER_AGENT },
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    if (!response.ok) throw new Error(`status=${response.status}`);
+
+    return taxaResponseSchema.parse(await response.json()).results.map((result) => ({
+      taxonId: result.id,
+      taxonName: result.name,
+      commonName: result.preferred_common_name || null,
+    }));
+  }
+
   return {
-    async searchTaxa(searchText: string): Promise<Taxon[]> {
-      const parameters = new URLSearchParams({ q: searchText, per_page: String(RESULTS_PER_PAGE) });
-      const response = await fetch(`${origin}/v1/taxa?${parameters.toString()}`, {
-        headers: { 'User-Agent': USER_AGENT },
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      if (!response.ok) {
-        throw new AppError('species_unavailable', `GET /v1/taxa returned status=${response.status}`);
-      }
-      return taxaResponseSchema.parse(await response.json()).results.map((result) => ({
-        taxonId: result.id,
-        taxonName: result.name,
-        commonName: result.preferred_common_name ?? null,
-      }));
-    },
+    searchTaxa: (searchText) =>
+      fetchTaxa(searchText).catch((error: unknown) => {
+        throw new AppError('species_unavailable', `GET /v1/taxa failed with ${String(error)}`);
+      }),
   };
 }

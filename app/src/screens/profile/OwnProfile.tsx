@@ -11,6 +11,7 @@ import { SkeletonList } from '../../components/ui/SkeletonList';
 import { StatRow, StatTile } from '../../components/ui/StatTile';
 import { useContactSupport } from '../../hooks/useContactSupport';
 import { useContributionCount } from '../../hooks/useContributionCount';
+import { useLogbook } from '../../hooks/useLogbook';
 import { useOwnProfile } from '../../hooks/useProfiles';
 import { useSession } from '../../hooks/useSession';
 import { OwnProfileSummary } from './OwnProfileSummary';
@@ -24,12 +25,12 @@ export function OwnProfile({ userId }: OwnProfileProps): ReactElement {
   const { account } = useSession();
   const contactSupport = useContactSupport();
   const profile = useOwnProfile();
-  const sightingCount = useContributionCount('sightings', userId);
+  const logbook = useLogbook();
   const reviewCount = useContributionCount('reviews', userId);
   const siteCount = useContributionCount('sites', userId);
 
   function refreshCounts(): Promise<unknown> {
-    return Promise.all([sightingCount.refetch(), reviewCount.refetch(), siteCount.refetch()]);
+    return Promise.all([logbook.refetch(), reviewCount.refetch(), siteCount.refetch()]);
   }
 
   return (
@@ -55,7 +56,7 @@ export function OwnProfile({ userId }: OwnProfileProps): ReactElement {
         </ResourceView>
       )}
       <StatRow>
-        <StatTile label="Sightings" value={sightingCount.data} onPress={() => navigate('Logbook')} />
+        <StatTile label="Species" value={logbook.data?.species.length} onPress={() => navigate('Logbook')} />
         <StatTile label="Reviews" value={reviewCount.data} onPress={() => navigate('MyReviews')} />
         <StatTile label="Sites added" value={siteCount.data} onPress={() => navigate('MySites')} />
       </StatRow>

@@ -1,6 +1,7 @@
 import type { Profile } from '@reefcall/core/users/user';
 import type { ReactElement } from 'react';
 
+import { SightingRail } from '../../components/sightings/SightingRail';
 import { AppText } from '../../components/ui/AppText';
 import { Notice } from '../../components/ui/Notice';
 import { StatRow, StatTile } from '../../components/ui/StatTile';
@@ -30,6 +31,7 @@ export function PublicProfileBody({ profile }: PublicProfileBodyProps): ReactEle
         <StatTile label="Reviews" value={reviewCount.data} />
         <StatTile label="Sites added" value={siteCount.data} />
       </StatRow>
+      <SightingRail userId={profile.id} />
     </>
   );
 }

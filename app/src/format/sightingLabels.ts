@@ -1,0 +1,12 @@
+import { FREE_TEXT_TAXON_ID, type SightingLocation } from '@reefcall/core/sightings/sighting';
+import type { Taxon } from '@reefcall/core/sightings/taxon';
+
+export function formatSightingLocation({ siteName }: SightingLocation): string {
+  return siteName ?? 'Approximate area';
+}
+
+/** Returns the line under a species' name: its scientific name, or what kind of name the heading is. */
+export function formatSpeciesSubtitle({ taxonId, taxonName, commonName }: Taxon): string {
+  if (commonName !== null) return taxonName;
+  return taxonId === FREE_TEXT_TAXON_ID ? 'Name as typed' : 'Scientific name';
+}

@@ -1,0 +1,29 @@
+import { countSites, type LogbookSpecies } from '@reefcall/core/sightings/logbook';
+import { isNotNil } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { SpeciesHeading } from '../../components/sightings/SpeciesHeading';
+import { StatRow, StatTile } from '../../components/ui/StatTile';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface SpeciesSummaryProps {
+  species: LogbookSpecies;
+}
+
+export function SpeciesSummary({
+  species: { latestSighting, sightings },
+}: SpeciesSummaryProps): ReactElement {
+  const { formatLength } = useFormatters();
+  const depthsM = sightings.map((sighting) => sighting.depthM).filter(isNotNil);
+
+  return (
+    <>
+      <SpeciesHeading taxon={latestSighting} />
+      <StatRow>
+        <StatTile label="Sightings" value={sightings.length} />
+        <StatTile label="Sites" value={countSites(sightings)} />
+        {depthsM.length > 0 && <StatTile label="Deepest" value={formatLength(Math.max(...depthsM))} />}
+      </StatRow>
+    </>
+  );
+}
