@@ -17,7 +17,7 @@ interface MapState extends MapFilters {
 }
 
 const DEFAULT_FILTERS: MapFilters = { kinds: PIN_KINDS, eventTypes: EVENT_TYPES };
-const WORLD_CAMERA: MapCamera = { center: { lat: 0, lng: 61 }, zoom: MIN_ZOOM };
+const WORLD_CAMERA: MapCamera = { center: { lat: -5, lng: 61 }, zoom: MIN_ZOOM };
 
 export const useMapStore = createPersistedStore<MapState>({
   name: 'map',

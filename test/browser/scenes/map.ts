@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { waitForMapIdle } from '../map';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 import { waitUntilSettled } from '../waitUntilSettled';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 function typeSearch(page: Page, searchText: string) {
   return page.getByPlaceholder('Search places and dive sites').fill(searchText);
@@ -18,13 +15,13 @@ async function waitForPins(page: Page) {
 }
 
 async function locateDevice(page: Page) {
-  await pressButton(page, 'Locate me');
+  await pressButtons('Locate me')(page);
   await waitForPins(page);
 }
 
 async function goToCoordinates(page: Page, coordinates: string) {
   await typeSearch(page, coordinates);
-  await pressButton(page, /Go to these coordinates/);
+  await pressButtons(/Go to these coordinates/)(page);
   await waitForPins(page);
 }
 
@@ -39,10 +36,10 @@ export const scenes: Scene[] = [
     login: 'diver',
     steps: async (page) => {
       await locateDevice(page);
-      await pressButton(page, /In this area/);
+      await pressButtons(/In this area/)(page);
     },
   },
-  { name: 'map-filters', path: '/', steps: (page) => pressButton(page, 'Filters') },
+  { name: 'map-filters', path: '/', steps: pressButtons('Filters') },
   { name: 'map-search', path: '/', steps: (page) => typeSearch(page, 'dahab') },
   {
     name: 'map-long-press',

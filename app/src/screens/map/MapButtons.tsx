@@ -7,22 +7,20 @@ import { DropBeaconButton } from '../../components/beacons/DropBeaconButton';
 import { RoundIconButton } from '../../components/ui/RoundIconButton';
 import { useLocateMe } from '../../hooks/useLocateMe';
 import { SPACING } from '../../theme/spacing';
-import { useAddSite } from './useAddSite';
 import type { MapLayout } from './useMapLayout';
 
 interface MapButtonsProps {
   layout: MapLayout;
   /** The distance from the top of the map to the top of the list. */
   sheetTop: SharedValue<number>;
-  /** Where a new site starts. */
-  center: Position;
   onLocated: (position: Position) => void;
 }
 
+const MAPBOX_LOGO_CLEARANCE = 98;
+
 /** Sits on the top edge of the list, up to the list's resting height. */
-export function MapButtons({ layout, sheetTop, center, onLocated }: MapButtonsProps): ReactElement {
+export function MapButtons({ layout, sheetTop, onLocated }: MapButtonsProps): ReactElement {
   const { isLocating, locateDevice } = useLocateMe(onLocated);
-  const addSite = useAddSite();
   const mapHeight = layout.size.height;
   const [, restingHeight] = layout.sheetHeights;
   const offsetStyle = useAnimatedStyle(() => ({
@@ -30,35 +28,33 @@ export function MapButtons({ layout, sheetTop, center, onLocated }: MapButtonsPr
   }));
 
   return (
-    <Animated.View style={[styles.column, offsetStyle]}>
-      <RoundIconButton
-        icon="map-marker-plus-outline"
-        iconColor="primary"
-        accessibilityLabel="Add a site"
-        onPress={() => addSite(center)}
-      />
-      <View style={styles.row}>
+    <Animated.View style={[styles.row, offsetStyle]}>
+      <View style={styles.beaconButton}>
         <DropBeaconButton />
-        <RoundIconButton
-          icon="crosshairs-gps"
-          iconColor="primary"
-          accessibilityLabel="Locate me"
-          loading={isLocating}
-          onPress={() => void locateDevice()}
-        />
       </View>
+      <RoundIconButton
+        icon="crosshairs-gps"
+        iconColor="primary"
+        accessibilityLabel="Locate me"
+        loading={isLocating}
+        onPress={() => void locateDevice()}
+      />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
+  row: {
     position: 'absolute',
-    right: SPACING.md,
+    left: MAPBOX_LOGO_CLEARANCE,
+    right: SPACING.lg,
     bottom: SPACING.md,
-    alignItems: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
+  beaconButton: { maxWidth: '100%' },
 });

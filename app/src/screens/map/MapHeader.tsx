@@ -12,16 +12,17 @@ import { SPACING } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { MapFiltersSheet } from './MapFiltersSheet';
 import { MapSearchResults } from './MapSearchResults';
-import { PinKindPills } from './PinKindPills';
+import { MapToolbar } from './MapToolbar';
 
 interface MapHeaderProps {
   onSelectPosition: (position: Position, zoom?: number) => void;
+  onAddSite: () => void;
   /** Shown under the filter pills. */
   children: ReactNode;
 }
 
 /** The search field and the filters. While the user searches, it covers the whole map. */
-export function MapHeader({ onSelectPosition, children }: MapHeaderProps): ReactElement {
+export function MapHeader({ onSelectPosition, onAddSite, children }: MapHeaderProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const filterCount = useMapStore(countActiveFilters);
@@ -74,7 +75,7 @@ export function MapHeader({ onSelectPosition, children }: MapHeaderProps): React
         <MapSearchResults searchText={searchText} onSelect={handleSelect} />
       ) : (
         <View style={[styles.filters, styles.passThrough]}>
-          <PinKindPills />
+          <MapToolbar onAddSite={onAddSite} />
           {children}
         </View>
       )}
@@ -87,5 +88,5 @@ const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg },
   searchField: { flex: 1 },
-  filters: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  filters: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: 6 },
 });

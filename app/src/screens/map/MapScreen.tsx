@@ -17,6 +17,7 @@ import { DiveMap } from './DiveMap';
 import { MapButtons } from './MapButtons';
 import { MapHeader } from './MapHeader';
 import { MapStatus } from './MapStatus';
+import { useAddSite } from './useAddSite';
 import { useMapCamera } from './useMapCamera';
 import { useMapContents } from './useMapContents';
 import { RESTING_SHEET_INDEX, useMapLayout } from './useMapLayout';
@@ -30,6 +31,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const mapRef = useRef<MapViewHandle>(null);
   const { showPosition, zoomInto } = useMapCamera(mapRef, layout);
   const { position: devicePosition } = useDevicePosition();
+  const addSite = useAddSite();
   const [sheetIndex, setSheetIndex] = useState(RESTING_SHEET_INDEX);
   const [collapsedHeight, restingHeight] = layout.sheetHeights;
   const sheetTop = useSharedValue(0);
@@ -62,7 +64,6 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
       <MapButtons
         layout={layout}
         sheetTop={sheetTop}
-        center={center}
         onLocated={(position) => revealPosition(position, LOCATE_ZOOM)}
       />
       <AreaSheet
@@ -80,7 +81,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
           onZoomOut={() => revealPosition(center, camera.zoom - ZOOM_STEP)}
         />
       </AreaSheet>
-      <MapHeader onSelectPosition={revealPosition}>
+      <MapHeader onSelectPosition={revealPosition} onAddSite={() => addSite(center)}>
         <MapStatus
           resource={resource}
           isTruncated={isTruncated}

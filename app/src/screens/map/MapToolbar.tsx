@@ -2,10 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FilterPill } from '../../components/ui/FilterPill';
+import { RoundIconButton } from '../../components/ui/RoundIconButton';
 import { togglePinKind, useMapStore } from '../../stores/mapStore';
 import { PIN_KIND_STYLES } from './pinKindStyles';
 
-export function PinKindPills(): ReactElement {
+interface MapToolbarProps {
+  onAddSite: () => void;
+}
+
+export function MapToolbar({ onAddSite }: MapToolbarProps): ReactElement {
   const kinds = useMapStore((state) => state.kinds);
   return (
     <View style={styles.row}>
@@ -19,10 +24,14 @@ export function PinKindPills(): ReactElement {
           onPress={() => togglePinKind(kind)}
         />
       ))}
+      <View style={styles.addButton}>
+        <RoundIconButton icon="map-marker-plus-outline" accessibilityLabel="Add a site" onPress={onAddSite} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, pointerEvents: 'box-none' },
+  addButton: { marginLeft: 'auto' },
 });
