@@ -6,7 +6,7 @@ import { range } from 'es-toolkit';
 
 import { failRequests } from '../support/device/network';
 import { renderApp } from '../support/renderApp';
-import { seedEvent, seedReview, seedSite, seedUser } from '../support/seedDocuments';
+import { seedEvent, seedReview, seedSighting, seedSite, seedUser } from '../support/seedDocuments';
 import { getTestFirestore } from '../support/testFirebase';
 
 const UNAVAILABLE_TEXT = 'Conditions unavailable – retry';
@@ -254,6 +254,15 @@ describe('site', () => {
 
     expect(await screen.findByText('Removed by a moderator')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Drop Beacon here')).toBeNull();
+  });
+
+  it("lists the site's recent sightings", async () => {
+    const site = await seedSite();
+    await seedSighting({ siteId: site.id, commonName: 'Dugong' });
+
+    await openSite(site);
+
+    expect(await screen.findByText('Dugong')).toBeOnTheScreen();
   });
 
   it('lists nearby events', async () => {

@@ -14,8 +14,8 @@ describe('getDaylight', () => {
   it('returns the midsummer sunrise and sunset in London within two minutes', () => {
     const { sunriseTime, sunsetTime } = getDaylight(LONDON, getDay('2026-06-21', LONDON.timeZone));
 
-    expect(Math.abs(sunriseTime! - Date.parse('2026-06-21T04:43+01:00'))).toBeLessThan(2 * MINUTE_MS);
-    expect(Math.abs(sunsetTime! - Date.parse('2026-06-21T21:21+01:00'))).toBeLessThan(2 * MINUTE_MS);
+    expect(Math.abs(sunriseTime - Date.parse('2026-06-21T04:43+01:00'))).toBeLessThan(2 * MINUTE_MS);
+    expect(Math.abs(sunsetTime - Date.parse('2026-06-21T21:21+01:00'))).toBeLessThan(2 * MINUTE_MS);
   });
 
   it('returns no sunrise in polar night', () => {
@@ -33,7 +33,7 @@ describe('getDaylight', () => {
   it('uses the calendar day of a time zone across the date line', () => {
     const day = getDay('2026-06-21', KIRITIMATI.timeZone);
 
-    expect(isWithinDay(getDaylight(KIRITIMATI, day).sunriseTime!, day)).toBe(true);
+    expect(isWithinDay(getDaylight(KIRITIMATI, day).sunriseTime, day)).toBe(true);
   });
 });
 

@@ -18,7 +18,7 @@ it('returns the name, distance and attribution of the nearest station', () => {
 });
 
 it('covers today and the next five days at the site', () => {
-  const { levels } = predictTides(MONTEREY, CURRENT_TIME)!;
+  const { levels } = predictTides(MONTEREY, CURRENT_TIME);
 
   expect(levels.at(0)?.time).toBe(Date.parse('2027-02-10T00:00-08:00'));
   expect(levels.at(-1)?.time).toBe(Date.parse('2027-02-16T00:00-08:00'));
@@ -28,10 +28,10 @@ it.each([
   ['reference', MONTEREY],
   ['subordinate', KEY_LARGO],
 ])('puts each high and low of a %s station on its curve', (_stationType, site) => {
-  const { levels, extremes } = predictTides(site, CURRENT_TIME)!;
+  const { levels, extremes } = predictTides(site, CURRENT_TIME);
 
   const errorsM = extremes.map(({ time, heightM }) => {
-    const nearestLevel = minBy(levels, (level) => Math.abs(level.time - time))!;
+    const nearestLevel = minBy(levels, (level) => Math.abs(level.time - time));
     return Math.abs(nearestLevel.heightM - heightM);
   });
 

@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
     steps: (page) => scrollToText(page, 'About this site'),
   },
   { name: 'site-detail-reviews', path: REEF_PATH, steps: (page) => scrollToText(page, 'Reviews') },
-  { name: 'site-detail-events', path: REEF_PATH, steps: (page) => scrollToText(page, 'Nearby events') },
+  { name: 'site-detail-activity', path: REEF_PATH, steps: (page) => scrollToText(page, 'Recent sightings') },
   {
     name: 'site-detail-unavailable',
     path: REEF_PATH,

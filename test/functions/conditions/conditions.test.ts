@@ -23,7 +23,7 @@ function createContext() {
 }
 
 function callAsGuest(name: string, data: unknown) {
-  const callable = conditionsFunctions.callables!.find((candidate) => candidate.name === name)!;
+  const callable = conditionsFunctions.callables.find((candidate) => candidate.name === name);
   return callable.handleRequest(createContext().services, null, data);
 }
 

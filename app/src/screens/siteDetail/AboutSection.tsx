@@ -17,7 +17,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { useProfile } from '../../hooks/useProfiles';
-import { SiteSection } from './SiteSection';
+import { Section } from '../../components/ui/Section';
 
 interface AboutSectionProps {
   site: Site;
@@ -40,7 +40,7 @@ export function AboutSection({ site }: AboutSectionProps): ReactElement {
   }
 
   return (
-    <SiteSection title="About this site">
+    <Section title="About this site">
       {site.description !== '' && <ExpandableText text={site.description} />}
       <Card style={styles.card}>
         <Touchable accessibilityLabel="Show on the map" onPress={openMapTab}>
@@ -69,7 +69,7 @@ export function AboutSection({ site }: AboutSectionProps): ReactElement {
         </View>
       </Card>
       {site.attribution !== null && <AppText variant="secondary">Source: {site.attribution}</AppText>}
-    </SiteSection>
+    </Section>
   );
 }
 

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ResourceView } from '../../components/ui/ResourceView';
 import { useNearbyEvents } from '../../hooks/useEvents';
 import { useFormatters } from '../../hooks/useFormatters';
-import { SiteSection } from './SiteSection';
+import { Section } from '../../components/ui/Section';
 
 interface NearbyEventsSectionProps {
   site: Site;
@@ -23,7 +23,7 @@ export function NearbyEventsSection({ site }: NearbyEventsSectionProps): ReactEl
   const openEventsTab = (): void => navigation.navigate('Tabs', { screen: 'Events' }, { pop: true });
 
   return (
-    <SiteSection title="Nearby events" action={{ label: 'All events', onPress: openEventsTab }}>
+    <Section title="Nearby events" action={{ label: 'All events', onPress: openEventsTab }}>
       <ResourceView compact resource={events}>
         {(items) =>
           items.length === 0 ? (
@@ -43,6 +43,6 @@ export function NearbyEventsSection({ site }: NearbyEventsSectionProps): ReactEl
           )
         }
       </ResourceView>
-    </SiteSection>
+    </Section>
   );
 }

@@ -10,7 +10,7 @@ import { ResourceView } from '../../components/ui/ResourceView';
 import { mapResource } from '../../hooks/query/resource';
 import { useOwnReview, useSiteReviews } from '../../hooks/useReviews';
 import { useSession } from '../../hooks/useSession';
-import { SiteSection } from './SiteSection';
+import { Section } from '../../components/ui/Section';
 
 interface ReviewsSectionProps {
   site: Site;
@@ -36,7 +36,7 @@ export function ReviewsSection({ site }: ReviewsSectionProps): ReactElement {
   };
 
   return (
-    <SiteSection title="Reviews" action={site.ratingCount > 0 ? seeAllAction : undefined}>
+    <Section title="Reviews" action={site.ratingCount > 0 ? seeAllAction : undefined}>
       <RatingSummary rating={site} />
       <ResourceView compact resource={reviews}>
         {(items) =>
@@ -47,6 +47,6 @@ export function ReviewsSection({ site }: ReviewsSectionProps): ReactElement {
           )
         }
       </ResourceView>
-    </SiteSection>
+    </Section>
   );
 }

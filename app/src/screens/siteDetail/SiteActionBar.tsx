@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -7,7 +6,7 @@ import { BottomActionBar } from '../../components/ui/BottomActionBar';
 import { Button } from '../../components/ui/Button';
 import { IconAction } from '../../components/ui/IconAction';
 import { useOpenDropBeacon } from '../../hooks/useOpenDropBeacon';
-import { useWriteGate } from '../../hooks/useWriteGate';
+import { useOpenLogSighting } from '../../hooks/useOpenLogSighting';
 
 interface SiteActionBarProps {
   siteId: string;
@@ -18,20 +17,11 @@ interface SiteActionBarProps {
 const MIN_FULL_LABEL_WIDTH = 375;
 
 export function SiteActionBar({ siteId, canReview }: SiteActionBarProps): ReactElement {
-  const navigation = useNavigation();
-  const { runGatedAction } = useWriteGate();
+  const openLogSighting = useOpenLogSighting(siteId);
   const { openReviewForm } = useReviewActions();
   const openDropBeacon = useOpenDropBeacon();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
-
-  function openSightingForm(): void {
-    runGatedAction({
-      reason: 'log a sighting',
-      onAllowed: () => navigation.navigate('SightingForm', { siteId }),
-      allowsOffline: true,
-    });
-  }
 
   return (
     <BottomActionBar>
@@ -44,7 +34,7 @@ export function SiteActionBar({ siteId, canReview }: SiteActionBarProps): ReactE
         onPress={() => openDropBeacon(siteId)}
       />
       {canReview && <IconAction icon="star-outline" label="Review" onPress={() => openReviewForm(siteId)} />}
-      <IconAction icon="camera-outline" label="Log sighting" onPress={openSightingForm} />
+      <IconAction icon="camera-outline" label="Log sighting" onPress={openLogSighting} />
     </BottomActionBar>
   );
 }

@@ -1,13 +1,16 @@
 import { canReviewSite } from '@reefcall/core/reviews/review';
 import { useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RemovedBanner } from '../../components/RemovedBanner';
+import { SightingRail } from '../../components/sightings/SightingRail';
 import { HeroScreen } from '../../components/ui/HeroScreen';
 import { ResourceView } from '../../components/ui/ResourceView';
 import { useSession } from '../../hooks/useSession';
 import { useSite } from '../../hooks/useSites';
 import type { StackScreenProps } from '../../navigation/routeTypes';
+import { SPACING } from '../../theme/spacing';
 import { AboutSection } from './AboutSection';
 import { ConditionsSection } from './conditions/ConditionsSection';
 import { NearbyEventsSection } from './NearbyEventsSection';
@@ -56,19 +59,24 @@ export function SiteDetailScreen({ route }: StackScreenProps<'SiteDetail'>): Rea
       ) : (
         <ResourceView resource={resource}>
           {(loadedSite) => (
-            <>
+            <View style={styles.sections}>
               {isHidden ? <RemovedBanner /> : <ConditionsSection site={loadedSite} />}
               {isMounted && (
                 <>
                   <AboutSection site={loadedSite} />
                   <ReviewsSection site={loadedSite} />
+                  <SightingRail siteId={siteId} />
                   <NearbyEventsSection site={loadedSite} />
                 </>
               )}
-            </>
+            </View>
           )}
         </ResourceView>
       )}
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.xxl },
+});

@@ -8,8 +8,8 @@ import type { Resource } from '../../hooks/query/resource';
 import { RADIUS } from '../../theme/radius';
 import { DAY_TAB_HEIGHT } from './conditions/DayStrip';
 import { ForecastUnavailableCard } from './conditions/ForecastUnavailableCard';
-import { READING_TILE_HEIGHT } from './conditions/ReadingTile';
-import { CARD_GAP, SiteSection } from './SiteSection';
+import { READING_TILE_GAP, READING_TILE_HEIGHT } from './conditions/ReadingTile';
+import { Section } from '../../components/ui/Section';
 
 interface SitePlaceholderProps {
   site: Resource<unknown>;
@@ -20,29 +20,29 @@ export function SitePlaceholder({ site }: SitePlaceholderProps): ReactElement {
   if (site.status !== 'loading') {
     return (
       <>
-        <SiteSection title="Conditions">
+        <Section title="Conditions">
           <ForecastUnavailableCard onRetry={site.refetch} />
-        </SiteSection>
-        <SiteSection title="About this site">
+        </Section>
+        <Section title="About this site">
           <ResourceFallback compact resource={site} />
-        </SiteSection>
+        </Section>
       </>
     );
   }
 
   return (
-    <SiteSection title="Conditions" detail="Loading…">
+    <Section title="Conditions" detail="Loading…">
       <Skeleton height={DAY_TAB_HEIGHT} />
       <View style={styles.grid}>
         {range(4).map((index) => (
           <Skeleton key={index} height={READING_TILE_HEIGHT} radius={RADIUS.card} style={styles.tile} />
         ))}
       </View>
-    </SiteSection>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: READING_TILE_GAP },
   tile: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -8,7 +8,7 @@ import { useForecast, useTides } from '../../../hooks/useConditions';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecentVisibility } from '../../../hooks/useReviews';
-import { SiteSection } from '../SiteSection';
+import { Section } from '../../../components/ui/Section';
 import { DayStrip } from './DayStrip';
 import { ForecastReadings } from './ForecastReadings';
 import { ForecastUnavailableCard } from './ForecastUnavailableCard';
@@ -31,10 +31,7 @@ export function ConditionsSection({ site }: ConditionsSectionProps): ReactElemen
   const { data: forecast, status, refetch } = useForecast(site, currentTime);
 
   return (
-    <SiteSection
-      title="Conditions"
-      detail={forecast && `Updated ${formatAge(forecast.fetchedAt, currentTime)}`}
-    >
+    <Section title="Conditions" detail={forecast && `Updated ${formatAge(forecast.fetchedAt, currentTime)}`}>
       <DayStrip forecast={forecast} selection={selection} currentTime={currentTime} />
       {forecast || status === 'loading' ? (
         <ForecastReadings forecast={forecast} selection={selection} visibilityTile={visibilityTile} />
@@ -59,6 +56,6 @@ export function ConditionsSection({ site }: ConditionsSectionProps): ReactElemen
         Times are local to the site, where it is {formatTime(currentTime, site.timeZone)}. A forecast is only
         a guide: judge the conditions when you get there.
       </AppText>
-    </SiteSection>
+    </Section>
   );
 }

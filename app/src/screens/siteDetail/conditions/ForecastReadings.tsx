@@ -7,10 +7,9 @@ import type { IconName } from '../../../components/ui/Icon';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RADIUS } from '../../../theme/radius';
-import { CARD_GAP } from '../SiteSection';
 import { HourlyChart } from './HourlyChart';
 import { METRICS, type MetricField } from './metrics';
-import { READING_TILE_HEIGHT, ReadingTile, type ReadingTileProps } from './ReadingTile';
+import { READING_TILE_GAP, READING_TILE_HEIGHT, ReadingTile, type ReadingTileProps } from './ReadingTile';
 import type { TimeSelection } from './useTimeSelection';
 
 interface ForecastReadingsProps {
@@ -92,6 +91,6 @@ export function ForecastReadings({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: CARD_GAP },
+  row: { flexDirection: 'row', gap: READING_TILE_GAP },
   cell: { flex: 1 },
 });

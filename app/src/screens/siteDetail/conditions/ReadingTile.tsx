@@ -20,6 +20,7 @@ export interface ReadingTileProps {
   onPress?: () => void;
 }
 
+export const READING_TILE_GAP = 10;
 export const READING_TILE_HEIGHT = 101;
 
 export function ReadingTile({
