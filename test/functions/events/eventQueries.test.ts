@@ -9,7 +9,7 @@ import { wrapLongitude } from '@reefcall/core/map/bounds';
 import { getGeohashRangesAround } from '@reefcall/core/map/geohashRanges';
 import { getCalendarDate } from '@reefcall/core/time/calendarDate';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@reefcall/core/time/durations';
-import { range } from 'es-toolkit';
+import { keyBy, range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { buildEvent } from '../../support/buildDocuments';
@@ -24,6 +24,7 @@ const TAVEUNI = { lat: -16.8, lng: 179.9, timeZone: 'Etc/GMT-14', offsetHours: 1
 const DAHAB = { lat: 28.5, lng: 34.5, timeZone: 'Etc/GMT-2', offsetHours: 2 };
 const KONA = { lat: 19.6, lng: -156, timeZone: 'Etc/GMT+12', offsetHours: -12 };
 const REGIONS = [TAVEUNI, DAHAB, KONA];
+const REGIONS_BY_TIME_ZONE = keyBy(REGIONS, (region) => region.timeZone);
 
 const eventArbitrary = fc
   .record({
@@ -60,7 +61,7 @@ const TYPE_AND_DATE_FILTERS = TYPE_FILTERS.flatMap((types) =>
 
 function filterByBruteForce(events: DiveEvent[], { types, dateRange, area }: EventFilters) {
   function getLocalDate(time: number, event: DiveEvent) {
-    const { offsetHours } = REGIONS.find((region) => region.timeZone === event.timeZone)!;
+    const { offsetHours } = REGIONS_BY_TIME_ZONE[event.timeZone];
     return new Date(time + offsetHours * HOUR_MS).toISOString().slice(0, 10);
   }
   return events

@@ -2,7 +2,8 @@ import { EVENT_TYPES, type EventType } from '@reefcall/core/events/event';
 import { intersection, xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
-import { EVENT_TYPE_ICONS, EVENT_TYPE_LABELS } from '../../../components/events/eventTypes';
+import { EventTypeCheckRow } from '../../../components/events/EventTypeCheckRow';
+import { EVENT_TYPE_LABELS } from '../../../components/events/eventTypes';
 import { Button } from '../../../components/ui/Button';
 import { CheckRow } from '../../../components/ui/CheckRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
@@ -39,14 +40,7 @@ export function TypeFilterSheet({ visible, value, onChange, onDismiss }: TypeFil
           onPress={() => onChange([])}
         />
         {EVENT_TYPES.map((type) => (
-          <CheckRow
-            key={type}
-            title={EVENT_TYPE_LABELS[type]}
-            icon={EVENT_TYPE_ICONS[type]}
-            iconColor="event"
-            checked={value.includes(type)}
-            onPress={() => toggleType(type)}
-          />
+          <EventTypeCheckRow key={type} type={type} checked={value.includes(type)} onToggle={toggleType} />
         ))}
       </RowGroup>
       <Button label="Done" onPress={onDismiss} />
