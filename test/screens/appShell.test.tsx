@@ -1,8 +1,9 @@
+import { fetchDocument, getDocumentReference } from '@reefcall/app/src/api/firestore';
 import { screen } from '@testing-library/react-native';
 
 import { openLink } from '../support/device/systemEvents';
 import { renderApp } from '../support/renderApp';
-import { seedUser } from '../support/seedDocuments';
+import { seedSite, seedUser } from '../support/seedDocuments';
 
 it('opens on the Map tab', async () => {
   await renderApp();
@@ -33,6 +34,18 @@ it('shows the Offline bar only while there is no connection', async () => {
 
   await app.goOnline();
   expect(screen.queryByText('Offline')).toBeNull();
+});
+
+it('reads from the server as soon as the connection returns', async () => {
+  const site = await seedSite();
+  const app = await renderApp({ user: await seedUser() });
+  const reference = getDocumentReference(app.firebase, 'sites', site.id);
+  await app.goOffline();
+  await expect(fetchDocument(reference)).rejects.toMatchObject({ code: 'unreachable' });
+
+  await app.goOnline();
+
+  expect(await fetchDocument(reference)).toEqual(site);
 });
 
 it('keeps the user signed in after a restart', async () => {

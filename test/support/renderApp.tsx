@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reconnectFirestore } from '@reefcall/app/src/api/firestore';
 import { App } from '@reefcall/app/src/App';
 import { CACHE_STORAGE_KEY } from '@reefcall/app/src/hooks/query/QueryProvider';
 import type { AppServices } from '@reefcall/app/src/services/appServices';
 import { MapboxMapView } from '@reefcall/app/src/services/map/MapboxMapView';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
-import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
+import { terminate } from 'firebase/firestore';
 import { Linking } from 'react-native';
 
 import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
@@ -48,8 +49,8 @@ export async function renderApp<Overrides extends Partial<AppServices>>({
     geocoding: createFakeGeocodingService(),
     firebase: await createTestClient(user, secureStorage),
     ...overrides,
-    goOffline: () => changeConnectivity(false),
-    goOnline: () => changeConnectivity(true),
+    goOffline,
+    goOnline: () => act(async () => setConnectivity(true)),
     loseNextReply,
     restartApp,
   };
@@ -60,13 +61,11 @@ export async function renderApp<Overrides extends Partial<AppServices>>({
     await renderAsync(<App services={{ ...app }} />);
   }
 
-  async function changeConnectivity(isConnected: boolean) {
+  async function goOffline() {
     await act(async () => {
-      // Reopening its connection makes Firestore notice the change without a backoff of up to 15 s.
-      await disableNetwork(app.firebase.firestore);
-      const reconnection = enableNetwork(app.firebase.firestore);
-      setConnectivity(isConnected);
-      await reconnection;
+      setConnectivity(false);
+      // A failed reconnection makes Firestore notice the outage without its timeout of up to 15 s.
+      await reconnectFirestore(app.firebase);
     });
   }
 

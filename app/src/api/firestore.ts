@@ -3,7 +3,9 @@ import { decodeDocument, encodeDocument, type StoredDocument } from '@reefcall/c
 import { hasErrorCode } from '@reefcall/core/errors';
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -58,4 +60,13 @@ export async function fetchDocuments<Document>(query: Query<Document>): Promise<
 export async function fetchCount<Document>(query: Query<Document>): Promise<number> {
   const snapshot = await runRequest(() => getCountFromServer(query));
   return snapshot.data().count;
+}
+
+/**
+ * Reconnects at once. On React Native the SDK receives no connectivity events, so after an outage it would
+ * reject every read until its backoff of up to a minute ends.
+ */
+export async function reconnectFirestore({ firestore }: FirebaseClient): Promise<void> {
+  // The SDK runs operations in call order, so both precede any read that the caller starts next.
+  await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }

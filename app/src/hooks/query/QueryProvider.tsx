@@ -1,16 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   PersistQueryClientProvider,
   type PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { serializeCache } from './cacheSerialization';
 import { CACHE_MAX_AGE_MS, createQueryClient } from './queryClient';
+import { useDeviceStateSync } from './useDeviceStateSync';
 
 export const CACHE_STORAGE_KEY = 'reefcall.queryCache';
 /** Increment when a cached type changes incompatibly. A cache with another version is discarded. */
@@ -35,18 +33,7 @@ function createPersistOptions(): PersistQueryClientProviderProps['persistOptions
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(createPersistOptions);
-
-  useEffect(
-    () => NetInfo.addEventListener((state) => onlineManager.setOnline(state.isConnected !== false)),
-    [],
-  );
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
-    return () => subscription.remove();
-  }, []);
+  useDeviceStateSync();
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
