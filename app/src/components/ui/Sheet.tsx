@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,6 +33,15 @@ function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
 
 function StaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior="none" />;
+}
+
+/** `aria-modal` hides only a view's siblings from VoiceOver, and this view is a sibling of the navigator. */
+function ModalContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
 }
 
 /** Presents the modal on mount. On unmount, `BottomSheetModal` plays its own closing animation. */
@@ -70,13 +79,18 @@ function PresentedSheet({
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       enablePanDownToClose={!hasUnsavedChanges}
+      containerComponent={ModalContainer}
       backdropComponent={hasUnsavedChanges ? StaticBackdrop : ClosingBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleModalDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View aria-modal style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        <View
+          aria-modal
+          onAccessibilityEscape={() => void requestDismiss()}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
           {title ? (
             <View style={styles.header}>
               <AppText variant="section" role="heading" style={styles.title}>
@@ -103,6 +117,7 @@ export function Sheet({ visible, ...sheetProps }: SheetProps): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
