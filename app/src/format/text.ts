@@ -1,9 +1,17 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@reefcall/core/time/durations';
 import { compact } from 'es-toolkit';
 
+// On Hermes `toLocaleString` constructs a NumberFormat on every call, which is slow.
+const numberFormat = new Intl.NumberFormat('en-GB');
+
+/** "1,200" or "0.5". */
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
 /** "1 site", "1,200 sites". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the parts that are present: "32 m · Boat · Advanced". */

@@ -6,6 +6,8 @@ import {
   type UnitSystem,
 } from '@reefcall/core/units/units';
 
+import { formatNumber } from './text';
+
 export interface UnitFormatters {
   units: UnitSystem;
   /** "18 m" or "59 ft". */
@@ -16,11 +18,9 @@ export interface UnitFormatters {
   formatTemperature: (celsius: number) => string;
 }
 
-const numberFormat = new Intl.NumberFormat('en-GB');
-
 function formatMeasurement({ value, unit }: Measurement): string {
   // Adding 0 converts -0, which rounding produces, to 0.
-  return `${numberFormat.format(value + 0)} ${unit}`;
+  return `${formatNumber(value + 0)} ${unit}`;
 }
 
 export function createUnitFormatters(units: UnitSystem): UnitFormatters {

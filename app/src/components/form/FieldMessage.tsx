@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../format/text';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from '../ui/AppText';
 
@@ -37,7 +38,7 @@ export function FieldMessage({
       </AppText>
       {hasCounter && (
         <AppText variant="secondary" color={length > maxLength ? 'error' : undefined}>
-          {`${length.toLocaleString('en-GB')} / ${maxLength.toLocaleString('en-GB')}`}
+          {`${formatNumber(length)} / ${formatNumber(maxLength)}`}
         </AppText>
       )}
     </View>
