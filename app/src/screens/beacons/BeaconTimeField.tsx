@@ -1,4 +1,5 @@
 import { BEACON_DURATION_MS } from '@reefcall/core/beacons/beacon';
+import type { LocationChoice } from '@reefcall/core/geo/locationChoice';
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
@@ -10,8 +11,9 @@ import { HorizontalScroll } from '../../components/ui/HorizontalScroll';
 import { formatPlannedTime, formatViewerTime } from '../../format/beaconText';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSite } from '../../hooks/useSites';
 import { SPACING } from '../../theme/spacing';
-import { getSuggestedTimes, type BeaconFormValues, type BeaconLocation } from './beaconForm';
+import { getSuggestedTimes, type BeaconFormValues } from './beaconForm';
 
 interface BeaconTimeFieldProps {
   control: Control<BeaconFormValues>;
@@ -22,8 +24,8 @@ export function BeaconTimeField({ control }: BeaconTimeFieldProps): ReactElement
   const formatters = useFormatters();
   const currentTime = useCurrentTime();
   const { field } = useController({ control, name: 'plannedAt' });
-  const location: BeaconLocation | undefined = useWatch({ control, name: 'location' });
-  const timeZone = location?.site?.timeZone;
+  const location: LocationChoice | undefined = useWatch({ control, name: 'location' });
+  const timeZone = useSite(location?.site?.id).data?.timeZone;
 
   function formatValue(plannedAt: number): string {
     return upperFirst(formatPlannedTime(formatters, { plannedAt, timeZone }, currentTime));

@@ -5,6 +5,7 @@ import type { Site } from '@reefcall/core/sites/site';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { FormLocationField } from '../../components/form/FormLocationField';
 import { FormTextField } from '../../components/form/FormTextField';
 import { AppText } from '../../components/ui/AppText';
 import { FormScreen } from '../../components/ui/FormScreen';
@@ -17,7 +18,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { useRequestId } from '../../hooks/useRequestId';
 import { beaconFormSchema, getSuggestedTimes, type BeaconFormValues } from './beaconForm';
-import { BeaconLocationField } from './BeaconLocationField';
 import { BeaconTimeField } from './BeaconTimeField';
 
 interface DropBeaconFormProps {
@@ -81,7 +81,7 @@ export function DropBeaconForm({ initialSite, onCreated }: DropBeaconFormProps):
           map for 24 hours and commits you to nothing.
         </AppText>
       )}
-      <BeaconLocationField control={form.control} />
+      <FormLocationField control={form.control} name="location" label="Where" />
       <BeaconTimeField control={form.control} />
       <FormTextField
         control={form.control}

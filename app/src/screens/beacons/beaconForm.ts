@@ -1,21 +1,17 @@
 import { BEACON_DURATION_MS, isPlannedTimeInRange } from '@reefcall/core/beacons/beacon';
 import { beaconNoteSchema } from '@reefcall/core/beacons/contracts';
-import type { Position } from '@reefcall/core/geo/position';
-import type { Site } from '@reefcall/core/sites/site';
+import { locationChoiceSchema } from '@reefcall/core/geo/locationChoice';
 import { HOUR_MS, MINUTE_MS } from '@reefcall/core/time/durations';
 import { getHours, roundToNearestHours } from 'date-fns';
 import { range } from 'es-toolkit';
 import { z } from 'zod';
-
-/** A site, or the phone's position on the privacy grid. */
-export type BeaconLocation = { site: Site } | { site: null; position: Position };
 
 const MIN_LEAD_TIME_MS = 15 * MINUTE_MS;
 /** From 07:00 to 21:00 on the phone's clock. */
 const SUGGESTED_HOURS = range(7, 22);
 
 export const beaconFormSchema = z.object({
-  location: z.custom<BeaconLocation>(Boolean, 'Choose a site or your current position'),
+  location: locationChoiceSchema,
   plannedAt: z
     .number()
     .refine((time) => isPlannedTimeInRange(time, Date.now()), 'Choose a time in the next 24 hours'),
