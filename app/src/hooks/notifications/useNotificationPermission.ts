@@ -1,7 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import { create } from 'zustand';
 
 import { useServices } from '../../services/appServices';
 import type { NotificationPermission } from '../../services/notifications/notificationService';
+import { useIsAppInForeground } from '../useIsAppInForeground';
 
 interface NotificationPermissionState {
   /** Undefined until the phone has answered. */
@@ -10,23 +12,27 @@ interface NotificationPermissionState {
   requestPermission: () => void;
 }
 
-const QUERY_KEY = ['notificationPermission'];
+const usePermissionStore = create<{ permission: NotificationPermission | undefined }>(() => ({
+  permission: undefined,
+}));
+
+function storePermission(permission: NotificationPermission): void {
+  usePermissionStore.setState({ permission });
+}
 
 /** The permission is read again on each return to the foreground, because Settings can change it. */
 export function useNotificationPermission(): NotificationPermissionState {
   const { notifications } = useServices();
-  const queryClient = useQueryClient();
-  const { data: permission } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: () => notifications.getPermission(),
-    staleTime: Infinity,
-    refetchOnWindowFocus: 'always',
-    networkMode: 'always',
-    meta: { isPersisted: false },
-  });
-  const { mutate } = useMutation({
-    mutationFn: () => notifications.requestPermission(),
-    onSuccess: (newPermission) => queryClient.setQueryData(QUERY_KEY, newPermission),
-  });
-  return { permission, requestPermission: mutate };
+  const permission = usePermissionStore((state) => state.permission);
+  const isInForeground = useIsAppInForeground();
+
+  useEffect(() => {
+    if (isInForeground) void notifications.getPermission().then(storePermission);
+  }, [isInForeground, notifications]);
+
+  const requestPermission = useCallback(
+    () => void notifications.requestPermission().then(storePermission),
+    [notifications],
+  );
+  return { permission, requestPermission };
 }
