@@ -6,7 +6,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { createBrowserServices } from './createBrowserServices';
-import { installBackHandler } from './installBackHandler';
+import { installPolyfills } from './installPolyfills';
 
 const MAX_PHONE_WIDTH = 600;
 
@@ -22,7 +22,7 @@ function PhoneFrame(): ReactElement {
 if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(PhoneFrame);
 } else {
-  installBackHandler();
+  installPolyfills();
   const services = createBrowserServices();
   registerRootComponent(() => <App services={services} />);
 }
