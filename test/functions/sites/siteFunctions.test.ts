@@ -15,21 +15,12 @@ import {
   seedSite,
   seedUser,
 } from '../../support/seedDocuments';
+import { SITE_FIELDS } from '../../support/siteFields';
 import { expectTilesToMatchSites } from '../../support/siteTiles';
 import { createTestServices } from '../../support/testServices';
 
 const services = createTestServices();
 
-const FIELDS = {
-  name: 'Test Reef',
-  lat: 27.9612,
-  lng: 34.4401,
-  minDepthM: null,
-  maxDepthM: 18,
-  difficulty: 1,
-  entry: 'shore',
-  description: '',
-};
 const MALTA = { lat: 35.9, lng: 14.4 };
 
 function callFunction(name, user, input) {
@@ -40,7 +31,7 @@ function callFunction(name, user, input) {
 }
 
 function addSite(user, changes = {}, requestId = randomUUID()) {
-  return callFunction('saveSite', user, { siteId: null, requestId, fields: { ...FIELDS, ...changes } });
+  return callFunction('saveSite', user, { siteId: null, requestId, fields: { ...SITE_FIELDS, ...changes } });
 }
 
 function editSite(user, site, changes = {}) {
@@ -48,7 +39,7 @@ function editSite(user, site, changes = {}) {
     siteId: site.id,
     previousGeohash: site.geohash,
     requestId: randomUUID(),
-    fields: { ...FIELDS, ...changes },
+    fields: { ...SITE_FIELDS, ...changes },
   });
 }
 
@@ -67,7 +58,7 @@ describe('adding a site', () => {
     const site = await addSite(user, { name: ' Test Reef ' });
 
     expect(await readDocument('sites', site.id)).toMatchObject({
-      ...FIELDS,
+      ...SITE_FIELDS,
       source: 'community',
       createdBy: user.id,
       region: 'South Sinai, Egypt',
@@ -247,7 +238,7 @@ describe.each([
 
 it('leaves tiles that equal a rebuild after concurrent adds, moves and deletes', async () => {
   const sites = [];
-  for (const index of range(3)) sites.push(await addSite(user, { lng: FIELDS.lng + index * 0.001 }));
+  for (const index of range(3)) sites.push(await addSite(user, { lng: SITE_FIELDS.lng + index * 0.001 }));
   const otherUser = await seedUser();
 
   await Promise.all([

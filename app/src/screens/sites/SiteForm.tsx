@@ -63,7 +63,13 @@ export function SiteForm({ draft, editedSite }: SiteFormProps): ReactElement {
           hint="Optional"
           style={styles.depth}
         />
-        <FormTextField {...depthProps} name="maxDepth" label="Max depth" style={styles.depth} />
+        <FormTextField
+          {...depthProps}
+          name="maxDepth"
+          deps="minDepth"
+          label="Max depth"
+          style={styles.depth}
+        />
       </View>
       <FormSegmentedField
         control={control}

@@ -59,6 +59,7 @@ export function SitePositionField({
           autoCapitalize="characters"
           autoCorrect={false}
           autoFocus
+          selectTextOnFocus
         />
       )}
       <DuplicateSiteWarning position={pinPosition} editedSiteId={editedSiteId} />
