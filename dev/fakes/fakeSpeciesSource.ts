@@ -1,12 +1,12 @@
-import type { Taxon } from '@reefcall/core/sightings/taxon';
 import { matchesSearchText } from '@reefcall/core/text/searchTerms';
 import type { SpeciesSource } from '@reefcall/functions/sightings/speciesSource';
 
-const TAXA: Taxon[] = [{ taxonId: 47459, taxonName: 'Octopus', commonName: 'octopuses' }];
+import { getSampleTaxon, SAMPLE_SPECIES_NAMES } from './sampleTaxa';
 
 export function createFakeSpeciesSource(): SpeciesSource {
+  const taxa = SAMPLE_SPECIES_NAMES.map(getSampleTaxon);
   return {
     searchTaxa: async (searchText) =>
-      TAXA.filter((taxon) => matchesSearchText(`${taxon.taxonName} ${taxon.commonName ?? ''}`, searchText)),
+      taxa.filter((taxon) => matchesSearchText(`${taxon.taxonName} ${taxon.commonName ?? ''}`, searchText)),
   };
 }

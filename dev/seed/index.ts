@@ -2,9 +2,11 @@ import type { ServerServices } from '@reefcall/functions/services';
 
 import { seedBeacons } from './seedBeacons';
 import { seedEvents } from './seedEvents';
+import { seedFeatured } from './seedFeatured';
 import { seedGroups } from './seedGroups';
 import { seedReports } from './seedReports';
 import { seedReviews } from './seedReviews';
+import { seedSightings } from './seedSightings';
 import { seedSites } from './seedSites';
 import { seedUsers } from './seedUsers';
 
@@ -16,5 +18,7 @@ export async function seedDevData(services: ServerServices): Promise<void> {
   await seedEvents(services);
   await seedBeacons(services);
   await seedReviews(services);
+  await seedSightings(services);
+  await seedFeatured(services);
   await seedReports(services);
 }

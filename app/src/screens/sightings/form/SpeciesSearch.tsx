@@ -31,9 +31,7 @@ function getStatusText(search: SpeciesSearchResult | null): string {
     return isRateLimited ? getErrorMessage(search.error) : ERROR_MESSAGES.species_unavailable;
   }
   if (search.isSearching) return 'Searching…';
-  return search.data?.length
-    ? 'Suggestions from iNaturalist'
-    : 'No species found. You can use the name as typed.';
+  return search.data?.length ? 'Suggestions' : 'No species found. You can use the name as typed.';
 }
 
 /** Suggests taxa as the user types. The typed name can always be chosen, whatever the search does. */

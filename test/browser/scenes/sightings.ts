@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+
+import { drawUnderwaterScene } from '../../../dev/seed/images/drawUnderwaterScene';
+import { getSeededSightingId } from '../../../dev/seed/seedSightings';
+import { pressButtons } from '../pressButtons';
+import type { Scene } from '../scene';
+
+const openForm = pressButtons('Logbook', 'Log sighting');
+
+async function searchSpecies(page: Page) {
+  await openForm(page);
+  await pressButtons('Species')(page);
+  await page.getByPlaceholder('Search species').pressSequentially('octopus');
+  await page.getByText('Coconut Octopus').waitFor();
+}
+
+async function fillForm(page: Page) {
+  await searchSpecies(page);
+  await pressButtons(/Coconut Octopus/, 'Take or choose a photo')(page);
+  const buffer = await drawUnderwaterScene({ seed: 'form', icon: 'octopus', water: 'ocean' });
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButtons('Choose from library')(page),
+  ]);
+  await fileChooser.setFiles({ name: 'octopus.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByRole('button', { name: 'Change photo' }).waitFor();
+  await page.getByRole('textbox', { name: 'Depth' }).fill('14');
+}
+
+export const scenes: Scene[] = [
+  { name: 'discover', path: '/discover', login: 'diver' },
+  { name: 'popular-sites', path: '/discover', steps: (page) => page.getByText('See all').first().click() },
+  { name: 'sighting-feed', path: '/discover', steps: (page) => page.getByText('See all').nth(1).click() },
+  { name: 'sighting', path: `/sighting/${getSeededSightingId('amira', 0)}`, login: 'diver' },
+  { name: 'logbook', path: '/profile', login: 'diver', steps: pressButtons('Logbook') },
+  {
+    name: 'logbook-species',
+    path: '/profile',
+    login: 'diver',
+    steps: pressButtons('Logbook', /^Day Octopus/),
+  },
+  { name: 'sighting-form-empty', path: '/profile', login: 'diver', steps: openForm },
+  { name: 'species-search', path: '/profile', login: 'diver', steps: searchSpecies },
+  { name: 'sighting-form', path: '/profile', login: 'diver', steps: fillForm },
+  {
+    name: 'sighting-draft',
+    path: '/profile',
+    login: 'diver',
+    steps: async (page) => {
+      await fillForm(page);
+      await pressButtons('Close', 'Continue')(page);
+    },
+  },
+  {
+    name: 'sighting-saved',
+    path: '/profile',
+    login: 'moderator',
+    steps: async (page) => {
+      await fillForm(page);
+      await pressButtons('Save sighting')(page);
+      await page.getByText('Added to your logbook').waitFor();
+    },
+  },
+];
