@@ -1,6 +1,7 @@
 import type { DateTimePickerProps } from '@reefcall/app/src/services/dateTimePicker/dateTimePicker';
-import { asyncNoop } from 'es-toolkit';
+import { asyncNoop, noop } from 'es-toolkit';
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import { FakeDateTimePicker } from './dateTimePicker/FakeDateTimePicker';
 import { FakeCalendarService } from './fakeCalendarService';
@@ -18,6 +19,7 @@ export interface FakeDeviceServices {
   fileSharing: FakeFileSharingService;
   purchases: FakePurchases;
   openSettings: () => Promise<void>;
+  setNativeColorScheme: (colorScheme: ColorSchemeName) => void;
   supportEmail: string;
 }
 
@@ -30,6 +32,7 @@ export function createFakeDeviceServices(): FakeDeviceServices {
     fileSharing: new FakeFileSharingService(),
     purchases: new FakePurchases(),
     openSettings: asyncNoop,
+    setNativeColorScheme: noop,
     supportEmail: 'support@example.com',
   };
 }

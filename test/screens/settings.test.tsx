@@ -40,6 +40,15 @@ describe('preferences', () => {
     });
   });
 
+  it('applies the chosen appearance to system dialogs', async () => {
+    const app = await renderApp({ url: PROFILE_URL, services: { setNativeColorScheme: jest.fn() } });
+    await pressButton('Settings');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+    expect(app.setNativeColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
+  });
+
   it("overrides the region's units", async () => {
     await renderApp({ url: PROFILE_URL });
     await pressButton('Settings');

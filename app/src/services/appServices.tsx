@@ -1,4 +1,5 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { CalendarService } from './calendar/calendarService';
 import type { DateTimePickerProps } from './dateTimePicker/dateTimePicker';
@@ -23,6 +24,8 @@ export interface AppServices {
   /** Null while there is no billing vendor. */
   purchases: Purchases | null;
   openSettings: () => Promise<void>;
+  /** Sets the colour scheme of system dialogs, pickers and share sheets. `unspecified` follows the phone. */
+  setNativeColorScheme: (colorScheme: ColorSchemeName) => void;
   supportEmail: string;
 }
 

@@ -1,5 +1,6 @@
 import Mapbox from '@rnmapbox/maps';
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import type { AppServices } from './appServices';
 import { nativeCalendarService } from './calendar/nativeCalendarService';
@@ -26,5 +27,6 @@ export function createNativeServices(mapboxToken: string): NativeServices {
     draftFiles: createNativeDraftFileStore(),
     fileSharing: createNativeFileSharingService(),
     openSettings,
+    setNativeColorScheme: Appearance.setColorScheme,
   };
 }
