@@ -46,7 +46,8 @@ export function createAppConfig({ name, slug, applicationId, assetDirectory }: A
       '@rnmapbox/maps',
       '@react-native-community/datetimepicker',
       'expo-font',
-      'expo-localization',
+      // The app is in English. Android would otherwise mirror it on a phone set to Arabic or Hebrew.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-splash-screen',
         { image: `${assetDirectory}/splash-icon.png`, imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
@@ -77,7 +78,10 @@ export function createAppConfig({ name, slug, applicationId, assetDirectory }: A
           remindersPermission: false,
         },
       ],
-      ['expo-notifications', { color: BEACON_COLOR, defaultChannel: 'default' }],
+      [
+        'expo-notifications',
+        { icon: `${assetDirectory}/notification-icon.png`, color: BEACON_COLOR, defaultChannel: 'default' },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
     ],
   };

@@ -1,4 +1,4 @@
-// Draws the app icon, the Android adaptive icon and the splash image into app/assets/.
+// Draws the app icon, Android's adaptive and notification icons and the splash image into app/assets/.
 import path from 'node:path';
 
 import { createContourRing } from '@reefcall/app/src/components/ui/coverPattern';
@@ -22,6 +22,8 @@ const ICONS: Record<string, IconOptions> = {
   'icon.png': { viewRadius: 112, ringRadii: [39, 62, 87, 114, 143], hasBackground: true },
   'adaptive-icon.png': { viewRadius: 172, ringRadii: [39, 62, 87, 114, 143], hasBackground: true },
   'splash-icon.png': { viewRadius: 150, ringRadii: [39, 62, 87, 114], hasBackground: false },
+  // Android draws only the alpha channel of this icon.
+  'notification-icon.png': { viewRadius: 76, ringRadii: [39, 62], hasBackground: false },
 };
 
 function createIconSvg({ viewRadius, ringRadii, hasBackground }: IconOptions): string {
