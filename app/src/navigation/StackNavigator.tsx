@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ExportDataScreen } from '../screens/accountData/ExportDataScreen';
@@ -43,10 +46,16 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 a back swipe can start anywhere, where it competes with panning a map or scrubbing a chart.
+  fullScreenGestureEnabled: false,
+};
+
 /** Every screen is a card: sheets, dialogs and snackbars would appear behind an iOS native modal. */
 export function StackNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="SiteForm" component={SiteFormScreen} />
       <Stack.Screen name="MySites" component={MySitesScreen} />
