@@ -48,7 +48,7 @@ describe('2. Add a site', () => {
 
     await startAddingSite(position);
     await createAccount('Amira');
-    expect(await screen.findByText('Drag the pin · 27.9612, 34.4401')).toBeOnTheScreen();
+    expect(await screen.findByText('Hold pin to drag · 27.9612, 34.4401')).toBeOnTheScreen();
 
     await fillSiteForm({ name: 'Coral Steps' });
     await pressButton('Save site');

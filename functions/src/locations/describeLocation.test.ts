@@ -22,6 +22,12 @@ it.each([
   expect(await describeLocation({ lat, lng })).toMatchObject({ region, timeZone });
 });
 
+it('returns the older name of a renamed time zone', async () => {
+  const { timeZone } = await describeLocation({ lat: 46.45, lng: 30.77 });
+
+  expect(timeZone).toBe('Europe/Kiev');
+});
+
 it('returns the geohash of the position', async () => {
   const { geohash } = await describeLocation({ lat: 57.64911, lng: 10.40744 });
 

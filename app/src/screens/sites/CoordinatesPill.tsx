@@ -35,7 +35,7 @@ export function CoordinatesPill({ position, onPress }: CoordinatesPillProps): Re
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.text}
         >
-          {`Drag the pin · ${coordinates}`}
+          {`Hold pin to drag · ${coordinates}`}
         </AppText>
         <Icon name="pencil-outline" size={16} color="primary" />
       </View>
