@@ -193,6 +193,7 @@ describe('a refused message', () => {
 
     expect(await screen.findByText(ERROR_MESSAGES.not_a_member)).toBeOnTheScreen();
     expect(listBubbles()).toContainEqual(['Still on?', 'not sent']);
+    expect(screen.queryByText('A group message wasn’t sent.')).not.toBeOnTheScreen();
     expect(await readMessageTexts()).toEqual([TEXT]);
   });
 
@@ -231,6 +232,16 @@ describe('a refused message', () => {
     await app.goOnline();
 
     await waitFor(async () => expect(await readMessageTexts()).toEqual(['Boat is booked']));
+  });
+
+  it('is announced while another screen is open', async () => {
+    const { app } = await queueMessageAndRemoveAuthor();
+    await pressButton('Back');
+
+    await app.goOnline();
+    await pressButton('View');
+
+    expect(await screen.findByText('not sent')).toBeOnTheScreen();
   });
 
   it('is reachable from the Groups tab although the group is no longer listed', async () => {

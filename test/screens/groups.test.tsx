@@ -106,7 +106,7 @@ describe('group detail', () => {
       '3 members',
       'Jonas',
       'Kenji',
-      'Equipment Lender',
+      /Equipment Lender/,
       'Night dive',
     ]) {
       expect(await screen.findByText(text)).toBeOnTheScreen();

@@ -1,8 +1,10 @@
 import type { Group } from '@reefcall/core/groups/group';
+import { getMembershipId } from '@reefcall/core/groups/membership';
 import type { Message } from '@reefcall/core/groups/message';
 import { SECOND_MS } from '@reefcall/core/time/durations';
 import { createDefaultProfile } from '@reefcall/core/users/user';
 import { range, sortBy } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { buildMessage } from './buildDocuments';
 import {
@@ -13,6 +15,7 @@ import {
   seedMembership,
   seedUser,
 } from './seedDocuments';
+import { getTestFirestore } from './testFirebase';
 
 /** Seeds "Friday Divers", with Jonas as its organiser and Amira as a member. */
 export async function seedClub(overrides: Partial<Group> = {}) {
@@ -27,10 +30,21 @@ export async function seedClub(overrides: Partial<Group> = {}) {
 
 /** Seeds the profiles and memberships of "Member 1" to "Member {memberCount}", who joined in that order. */
 export async function seedNumberedMembers(memberCount: number, group: Group) {
-  for (const number of range(1, memberCount + 1)) {
-    const profile = createDefaultProfile(`member-${number}`, `Member ${number}`, Date.now());
-    await Promise.all([seedDocument('profiles', profile), seedMembership(group, profile.id)]);
-  }
+  const profiles = range(1, memberCount + 1).map((number) =>
+    createDefaultProfile(`member-${number}`, `Member ${number}`, Date.now()),
+  );
+  const memberships = profiles.map(({ id: userId }, index) => ({
+    id: getMembershipId(group.id, userId),
+    groupId: group.id,
+    userId,
+    roles: [],
+    joinedAt: Date.now() + index,
+  }));
+  await seedDocuments('profiles', profiles);
+  await seedDocuments('memberships', memberships);
+  await getTestFirestore()
+    .doc(`groups/${group.id}`)
+    .update({ memberCount: FieldValue.increment(memberCount) });
 }
 
 /** Seeds "Message 1" to "Message {messageCount}", one second apart and ending now. */

@@ -1,9 +1,10 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { AppError, hasErrorCode, isTransientError } from '@reefcall/core/errors';
 import { sendMessageContract } from '@reefcall/core/groups/contracts';
 import { findNextEntry, type Delivery, type OutboxEntry } from '@reefcall/core/groups/outbox';
 import { SECOND_MS } from '@reefcall/core/time/durations';
-import { delay } from 'es-toolkit';
-import { useEffect } from 'react';
+import { delay, isEqual } from 'es-toolkit';
+import { useCallback, useEffect } from 'react';
 
 import { callFunction } from '../api/callFunction';
 import { useServices } from '../services/appServices';
@@ -45,11 +46,26 @@ async function sendWithRetries(
   return null;
 }
 
+/** Returns a function that announces a refused message, unless its chat is open and shows the error. */
+function useAnnounceRefusal(): (groupId: string) => void {
+  const navigation = useNavigation();
+  const { showMessage } = useFeedback();
+  return useCallback(
+    (groupId) => {
+      const currentRoute = navigation.getState()?.routes.at(-1);
+      if (currentRoute?.name === 'Chat' && isEqual(currentRoute.params, { groupId })) return;
+      const openChat = (): void => navigation.dispatch(StackActions.push('Chat', { groupId }));
+      showMessage('A group message wasn’t sent.', { label: 'View', onPress: openChat });
+    },
+    [navigation, showMessage],
+  );
+}
+
 /** Sends the signed-in user's outbox one entry at a time while the phone is online. Mount it once. */
 export function useOutboxSender(): void {
   const { firebase } = useServices();
   const { userId } = useSession();
-  const { showMessage } = useFeedback();
+  const announceRefusal = useAnnounceRefusal();
   const isOnline = useIsOnline();
   const nextEntry = useOutboxStore(({ entries }) =>
     findNextEntry(entries.filter((entry) => entry.userId === userId)),
@@ -61,8 +77,8 @@ export function useOutboxSender(): void {
     void sendWithRetries(firebase, nextEntry, controller.signal).then((delivery) => {
       if (delivery === null) return;
       setDelivery(nextEntry.requestId, delivery);
-      if (delivery.status === 'refused') showMessage('A group message wasn’t sent.');
+      if (delivery.status === 'refused') announceRefusal(nextEntry.groupId);
     });
     return () => controller.abort();
-  }, [firebase, isOnline, nextEntry, showMessage]);
+  }, [announceRefusal, firebase, isOnline, nextEntry]);
 }

@@ -2,11 +2,12 @@ import type { Group } from '@reefcall/core/groups/group';
 import type { Membership } from '@reefcall/core/groups/membership';
 import { differenceInCalendarMonths } from 'date-fns';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MEMBER_ROLE_LABELS } from '../../components/groups/groupLabels';
 import { Badge } from '../../components/ui/Badge';
 import { UserRow } from '../../components/UserRow';
+import { joinDetails } from '../../format/text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/spacing';
@@ -20,24 +21,28 @@ interface MemberRowProps {
 }
 
 const MONTHS_PER_YEAR = 12;
+/** In points at the default font scale. Below it, role badges would leave too little width for the name. */
+const MIN_WIDTH_FOR_BADGES = 360;
 
 export function MemberRow({ group, membership, onManage }: MemberRowProps): ReactElement {
   const { formatDate } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
   const canManage = useCanManageGroup(group);
   const { userId, roles, joinedAt } = membership;
   const isWithinYear = differenceInCalendarMonths(useCurrentTime(), joinedAt) < MONTHS_PER_YEAR;
   const joinMonth = formatDate(joinedAt, isWithinYear ? 'month' : 'monthYear');
+  const status = userId === group.ownerId ? 'Organiser' : `Joined in ${joinMonth}`;
+  const showsBadges = width / fontScale >= MIN_WIDTH_FOR_BADGES;
+  const roleLabels = roles.map((role) => MEMBER_ROLE_LABELS[role].label);
 
   return (
     <UserRow
       userId={userId}
-      subtitle={userId === group.ownerId ? 'Organiser' : `Joined in ${joinMonth}`}
+      subtitle={showsBadges ? status : joinDetails([...roleLabels, status])}
       onPress={canManage ? () => onManage(membership) : undefined}
       trailing={
         <View style={styles.roles}>
-          {roles.map((role) => (
-            <Badge key={role} {...MEMBER_ROLE_LABELS[role]} />
-          ))}
+          {showsBadges && roles.map((role) => <Badge key={role} {...MEMBER_ROLE_LABELS[role]} />)}
         </View>
       }
     />
