@@ -128,7 +128,8 @@ export function MapLibreMapView({
   }, [loadedMap, theme, sources]);
 
   useImperativeHandle(ref, () => ({
-    moveCamera: ({ center, zoom }) => mapRef.current?.flyTo({ center, zoom, duration: CAMERA_ANIMATION_MS }),
+    moveCamera: ({ center, zoom }, { isAnimated = true } = {}) =>
+      mapRef.current?.flyTo({ center, zoom, animate: isAnimated, duration: CAMERA_ANIMATION_MS }),
   }));
 
   return (

@@ -131,6 +131,18 @@ describe('pins', () => {
     expect(screen.queryByText('Zoom in to see more')).toBeNull();
   });
 
+  it('prefers the soonest events when the world view reaches the query limit', async () => {
+    await seedDocuments(
+      'events',
+      range(100).map(() => buildEvent(GOZO)),
+    );
+    const { id } = await seedEvent({ lat: -8, lng: 115, startAt: Date.now() + DAY_MS });
+
+    await renderMap();
+
+    await waitFor(() => expect(listPins('event')).toContainEqual(expect.objectContaining({ id })));
+  });
+
   it('keeps pins on the map while finer tiles are unavailable', async () => {
     await seedSiteCluster();
     const app = await renderMap();

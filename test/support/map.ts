@@ -45,13 +45,29 @@ function emitCameraChange(center: Position, zoom: number, label: string) {
   nativeMap.onCameraChanged(createNativeEvent({ properties: { center: toCoordinates(center), zoom } }));
 }
 
+/** Makes each camera command end at once, with a camera event on the map that sent it. */
+function simulateCameraCommands() {
+  // The test renderer has no native view handles, and a camera command needs one.
+  const findNodeHandle = jest.fn((_view: unknown) => 1);
+  jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(findNodeHandle);
+  NativeModules.RNMBXCameraModule.updateCameraStop.mockImplementation(
+    (_handle, { centerCoordinate, zoom }) => {
+      const [cameraView] = findNodeHandle.mock.lastCall;
+      const { props } = screen
+        .UNSAFE_getAllByType(MapView)
+        .find((mapView) => mapView.findAll(({ instance }) => instance === cameraView).length > 0);
+      emitCameraChange(
+        toPosition(JSON.parse(centerCoordinate).geometry.coordinates),
+        zoom,
+        props.accessibilityLabel,
+      );
+    },
+  );
+}
+
 /** Waits for a map and lays it out, which mounts its pins. From then on the app can move its camera. */
 export async function layOutMap(label = MAIN_MAP) {
-  // The test renderer has no native view handles, and a camera command needs one.
-  jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
-  NativeModules.RNMBXCameraModule.updateCameraStop.mockImplementation((_handle, stop) =>
-    emitCameraChange(toPosition(JSON.parse(stop.centerCoordinate).geometry.coordinates), stop.zoom, label),
-  );
+  simulateCameraCommands();
   const mapView = await waitFor(() => getMapView(label));
   const containers = [screen.queryByTestId('map-screen'), mapView.find(({ props }) => props.onLayout)];
   act(() =>

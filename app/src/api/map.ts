@@ -1,8 +1,9 @@
 import type { CollectionTypes } from '@reefcall/core/documents/collectionTypes';
 import { createTile } from '@reefcall/core/map/buildSiteTiles';
+import { ROOT_CELL } from '@reefcall/core/map/cells';
 import type { GeohashRange } from '@reefcall/core/map/geohashRanges';
 import { getTileId, type SiteTile } from '@reefcall/core/map/siteTile';
-import { limit, orderBy, query, type Unsubscribe, where } from 'firebase/firestore';
+import { limit, orderBy, query, type QueryConstraint, type Unsubscribe, where } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
 import { getCollection, getDocumentReference } from './firestore';
@@ -31,6 +32,13 @@ export function subscribeToSiteTile(
   });
 }
 
+/** The whole world has none: in geohash order, the limit would return only the Pacific and the Americas. */
+function createRangeConstraints({ start, end }: GeohashRange): QueryConstraint[] {
+  return start === ROOT_CELL
+    ? []
+    : [where('geohash', '>=', start), where('geohash', '<', end), orderBy('geohash')];
+}
+
 /** Delivers at most `ACTIVITY_RANGE_LIMIT` Beacons or events in `range`. Some may have just ended. */
 export function subscribeToActivity<Name extends ActivityCollectionName>(
   firebase: FirebaseClient,
@@ -43,10 +51,8 @@ export function subscribeToActivity<Name extends ActivityCollectionName>(
     getCollection(firebase, collectionName),
     where('hidden', '==', false),
     where('status', '==', status),
-    where('geohash', '>=', range.start),
-    where('geohash', '<', range.end),
     where(endField, '>', getQueryTime()),
-    orderBy('geohash'),
+    ...createRangeConstraints(range),
     orderBy(endField),
     limit(ACTIVITY_RANGE_LIMIT),
   );

@@ -17,14 +17,13 @@ export interface DevicePosition {
 
 export const DEVICE_POSITION_QUERY_KEY = ['devicePosition'] as const;
 const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
+/** Android's default accuracy relies on Wi-Fi and cell towers, which are out of range on a boat. */
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
 async function readPosition(): Promise<Position> {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-    (await withTimeout(
-      () => Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false }),
-      REQUEST_TIMEOUT_MS,
-    ));
+    (await withTimeout(() => Location.getCurrentPositionAsync(POSITION_OPTIONS), REQUEST_TIMEOUT_MS));
   return { lat: coords.latitude, lng: coords.longitude };
 }
 

@@ -107,7 +107,8 @@ export function createLabelLayers({ colors }: AppTheme): MapLayer[] {
         textField: ['get', 'label'],
         textFont: TEXT_FONT,
         textSize: 12,
-        textVariableAnchor: ['top', 'bottom', 'left', 'right'],
+        // On Android the library parses any array that starts with a string as an expression.
+        textVariableAnchor: ['literal', ['top', 'bottom', 'left', 'right']],
         textRadialOffset: 1.9,
         textPadding: 0,
       },

@@ -8,7 +8,7 @@ export const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 export const ROOT_CELL = '';
 /** Cells of this precision are about 1.2 km by 0.6 km. */
 export const MAX_CELL_PRECISION = 6;
-export const MAX_COVERING_CELL_COUNT = 15;
+const MAX_COVERING_CELL_COUNT = 15;
 
 function getCellsOfPrecision(bounds: Bounds, precision: number): string[] {
   const cells = splitAtAntimeridian(bounds).flatMap(({ west, south, east, north }) =>
@@ -17,12 +17,12 @@ function getCellsOfPrecision(bounds: Bounds, precision: number): string[] {
   return uniq(cells).sort();
 }
 
-/** Returns the sorted cells of the finest precision that covers `bounds` with `maxCellCount` or fewer. */
-export function getCoveringCells(bounds: Bounds, maxCellCount: number = MAX_COVERING_CELL_COUNT): string[] {
+/** Returns the sorted cells of the finest precision that covers `bounds` within `MAX_COVERING_CELL_COUNT`. */
+export function getCoveringCells(bounds: Bounds): string[] {
   let cells = [ROOT_CELL];
   for (let precision = 1; precision <= MAX_CELL_PRECISION; precision += 1) {
     const finerCells = getCellsOfPrecision(bounds, precision);
-    if (finerCells.length > maxCellCount) break;
+    if (finerCells.length > MAX_COVERING_CELL_COUNT) break;
     cells = finerCells;
   }
   return cells;

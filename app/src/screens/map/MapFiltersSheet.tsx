@@ -1,10 +1,9 @@
 import { EVENT_TYPES } from '@reefcall/core/events/event';
 import type { ReactElement } from 'react';
 
-import { EVENT_TYPE_ICONS, EVENT_TYPE_LABELS } from '../../components/events/eventTypes';
+import { EventTypeCheckRow } from '../../components/events/EventTypeCheckRow';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { CheckRow } from '../../components/ui/CheckRow';
 import { IconTile } from '../../components/ui/IconTile';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Sheet } from '../../components/ui/Sheet';
@@ -45,13 +44,11 @@ export function MapFiltersSheet({ visible, onDismiss }: MapFiltersSheetProps): R
           <AppText variant="label">Event types</AppText>
           <RowGroup variant="plain">
             {EVENT_TYPES.map((type) => (
-              <CheckRow
+              <EventTypeCheckRow
                 key={type}
-                title={EVENT_TYPE_LABELS[type]}
-                icon={EVENT_TYPE_ICONS[type]}
-                iconColor="event"
+                type={type}
                 checked={eventTypes.includes(type)}
-                onPress={() => toggleEventType(type)}
+                onToggle={toggleEventType}
               />
             ))}
           </RowGroup>

@@ -8,7 +8,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import type { TabScreenProps } from '../../navigation/routeTypes';
-import type { MapViewHandle } from '../../services/map/mapView';
+import type { CameraOptions, MapViewHandle } from '../../services/map/mapView';
 import { useMapStore } from '../../stores/mapStore';
 import { AreaList } from './AreaList';
 import { AreaSheet } from './AreaSheet';
@@ -41,13 +41,17 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const center = getPaddedCenter(camera, layout.padding);
   const { contents, resource, isTruncated } = useMapContents(bounds);
 
-  function revealPosition(position: Position, zoom?: number): void {
+  function revealPosition(position: Position, zoom?: number, options?: CameraOptions): void {
     setSheetIndex((index) => Math.min(index, RESTING_SHEET_INDEX));
-    showPosition(position, zoom);
+    showPosition(position, zoom, options);
+  }
+
+  function jumpToPosition(position: Position, zoom?: number): void {
+    revealPosition(position, zoom, { isAnimated: false });
   }
 
   const focus = route.params?.focus;
-  const revealFocus = useEffectEvent(revealPosition);
+  const revealFocus = useEffectEvent(jumpToPosition);
   useEffect(() => {
     if (focus) revealFocus(focus, focus.zoom);
   }, [focus]);
@@ -81,7 +85,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
           onZoomOut={() => revealPosition(center, camera.zoom - ZOOM_STEP)}
         />
       </AreaSheet>
-      <MapHeader onSelectPosition={revealPosition} onAddSite={() => addSite(center)}>
+      <MapHeader onSelectPosition={jumpToPosition} onAddSite={() => addSite(center)}>
         <MapStatus
           resource={resource}
           isTruncated={isTruncated}

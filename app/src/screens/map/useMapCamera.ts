@@ -4,12 +4,12 @@ import { getCameraForBounds, MAX_ZOOM, MIN_ZOOM } from '@reefcall/core/map/viewp
 import { clamp } from 'es-toolkit';
 import { type RefObject, useMemo } from 'react';
 
-import type { MapViewHandle } from '../../services/map/mapView';
+import type { CameraOptions, MapViewHandle } from '../../services/map/mapView';
 import { useMapStore } from '../../stores/mapStore';
 import type { MapLayout } from './useMapLayout';
 
 export interface MapCameraControls {
-  showPosition: (position: Position, zoom?: number) => void;
+  showPosition: (position: Position, zoom?: number, options?: CameraOptions) => void;
   /** Fits the camera to `bounds`, at least one level closer than it is. */
   zoomInto: (bounds: Bounds) => void;
 }
@@ -22,13 +22,13 @@ export function useMapCamera(
   { size, padding }: MapLayout,
 ): MapCameraControls {
   return useMemo(() => {
-    function showBounds(bounds: Bounds, minZoom: number, maxZoom: number): void {
-      mapRef.current?.moveCamera(getCameraForBounds(bounds, size, padding, { minZoom, maxZoom }));
+    function showBounds(bounds: Bounds, minZoom: number, maxZoom: number, options?: CameraOptions): void {
+      mapRef.current?.moveCamera(getCameraForBounds(bounds, size, padding, { minZoom, maxZoom }), options);
     }
 
-    function showPosition(position: Position, zoom: number = POSITION_ZOOM): void {
+    function showPosition(position: Position, zoom: number = POSITION_ZOOM, options?: CameraOptions): void {
       const allowedZoom = clamp(zoom, MIN_ZOOM, MAX_ZOOM);
-      showBounds(getPointBounds(position), allowedZoom, allowedZoom);
+      showBounds(getPointBounds(position), allowedZoom, allowedZoom, options);
     }
 
     function zoomInto(bounds: Bounds): void {

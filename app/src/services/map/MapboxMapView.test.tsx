@@ -2,7 +2,7 @@ import { getPinFeatures } from '@reefcall/core/map/pinFeatures';
 import { createPin } from '@reefcall/core/map/pins';
 import { act, render, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { View } from 'react-native';
+import { NativeModules, View } from 'react-native';
 
 import {
   dragPickerPin,
@@ -122,6 +122,19 @@ it('sends moveCamera to the native camera', async () => {
   ref.current.moveCamera({ center: FIJI, zoom: 8 });
 
   await waitFor(() => expect(onCameraChange).toHaveBeenCalledWith({ center: FIJI, zoom: 8 }));
+});
+
+it('moves at once when isAnimated is false', async () => {
+  const ref = createRef();
+  renderMap({ ref });
+  await layOutMap();
+
+  ref.current.moveCamera({ center: FIJI, zoom: 8 }, { isAnimated: false });
+
+  expect(NativeModules.RNMBXCameraModule.updateCameraStop.mock.lastCall[1]).toMatchObject({
+    mode: 'None',
+    duration: 0,
+  });
 });
 
 it('starts at a camera that was requested before the first layout', async () => {

@@ -55,15 +55,15 @@ export function MapboxMapView({
   useEffect(() => handleCameraChanged.cancel, [handleCameraChanged]);
 
   useImperativeHandle(ref, () => ({
-    moveCamera: (camera) => {
+    moveCamera: (camera, { isAnimated = true } = {}) => {
       const stop = toCameraStop(camera);
       // `MapView` mounts its children, the camera among them, only after its first layout.
       if (!cameraRef.current) setDefaultStop(stop);
       else
         cameraRef.current.setCamera({
           ...stop,
-          animationMode: 'flyTo',
-          animationDuration: CAMERA_ANIMATION_MS,
+          animationMode: isAnimated ? 'flyTo' : 'none',
+          animationDuration: isAnimated ? CAMERA_ANIMATION_MS : 0,
         });
     },
   }));

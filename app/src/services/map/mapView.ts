@@ -60,8 +60,13 @@ export interface DraggablePin {
   onDragEnd: (position: Position) => void;
 }
 
+export interface CameraOptions {
+  /** Pass false while another screen may cover the map: iOS cancels the animation of a hidden map. */
+  isAnimated?: boolean;
+}
+
 export interface MapViewHandle {
-  moveCamera(camera: MapCamera): void;
+  moveCamera(camera: MapCamera, options?: CameraOptions): void;
 }
 
 /** The map fills its parent. */
