@@ -1,7 +1,7 @@
 import { getDistanceKm, type Position } from '@reefcall/core/geo/position';
 import { getGeohashRangesAround } from '@reefcall/core/map/geohashRanges';
 import type { Site } from '@reefcall/core/sites/site';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, unionBy, uniqBy } from 'es-toolkit';
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
@@ -47,8 +47,7 @@ async function fetchSitesWithin(
     ),
   );
   const results = await Promise.all(queries.map(fetchDocuments));
-  const sites = results.flat().filter((site) => getDistanceKm(position, site) <= radiusKm);
-  return sortBy(sites, [(site) => getDistanceKm(position, site)]).slice(0, NEARBY_SITE_COUNT);
+  return results.flat().filter((site) => getDistanceKm(position, site) <= radiusKm);
 }
 
 /** Fetches at most `NEARBY_SITE_COUNT` sites within `radiusKm` of `position`, nearest first. */
@@ -57,11 +56,13 @@ export async function fetchNearbySites(
   position: Position,
   radiusKm: number,
 ): Promise<Site[]> {
-  for (const innerRadiusKm of INNER_RADII_KM.filter((candidate) => candidate < radiusKm)) {
-    const sites = await fetchSitesWithin(firebase, position, innerRadiusKm);
-    if (sites.length === NEARBY_SITE_COUNT) return sites;
+  // Results accumulate, because a wider query can reach its limit before it reaches the nearest sites.
+  let sites: Site[] = [];
+  for (const searchRadiusKm of [...INNER_RADII_KM.filter((candidate) => candidate < radiusKm), radiusKm]) {
+    sites = unionBy(sites, await fetchSitesWithin(firebase, position, searchRadiusKm), (site) => site.id);
+    if (sites.length >= NEARBY_SITE_COUNT) break;
   }
-  return fetchSitesWithin(firebase, position, radiusKm);
+  return sortBy(sites, [(site) => getDistanceKm(position, site)]).slice(0, NEARBY_SITE_COUNT);
 }
 
 /** Fetches one page of sites by review count, then rating. */
