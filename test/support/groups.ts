@@ -7,14 +7,7 @@ import { range, sortBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { buildMessage } from './buildDocuments';
-import {
-  readCollection,
-  seedDocument,
-  seedDocuments,
-  seedGroup,
-  seedMembership,
-  seedUser,
-} from './seedDocuments';
+import { readCollection, seedDocuments, seedGroup, seedMembership, seedUser } from './seedDocuments';
 import { getTestFirestore } from './testFirebase';
 
 /** Seeds "Friday Divers", with Jonas as its organiser and Amira as a member. */
