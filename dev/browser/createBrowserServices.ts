@@ -61,5 +61,8 @@ export function createBrowserServices(): AppServices {
     fileSharing: { shareFile: downloadFile },
     openSettings: async () =>
       showSystemBanner('Settings', 'On a phone, this opens the settings for Reefcall.'),
+    setNativeColorScheme: (colorScheme) => {
+      document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? '' : colorScheme;
+    },
   };
 }
