@@ -3,6 +3,7 @@ import type { ReportTargetType } from '@reefcall/core/moderation/report';
 import type { NotificationType } from '@reefcall/core/notifications/notification';
 import { groupBy } from 'es-toolkit';
 
+import { REMOVED_BEACON_FIELDS } from '../beacons/beaconNotifications';
 import { removeBeaconJoiner } from '../beacons/removeBeaconJoiner';
 import { removeAttendee } from '../events/attendees';
 import { cancelOccurrences } from '../events/cancelEvent';
@@ -18,8 +19,8 @@ import { deleteIdentity } from './deleteAccount';
 
 /** Content that is deleted with the account. A report on it has nothing left to moderate. */
 const DELETED_TARGET_TYPES: ReportTargetType[] = ['profile', 'beacon', 'sighting', 'review'];
-/** Notifications whose text contains the actor's display name. */
-const NAMED_NOTIFICATION_TYPES: NotificationType[] = ['beacon_nearby', 'beacon_joined', 'beacon_cancelled'];
+/** Notifications that contain the actor's display name and are obsolete without the actor. */
+const DELETED_NOTIFICATION_TYPES: NotificationType[] = ['beacon_nearby', 'beacon_joined'];
 
 async function deleteOwnContent(services: ServerServices, userId: string): Promise<void> {
   const { beacons, sightings, reviews, sites, messages } = services.collections;
@@ -81,7 +82,8 @@ async function deletePrivateRecords(services: ServerServices, userId: string): P
   const { notifications, boosts } = services.collections;
   const sentNotifications = notifications.where('actorId', '==', userId);
   await deleteQueryResults(notifications.where('userId', '==', userId));
-  await deleteQueryResults(sentNotifications.where('type', 'in', NAMED_NOTIFICATION_TYPES));
+  await deleteQueryResults(sentNotifications.where('type', 'in', DELETED_NOTIFICATION_TYPES));
+  await updateQueryResults(sentNotifications.where('type', '==', 'beacon_cancelled'), REMOVED_BEACON_FIELDS);
   await updateQueryResults(sentNotifications, { actorId: null });
   // A Boost stays, so that its transaction id cannot be redeemed again.
   await updateQueryResults(boosts.where('userId', '==', userId), { userId: null });

@@ -7,6 +7,13 @@ import type { ProjectServices } from '../services';
 
 type BeaconContent = Pick<NotificationContent, 'body' | 'target' | 'deduplicationKey'>;
 
+/** The cancellation of a Beacon that is deleted or hidden. It names no user, so account removal keeps it. */
+export const REMOVED_BEACON_FIELDS = {
+  actorId: null,
+  title: 'A Beacon that you joined was removed',
+  target: null,
+};
+
 function createBeaconContent(beacon: Beacon): BeaconContent {
   const plannedTime = format(beacon.plannedAt, "EEEE 'at' HH:mm", { in: tz(beacon.timeZone) });
   return {
@@ -49,4 +56,13 @@ export async function createCancellationNotification(
 ): Promise<NotificationContent> {
   const title = `${await fetchActorName(services, beacon.userId)} cancelled their Beacon`;
   return { ...createBeaconContent(beacon), type: 'beacon_cancelled', actorId: beacon.userId, title };
+}
+
+export function createRemovalNotification(beacon: Beacon): NotificationContent {
+  return {
+    ...createBeaconContent(beacon),
+    ...REMOVED_BEACON_FIELDS,
+    type: 'beacon_cancelled',
+    deduplicationKey: `${beacon.id}/removed`,
+  };
 }

@@ -4,7 +4,11 @@ import { difference } from 'es-toolkit';
 import { sendNotifications } from '../notifications/sendNotifications';
 import type { DocumentChange } from '../platform/defineTrigger';
 import type { ServerServices } from '../services';
-import { createCancellationNotification, createJoinNotification } from './beaconNotifications';
+import {
+  createCancellationNotification,
+  createJoinNotification,
+  createRemovalNotification,
+} from './beaconNotifications';
 import { sendBeaconAlerts } from './sendBeaconAlerts';
 
 /** Tells nearby divers of a new Beacon, its author of each joiner, and its joiners of a cancellation. */
@@ -22,9 +26,14 @@ export async function sendBeaconNotifications(
     await sendNotifications(services, { ...content, recipientIds: [before.userId] });
   }
 
-  // Account removal deletes the Beacon, which for its joiners is a cancellation.
-  const isCancelled = after === null || after.status === 'cancelled';
-  if (isCancelled && isBeaconActive(before, services.getCurrentTime())) {
+  if (before.hidden || !isBeaconActive(before, services.getCurrentTime())) return;
+  // Account removal deletes the Beacon and a moderator hides it. For its joiners, both are a cancellation.
+  if (after === null || after.hidden) {
+    await sendNotifications(services, {
+      ...createRemovalNotification(before),
+      recipientIds: before.joinerIds,
+    });
+  } else if (after.status === 'cancelled') {
     const content = await createCancellationNotification(services, before);
     await sendNotifications(services, { ...content, recipientIds: before.joinerIds });
   }

@@ -124,14 +124,18 @@ describe('a changed Beacon', () => {
     ]);
   });
 
-  it.each(['cancelled', 'deleted'])('tells the joiners when it is %s', async (change) => {
+  it.each([
+    ['cancelled', { status: 'cancelled' }, 'author'],
+    ['hidden', { hidden: true }, null],
+    ['deleted', null, null],
+  ])('tells the joiners when it is %s', async (_description, changes, actorId) => {
     const joiner = await seedUser();
-    const beacon = buildBeacon({ joinerIds: [joiner.id] });
+    const beacon = buildBeacon({ userId: 'author', joinerIds: [joiner.id] });
 
-    await runTrigger(beacon, change === 'deleted' ? null : { ...beacon, status: 'cancelled' });
+    await runTrigger(beacon, changes && { ...beacon, ...changes });
 
     expect(await readCollection('notifications')).toMatchObject([
-      { userId: joiner.id, type: 'beacon_cancelled' },
+      { userId: joiner.id, type: 'beacon_cancelled', actorId },
     ]);
   });
 
