@@ -1,14 +1,19 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
+import { isActive } from '@reefcall/core/events/eventState';
 import type { ReportCase } from '@reefcall/core/moderation/report';
 import type { Site } from '@reefcall/core/sites/site';
 import { sortBy } from 'es-toolkit';
 
 import { notifyAttendees } from '../events/attendees';
-import { sendNotifications } from '../notifications/sendNotifications';
+import { notifyUsers } from '../notifications/sendNotifications';
 import type { DocumentChange } from '../platform/defineTrigger';
 import type { ServerServices } from '../services';
 import { rebuildSiteTiles } from '../siteTiles/rebuildSiteTiles';
-import { createAttendeeNotification, createAuthorNotification } from './moderationNotifications';
+import {
+  createActionNotification,
+  createAttendeeNotification,
+  createUndoNotification,
+} from './moderationNotifications';
 import { readAffectedDocuments } from './targetDocuments';
 
 /**
@@ -37,15 +42,20 @@ export async function handleCaseWrite(
   }
   if (reportCase.targetType === 'event') {
     const upcomingEvents = sortBy(documents as DiveEvent[], ['startAt']).filter(
-      (event) => event.status === 'scheduled' && event.endAt > services.getCurrentTime(),
+      (event) => event.hidden === !isUndone && isActive(event, services.getCurrentTime()),
     );
     await notifyAttendees(services, upcomingEvents, (event) => ({
       ...cause,
       ...createAttendeeNotification(event, isUndone),
     }));
   }
-  if (reportCase.authorId !== null) {
-    const notification = createAuthorNotification(reportCase, isUndone);
-    await sendNotifications(services, { ...cause, ...notification, recipientIds: [reportCase.authorId] });
-  }
+
+  if (reportCase.authorId === null) return;
+  const author = (await services.collections.users.doc(reportCase.authorId).get()).data();
+  if (author === undefined) return;
+  const isContentVisible = documents.some((document) => document?.hidden === false);
+  const notification = isUndone
+    ? createUndoNotification(reportCase, { isSuspended: author.suspended, isContentVisible })
+    : createActionNotification(reportCase);
+  if (notification !== null) await notifyUsers(services, [author], { ...cause, ...notification });
 }

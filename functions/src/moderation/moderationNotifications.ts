@@ -3,39 +3,48 @@ import { TARGET_TYPE_NOUNS, type ReportCase } from '@reefcall/core/moderation/re
 
 import type { PushPayload } from '../notifications/pushSender';
 
-/** Returns what the author is told when the action of `reportCase` is taken or, with `isUndone`, reverted. */
-export function createAuthorNotification(reportCase: ReportCase, isUndone: boolean): PushPayload {
-  const noun = TARGET_TYPE_NOUNS[reportCase.targetType];
-  const target = reportCase.link;
-
-  if (reportCase.action === 'suspend') {
-    return isUndone
-      ? {
-          type: 'account_restored',
-          title: 'Your suspension has been lifted',
-          body: 'You can post and join again.',
-          target,
-        }
-      : {
-          type: 'account_suspended',
-          title: 'Your account has been suspended',
-          body: `A moderator removed your ${noun}. You can still browse, but you can’t post or join.`,
-          target,
-        };
+/** Returns what the author is told when the action of `reportCase` is taken. */
+export function createActionNotification({ action, link, snapshot, targetType }: ReportCase): PushPayload {
+  const noun = TARGET_TYPE_NOUNS[targetType];
+  if (action === 'suspend') {
+    return {
+      type: 'account_suspended',
+      title: 'Your account has been suspended',
+      body: `A moderator removed your ${noun}. You can still browse, but you can’t post or join.`,
+      target: link,
+    };
   }
-  return isUndone
-    ? {
-        type: 'content_restored',
-        title: `Your ${noun} has been restored`,
-        body: reportCase.snapshot.title,
-        target,
-      }
-    : {
-        type: 'content_removed',
-        title: `A moderator removed your ${noun}`,
-        body: `“${reportCase.snapshot.title}” broke the community guidelines.`,
-        target,
-      };
+  return {
+    type: 'content_removed',
+    title: `A moderator removed your ${noun}`,
+    body: `“${snapshot.title}” broke the community guidelines.`,
+    target: link,
+  };
+}
+
+/**
+ * Returns what the author is told after an undo, or null when it restored nothing. Another case can keep the
+ * author suspended or the content hidden, and the content can have been deleted.
+ */
+export function createUndoNotification(
+  { action, link, snapshot, targetType }: ReportCase,
+  { isSuspended, isContentVisible }: { isSuspended: boolean; isContentVisible: boolean },
+): PushPayload | null {
+  if (action === 'suspend' && !isSuspended) {
+    return {
+      type: 'account_restored',
+      title: 'Your suspension has been lifted',
+      body: 'You can post and join again.',
+      target: link,
+    };
+  }
+  if (!isContentVisible) return null;
+  return {
+    type: 'content_restored',
+    title: `Your ${TARGET_TYPE_NOUNS[targetType]} has been restored`,
+    body: snapshot.title,
+    target: link,
+  };
 }
 
 export function createAttendeeNotification(event: DiveEvent, isUndone: boolean): Omit<PushPayload, 'target'> {

@@ -4,10 +4,18 @@ import type { UserAccount } from '@reefcall/core/users/user';
 import { handleCaseWrite } from '@reefcall/functions/moderation/handleCaseWrite';
 import { resolveReport } from '@reefcall/functions/moderation/resolveReport';
 import { separateBlockedUsers } from '@reefcall/functions/moderation/separateBlockedUsers';
+import { undoResolution } from '@reefcall/functions/moderation/undoResolution';
 import { rebuildAllSiteTiles } from '@reefcall/functions/siteTiles/rebuildAllSiteTiles';
 
-import { seedReportCase } from '../../support/reportTargets';
-import { readCollection, seedBeacon, seedBlock, seedEvent, seedRsvp } from '../../support/seedDocuments';
+import { fileReport, seedReportCase } from '../../support/reportTargets';
+import {
+  readCollection,
+  readDocument,
+  seedBeacon,
+  seedBlock,
+  seedEvent,
+  seedRsvp,
+} from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
 
 const services = createTestServices();
@@ -18,6 +26,13 @@ async function resolveCase(moderator: UserAccount, action: ModerationAction) {
   await resolveReport(services, moderator, { caseId: before.id, action });
   const [after] = await readCollection('reportCases');
   return { before, after };
+}
+
+/** Undoes a case's resolution and returns the change that its trigger receives. */
+async function undoCase(moderator: UserAccount, caseId: string) {
+  const before = await readDocument('reportCases', caseId);
+  await undoResolution(services, moderator, { caseId });
+  return { before, after: await readDocument('reportCases', caseId) };
 }
 
 describe('handleCaseWrite', () => {
@@ -63,13 +78,37 @@ describe('handleCaseWrite', () => {
     expect(JSON.stringify(notification)).not.toContain(reporter.id);
   });
 
-  it('notifies the author of an undo', async () => {
-    const { moderator } = await seedReportCase('group');
-    const { before: openCase, after: actionedCase } = await resolveCase(moderator, 'remove');
+  it.each([
+    ['remove', 'content_restored'],
+    ['suspend', 'account_restored'],
+  ] as const)('after the undo of %s notifies the author with %s', async (action, type) => {
+    const { caseId, moderator } = await seedReportCase('group');
+    await resolveCase(moderator, action);
 
-    await handleCaseWrite(services, { before: actionedCase, after: openCase });
+    await handleCaseWrite(services, await undoCase(moderator, caseId));
+
+    expect(await readCollection('notifications')).toMatchObject([{ type }]);
+  });
+
+  it('does not announce the end of a suspension that another case also imposed', async () => {
+    const { author, caseId, moderator, reporter } = await seedReportCase('group');
+    const otherCase = await fileReport(reporter, { targetType: 'profile', targetId: author.id });
+    await resolveReport(services, moderator, { caseId, action: 'suspend' });
+    await resolveReport(services, moderator, { caseId: otherCase.id, action: 'suspend' });
+
+    await handleCaseWrite(services, await undoCase(moderator, caseId));
 
     expect(await readCollection('notifications')).toMatchObject([{ type: 'content_restored' }]);
+  });
+
+  it('does not announce the restoration of deleted content', async () => {
+    const { caseId, moderator, target } = await seedReportCase('group');
+    await services.collections.groups.doc(target.targetId).delete();
+    await resolveCase(moderator, 'remove');
+
+    await handleCaseWrite(services, await undoCase(moderator, caseId));
+
+    expect(await readCollection('notifications')).toEqual([]);
   });
 
   it('notifies the attendees of a hidden event', async () => {
