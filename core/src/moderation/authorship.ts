@@ -1,3 +1,4 @@
+import { REMOVED_USER_ID } from '../accountData/accountRemoval';
 import type { CollectionName, CollectionTypes } from '../documents/collectionTypes';
 
 type AuthorFields = { [Name in CollectionName]?: keyof CollectionTypes[Name] };
@@ -16,13 +17,14 @@ const AUTHOR_FIELDS: AuthorFields = {
   sites: 'createdBy',
 };
 
-/** Returns the user whose content `document` is, or null when it has no author. */
+/** Returns the user whose content `document` is, or null when it has no author or a removed one. */
 export function getAuthorId<Name extends CollectionName>(
   collectionName: Name,
   document: CollectionTypes[Name],
 ): string | null {
   const field = AUTHOR_FIELDS[collectionName];
-  return field === undefined ? null : (document[field] as string | null);
+  const authorId = field === undefined ? null : (document[field] as string | null);
+  return authorId === REMOVED_USER_ID ? null : authorId;
 }
 
 /** A block hides every authored document except a site, which is a geographic fact. */

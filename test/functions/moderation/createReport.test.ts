@@ -1,3 +1,4 @@
+import { REMOVED_USER_ID } from '@reefcall/core/accountData/accountRemoval';
 import { REPORT_TARGET_TYPES } from '@reefcall/core/moderation/report';
 import { range } from 'es-toolkit';
 
@@ -11,6 +12,14 @@ it.each(REPORT_TARGET_TYPES)('opens a case that names the author of a %s', async
   const reportCase = await fileReport(reporter, target);
 
   expect(reportCase).toMatchObject({ ...target, authorId: author.id, status: 'open', reportCount: 1 });
+});
+
+it("opens a case with no author for a removed user's content", async () => {
+  const { id: targetId } = await seedEvent({ organiserId: REMOVED_USER_ID });
+
+  const reportCase = await fileReport(await seedUser(), { targetType: 'event', targetId });
+
+  expect(reportCase.authorId).toBeNull();
 });
 
 it('groups concurrent reports on one target into one case', async () => {
