@@ -91,6 +91,14 @@ describe('transferGroup', () => {
     expect(await readDocument('groups', groupId)).toMatchObject({ ownerId: member.id, memberCount: 2 });
   });
 
+  it('accepts a retry by the former organiser', async () => {
+    const { groupId, organiser, member } = await seedClub();
+    const input = { groupId, userId: member.id };
+    await transferGroup(services, organiser, input);
+
+    await expect(transferGroup(services, organiser, input)).resolves.toBeUndefined();
+  });
+
   it('rejects a transfer by a member', async () => {
     const { groupId, member } = await seedClub();
 
