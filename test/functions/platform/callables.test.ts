@@ -1,7 +1,7 @@
 import { CALLABLES } from '@reefcall/functions/createFunctions';
 import type { Callable } from '@reefcall/functions/platform/defineCallable';
-import { flattenObject } from 'es-toolkit';
-import { set } from 'es-toolkit/compat';
+import { flattenObject, range } from 'es-toolkit';
+import { get, set } from 'es-toolkit/compat';
 
 import { dumpProject } from '../../support/dumpProject';
 import { seedUser } from '../../support/seedDocuments';
@@ -42,13 +42,22 @@ function createInvalidInputs(validInput: object) {
     ['null', null],
     ['an extra field', { ...validInput, isModerator: true }],
   ]);
+  const replacePath = (path: string, replacement: unknown) =>
+    set(JSON.parse(JSON.stringify(validInput)), path, replacement);
+
   for (const [path, value] of Object.entries(flattenObject(validInput))) {
-    const replaceField = (replacement: unknown) =>
-      set(JSON.parse(JSON.stringify(validInput)), path, replacement);
+    const replaceField = (replacement: unknown) => replacePath(path, replacement);
     inputs.set(`${path} missing`, replaceField(undefined));
     inputs.set(`${path} mistyped`, replaceField(typeof value === 'string' ? 7 : 'text'));
     inputs.set(`${path} oversized`, replaceField(typeof value === 'string' ? 'x'.repeat(10_000) : 1e300));
     if (DOCUMENT_ID_PATH.test(path)) inputs.set(`${path} with a slash`, replaceField('users/other-user'));
+
+    const arrayPath = /^(.+)\.0\b/.exec(path)?.[1];
+    if (arrayPath) {
+      const elements = range(1000).map(() => get(validInput, `${arrayPath}.0`));
+      inputs.set(`${arrayPath} oversized`, replacePath(arrayPath, elements));
+    }
+    if (!path.endsWith('.0')) inputs.set(`an extra field beside ${path}`, replacePath(`${path}Extra`, true));
   }
   return inputs;
 }
