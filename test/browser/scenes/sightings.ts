@@ -29,8 +29,8 @@ async function fillForm(page: Page) {
 
 export const scenes: Scene[] = [
   { name: 'discover', path: '/discover', login: 'diver' },
-  { name: 'popular-sites', path: '/discover', steps: (page) => page.getByText('See all').first().click() },
-  { name: 'sighting-feed', path: '/discover', steps: (page) => page.getByText('See all').nth(1).click() },
+  { name: 'popular-sites', path: '/discover', steps: pressButtons('See all popular sites') },
+  { name: 'sighting-feed', path: '/discover', steps: pressButtons('See all sightings') },
   { name: 'sighting', path: `/sighting/${getSeededSightingId('amira', 0)}`, login: 'diver' },
   { name: 'logbook', path: '/profile', login: 'diver', steps: pressButtons('Logbook') },
   {

@@ -25,7 +25,11 @@ export function SightingRail(filter: SightingFilter): ReactElement {
   const openContent = useOpenContent();
   const { formatDate } = useFormatters();
   const sightings = useSightingFeed(filter, MAX_RAIL_ITEM_COUNT);
-  const feedAction = { label: 'See all', onPress: () => navigation.navigate('SightingFeed', filter) };
+  const feedAction = {
+    label: 'See all',
+    accessibilityLabel: 'See all sightings',
+    onPress: () => navigation.navigate('SightingFeed', filter),
+  };
 
   return (
     <Section title="Recent sightings" action={sightings.data?.length ? feedAction : undefined}>

@@ -19,7 +19,11 @@ const ITEM_SIZE = { width: 150, height: 132 };
 export function PopularSitesSection(): ReactElement {
   const { navigate } = useNavigation();
   const sites = usePopularSites();
-  const listAction = { label: 'See all', onPress: () => navigate('PopularSites') };
+  const listAction = {
+    label: 'See all',
+    accessibilityLabel: 'See all popular sites',
+    onPress: () => navigate('PopularSites'),
+  };
 
   return (
     <Section title="Popular sites" action={sites.data?.length ? listAction : undefined}>
