@@ -1,4 +1,5 @@
 import { isActive } from '@reefcall/core/events/eventState';
+import { getAuthorId } from '@reefcall/core/moderation/authorship';
 import type { ReactElement } from 'react';
 
 import { ContentMenu } from '../../components/ContentMenu';
@@ -33,7 +34,9 @@ export function EventDetailScreen({ route, navigation }: StackScreenProps<'Event
   const actions = event && !event.hidden && (
     <>
       <ShareButton title={event.title} link={{ type: 'event', id: eventId }} />
-      <ContentMenu content={{ targetType: 'event', targetId: eventId, authorId: event.organiserId }} />
+      <ContentMenu
+        content={{ targetType: 'event', targetId: eventId, authorId: getAuthorId('events', event) }}
+      />
     </>
   );
 
