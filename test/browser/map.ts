@@ -7,6 +7,10 @@ type MapElement = HTMLElement & { map: MapLibreMap };
 
 const MAP_SELECTOR = '[aria-label="Dive map"]';
 
+export function getSearchField(page: Page) {
+  return page.getByPlaceholder(/^Search places/);
+}
+
 /** Waits until the Map tab's camera has stopped and its sources are drawn. */
 export async function waitForMapIdle(page: Page) {
   await page.waitForFunction((selector) => {

@@ -297,3 +297,36 @@ describe('moving the camera', () => {
     await waitForPins('site', [site]);
   });
 });
+
+describe('search suggestions', () => {
+  async function focusSearchField() {
+    fireEvent(await screen.findByPlaceholderText('Search places and dive sites'), 'focus');
+  }
+
+  async function selectGozo() {
+    await focusSearchField();
+    await pressButton('Gozo');
+    await pressButton(/^Gozo.*Malta/);
+  }
+
+  it('lists a chosen result once, also after a restart', async () => {
+    const app = await renderMap();
+    await selectGozo();
+    await selectGozo();
+
+    await app.restartApp();
+    await focusSearchField();
+
+    expect(screen.getAllByRole('button', { name: /^Gozo.*Malta/ })).toHaveLength(1);
+  });
+
+  it('clears the recent searches', async () => {
+    await renderMap();
+    await selectGozo();
+    await focusSearchField();
+
+    await pressButton('Clear recent searches');
+
+    expect(screen.queryByRole('button', { name: /^Gozo.*Malta/ })).toBeNull();
+  });
+});

@@ -19,6 +19,11 @@ export function joinDetails(parts: (string | false | null | undefined)[]): strin
   return compact(parts).join(' · ');
 }
 
+/** Puts a no-break space after each number that a word follows, so that a line never ends inside "30 km". */
+export function bindNumbersToUnits(text: string): string {
+  return text.replace(/(\d) (?=[a-z°])/g, '$1\u00A0');
+}
+
 /** "12 min", "21 h" or "3 days", rounded down. */
 export function formatDuration(durationMs: number): string {
   if (durationMs < HOUR_MS) return `${Math.max(1, Math.floor(durationMs / MINUTE_MS))} min`;

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { waitForMapIdle } from '../map';
+import { getSearchField, waitForMapIdle } from '../map';
 import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 import { waitUntilSettled } from '../waitUntilSettled';
 
 function typeSearch(page: Page, searchText: string) {
-  return page.getByPlaceholder('Search places and dive sites').fill(searchText);
+  return getSearchField(page).fill(searchText);
 }
 
 async function waitForPins(page: Page) {
@@ -40,6 +40,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'map-filters', path: '/', steps: pressButtons('Filters') },
+  { name: 'map-search-suggestions', path: '/', steps: (page) => getSearchField(page).focus() },
   { name: 'map-search', path: '/', steps: (page) => typeSearch(page, 'dahab') },
   {
     name: 'map-long-press',

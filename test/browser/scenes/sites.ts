@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getSearchField } from '../map';
 import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
@@ -13,7 +14,7 @@ async function fillFormWithWarnings(page: Page) {
 }
 
 async function searchSites(page: Page) {
-  await page.getByPlaceholder('Search places and dive sites').fill('blue');
+  await getSearchField(page).fill('blue');
   await page.getByText('Blue Corner').waitFor();
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useOwnActiveBeacon } from '../../hooks/useBeacons';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { useOpenDropBeacon } from '../../hooks/useOpenDropBeacon';
 import { Button } from '../ui/Button';
@@ -12,9 +13,17 @@ export function DropBeaconButton(): ReactElement {
   const openDropBeacon = useOpenDropBeacon();
   const openContent = useOpenContent();
   const { formatTime } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
 
   if (beacon === null) {
-    return <Button variant="beacon" icon="access-point" label="Drop Beacon" onPress={openDropBeacon} />;
+    return (
+      <Button
+        variant="beacon"
+        icon={isNarrow ? undefined : 'access-point'}
+        label="Drop Beacon"
+        onPress={openDropBeacon}
+      />
+    );
   }
 
   const joinerCount = beacon.joinerIds.length;
@@ -22,8 +31,8 @@ export function DropBeaconButton(): ReactElement {
   return (
     <Button
       variant="beacon"
-      icon="access-point-check"
-      label={`Your Beacon · ${detail}`}
+      icon={isNarrow ? undefined : 'access-point-check'}
+      label={isNarrow ? 'Your Beacon' : `Your Beacon · ${detail}`}
       onPress={() => openContent({ type: 'beacon', id: beacon.id })}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorToken } from '../../theme/colors';
 import { RADIUS } from '../../theme/radius';
-import { MIN_TARGET_SIZE } from '../../theme/spacing';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme/spacing';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from './AppText';
@@ -19,6 +19,8 @@ interface FilterPillProps {
   checked?: boolean;
   icon?: IconName;
   iconColor?: ColorToken;
+  /** Takes a share of its row's spare width in place of a fixed padding. */
+  grow?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -29,6 +31,7 @@ export function FilterPill({
   checked,
   icon,
   iconColor,
+  grow = false,
   accessibilityLabel = label,
 }: FilterPillProps): ReactElement {
   const { colors } = useAppTheme();
@@ -46,9 +49,9 @@ export function FilterPill({
       aria-selected={selected}
       aria-checked={checked}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, grow && styles.growTarget]}
     >
-      <View style={[styles.pill, pillColors]}>
+      <View style={[styles.pill, grow && styles.growPill, pillColors]}>
         {icon && <Icon name={icon} size={16} color={selected || isSwitchedOff ? textColor : iconColor} />}
         <AppText
           variant="control"
@@ -75,6 +78,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
+  growTarget: { flexGrow: 1, flexShrink: 1 },
+  growPill: { justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1 },
   switchedOff: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
+import { bindNumbersToUnits } from '../../format/text';
 import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
@@ -52,7 +53,7 @@ export function ListRow({
         </AppText>
         {subtitle ? (
           <AppText variant="secondary" numberOfLines={numberOfLines}>
-            {subtitle}
+            {bindNumbersToUnits(subtitle)}
           </AppText>
         ) : null}
       </View>

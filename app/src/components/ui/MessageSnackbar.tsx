@@ -5,7 +5,7 @@ import { Portal, Snackbar } from 'react-native-paper';
 
 import type { FeedbackAction } from '../../hooks/useFeedback';
 import { RADIUS } from '../../theme/radius';
-import { SPACING } from '../../theme/spacing';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme/spacing';
 
 interface MessageSnackbarProps {
   text: string;
@@ -28,7 +28,7 @@ export function MessageSnackbar({ text, action, onDismiss }: MessageSnackbarProp
     <Portal>
       <Snackbar
         visible
-        action={action}
+        action={action && { ...action, contentStyle: styles.action }}
         duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
         onDismiss={onDismiss}
         wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
@@ -42,4 +42,5 @@ export function MessageSnackbar({ text, action, onDismiss }: MessageSnackbarProp
 
 const styles = StyleSheet.create({
   snackbar: { borderRadius: RADIUS.field, marginHorizontal: SPACING.lg },
+  action: { minHeight: MIN_TARGET_SIZE },
 });

@@ -3,14 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SheetBackground, SheetHandle } from '../../components/ui/SheetFrame';
 import { Touchable } from '../../components/ui/Touchable';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
+import { AreaHeader } from './AreaHeader';
+import type { PinCounts } from './areaSummary';
 import { EXPANDED_SHEET_INDEX, RESTING_SHEET_INDEX } from './useMapLayout';
 
 interface AreaSheetProps {
-  summary: string;
+  counts: PinCounts;
   heights: number[];
   /** The index of the current height. */
   index: number;
@@ -22,7 +23,7 @@ interface AreaSheetProps {
 
 /** The draggable sheet over the map. Pressing its header also expands it, for those who cannot drag. */
 export function AreaSheet({
-  summary,
+  counts,
   heights,
   index,
   onIndexChange,
@@ -50,7 +51,7 @@ export function AreaSheet({
         style={styles.header}
       >
         <SheetHandle />
-        <SectionHeader title="In this area" detail={summary} />
+        <AreaHeader counts={counts} />
       </Touchable>
       {children}
     </BottomSheet>

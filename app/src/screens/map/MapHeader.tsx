@@ -7,6 +7,7 @@ import { RoundIconButton } from '../../components/ui/RoundIconButton';
 import { SearchField } from '../../components/ui/SearchField';
 import { useIsScreenFocused } from '../../hooks/query/useIsScreenFocused';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { countActiveFilters, useMapStore } from '../../stores/mapStore';
 import { SPACING } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -25,6 +26,7 @@ interface MapHeaderProps {
 export function MapHeader({ onSelectPosition, onAddSite, children }: MapHeaderProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const filterCount = useMapStore(countActiveFilters);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -56,7 +58,7 @@ export function MapHeader({ onSelectPosition, onAddSite, children }: MapHeaderPr
           <RoundIconButton icon="chevron-left" accessibilityLabel="Close search" onPress={closeSearch} />
         )}
         <SearchField
-          placeholder="Search places and dive sites"
+          placeholder={isNarrow ? 'Search places and sites' : 'Search places and dive sites'}
           value={searchText ?? ''}
           onChangeText={setSearchText}
           onFocus={() => setSearchText((text) => text ?? '')}
@@ -72,7 +74,7 @@ export function MapHeader({ onSelectPosition, onAddSite, children }: MapHeaderPr
         )}
       </View>
       {isSearching ? (
-        <MapSearchResults searchText={searchText} onSelect={handleSelect} />
+        <MapSearchResults searchText={searchText} onSearch={setSearchText} onSelect={handleSelect} />
       ) : (
         <View style={[styles.filters, styles.passThrough]}>
           <MapToolbar onAddSite={onAddSite} />

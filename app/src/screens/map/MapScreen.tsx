@@ -12,7 +12,7 @@ import type { CameraOptions, MapViewHandle } from '../../services/map/mapView';
 import { useMapStore } from '../../stores/mapStore';
 import { AreaList } from './AreaList';
 import { AreaSheet } from './AreaSheet';
-import { formatAreaSummary } from './areaSummary';
+import { countAreaPins } from './areaSummary';
 import { DiveMap } from './DiveMap';
 import { MapButtons } from './MapButtons';
 import { MapHeader } from './MapHeader';
@@ -71,7 +71,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
         onLocated={(position) => revealPosition(position, LOCATE_ZOOM)}
       />
       <AreaSheet
-        summary={formatAreaSummary(contents, bounds)}
+        counts={countAreaPins(contents, bounds)}
         heights={layout.sheetHeights}
         index={sheetIndex}
         onIndexChange={setSheetIndex}

@@ -5,20 +5,28 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { LocationSearchResults } from '../../components/LocationSearchResults';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { useOpenContent } from '../../hooks/useOpenContent';
+import { addRecentSearch, type SearchSelection } from '../../stores/recentSearchesStore';
 import { SCREEN_MARGIN } from '../../theme/spacing';
+import { SearchSuggestions } from './SearchSuggestions';
 
 interface MapSearchResultsProps {
   searchText: string;
+  onSearch: (searchText: string) => void;
   onSelect: (position: Position, zoom?: number) => void;
 }
 
-export function MapSearchResults({ searchText, onSelect }: MapSearchResultsProps): ReactElement {
+export function MapSearchResults({ searchText, onSearch, onSelect }: MapSearchResultsProps): ReactElement {
   const openContent = useOpenContent();
   const typedPosition = positionSchema.safeParse(parsePosition(searchText)).data;
+
+  function handleSelect(selection: SearchSelection): void {
+    addRecentSearch(selection);
+    onSelect(selection, selection.zoom);
+    if (selection.type === 'site') openContent({ type: 'site', id: selection.id });
+  }
 
   return (
     <ScrollView
@@ -26,13 +34,7 @@ export function MapSearchResults({ searchText, onSelect }: MapSearchResultsProps
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     >
-      {searchText.trim() === '' && (
-        <EmptyState
-          icon="map-search-outline"
-          title="Where are you diving?"
-          message="Type an island, a town, a sea, a dive site or GPS coordinates."
-        />
-      )}
+      {searchText.trim() === '' && <SearchSuggestions onSelect={handleSelect} onSearch={onSearch} />}
       {typedPosition ? (
         <ListRow
           title={formatPosition(typedPosition)}
@@ -43,11 +45,8 @@ export function MapSearchResults({ searchText, onSelect }: MapSearchResultsProps
       ) : (
         <LocationSearchResults
           searchText={searchText}
-          onSelectLocation={(location) => onSelect(location, location.zoom)}
-          onSelectSite={(site) => {
-            onSelect(site);
-            openContent({ type: 'site', id: site.id });
-          }}
+          onSelectLocation={(location) => handleSelect({ ...location, type: 'location' })}
+          onSelectSite={(site) => handleSelect({ ...site, type: 'site' })}
         />
       )}
     </ScrollView>
