@@ -6,7 +6,14 @@ import { range } from 'es-toolkit';
 
 import { failRequests } from '../support/device/network';
 import { renderApp } from '../support/renderApp';
-import { seedEvent, seedReview, seedSighting, seedSite, seedUser } from '../support/seedDocuments';
+import {
+  seedBeacon,
+  seedEvent,
+  seedReview,
+  seedSighting,
+  seedSite,
+  seedUser,
+} from '../support/seedDocuments';
 import { getTestFirestore } from '../support/testFirebase';
 
 const UNAVAILABLE_TEXT = 'Conditions unavailable – retry';
@@ -291,5 +298,23 @@ describe('site', () => {
     fireEvent.press(await screen.findByLabelText(label));
 
     expect(await screen.findByText(`Sign in to ${reason}`)).toBeOnTheScreen();
+  });
+});
+
+describe('Beacons', () => {
+  it('lists only the active Beacons at the site', async () => {
+    const [site, amira, jonas] = await Promise.all([
+      seedSite(),
+      seedUser({ displayName: 'Amira' }),
+      seedUser({ displayName: 'Jonas' }),
+    ]);
+    await seedBeacon({ userId: amira.id, siteId: site.id });
+    await seedBeacon({ userId: jonas.id, siteId: site.id, expiresAt: Date.now() - MINUTE_MS });
+    await seedBeacon({ userId: jonas.id, siteId: null });
+
+    await openSite(site);
+
+    expect(await screen.findByText(/^Amira is diving/)).toBeOnTheScreen();
+    expect(screen.getAllByText('Live')).toHaveLength(1);
   });
 });

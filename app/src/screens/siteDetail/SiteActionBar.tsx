@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useReviewActions } from '../../components/reviews/useReviewActions';
 import { BottomActionBar } from '../../components/ui/BottomActionBar';
 import { Button } from '../../components/ui/Button';
 import { IconAction } from '../../components/ui/IconAction';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenDropBeacon } from '../../hooks/useOpenDropBeacon';
 import { useOpenLogSighting } from '../../hooks/useOpenLogSighting';
 
@@ -13,15 +13,11 @@ interface SiteActionBarProps {
   canReview: boolean;
 }
 
-/** The screen width, at the default text size, that the main button's icon and full label need. */
-const MIN_FULL_LABEL_WIDTH = 375;
-
 export function SiteActionBar({ siteId, canReview }: SiteActionBarProps): ReactElement {
   const openLogSighting = useOpenLogSighting(siteId);
   const { openReviewForm } = useReviewActions();
   const openDropBeacon = useOpenDropBeacon();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <BottomActionBar>

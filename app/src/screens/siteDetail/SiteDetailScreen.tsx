@@ -16,6 +16,7 @@ import { ConditionsSection } from './conditions/ConditionsSection';
 import { NearbyEventsSection } from './NearbyEventsSection';
 import { ReviewsSection } from './ReviewsSection';
 import { SiteActionBar } from './SiteActionBar';
+import { SiteBeaconsSection } from './SiteBeaconsSection';
 import { SiteHeaderActions } from './SiteHeaderActions';
 import { SiteHero } from './SiteHero';
 import { SitePlaceholder } from './SitePlaceholder';
@@ -63,6 +64,7 @@ export function SiteDetailScreen({ route }: StackScreenProps<'SiteDetail'>): Rea
               {isHidden ? <RemovedBanner /> : <ConditionsSection site={loadedSite} />}
               {isMounted && (
                 <>
+                  <SiteBeaconsSection site={loadedSite} />
                   <AboutSection site={loadedSite} />
                   <ReviewsSection site={loadedSite} />
                   <SightingRail siteId={siteId} />

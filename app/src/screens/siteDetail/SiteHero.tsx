@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { getDistanceKm } from '@reefcall/core/geo/position';
 import type { Site, SiteSummary } from '@reefcall/core/sites/site';
 import type { ReactElement } from 'react';
@@ -5,11 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { RatingLabel } from '../../components/ui/RatingLabel';
+import { Touchable } from '../../components/ui/Touchable';
 import { formatDepthRange, formatDifficulty, formatEntry, NOT_RECORDED_LABEL } from '../../format/siteLabels';
 import { formatCount, joinDetails } from '../../format/text';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useFormatters } from '../../hooks/useFormatters';
-import { SPACING } from '../../theme/spacing';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme/spacing';
 
 interface SiteHeroProps {
   /** A summary, until the whole site has loaded. */
@@ -20,9 +23,12 @@ interface SiteHeroProps {
 const MAX_HERO_NAME_LENGTH = 28;
 
 export function SiteHero({ site }: SiteHeroProps): ReactElement {
+  const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const formatters = useFormatters();
   const { position } = useDevicePosition();
   const { name, region, minDepthM = null, maxDepthM, ratingAvg, ratingCount } = site;
+  const factVariant = isNarrow ? 'button' : 'section';
   const facts = [
     { label: 'Depth', text: formatDepthRange(formatters, { minDepthM, maxDepthM }) },
     { label: 'Level', text: formatDifficulty(site.difficulty) },
@@ -41,14 +47,18 @@ export function SiteHero({ site }: SiteHeroProps): ReactElement {
         {facts.map(({ label, text }) => (
           <View key={label} accessible style={styles.fact}>
             <AppText variant="label">{label}</AppText>
-            <AppText variant={text === NOT_RECORDED_LABEL ? 'body' : 'section'}>{text}</AppText>
+            <AppText variant={text === NOT_RECORDED_LABEL ? 'body' : factVariant}>{text}</AppText>
           </View>
         ))}
         {ratingCount > 0 && (
-          <View>
-            <AppText variant="label">{formatCount(ratingCount, 'review')}</AppText>
-            <RatingLabel rating={ratingAvg} variant="section" starColor="onSurface" />
-          </View>
+          <Touchable
+            accessibilityHint="Shows the reviews"
+            onPress={() => navigation.navigate('SiteReviews', { siteId: site.id })}
+            style={styles.rating}
+          >
+            <AppText variant="label">{isNarrow ? 'Rating' : formatCount(ratingCount, 'review')}</AppText>
+            <RatingLabel rating={ratingAvg} variant={factVariant} starColor="onSurface" />
+          </Touchable>
         )}
       </View>
     </>
@@ -64,4 +74,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
   },
   fact: { flexGrow: 1 },
+  rating: { minHeight: MIN_TARGET_SIZE },
 });
