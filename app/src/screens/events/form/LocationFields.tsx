@@ -72,7 +72,7 @@ function VenueFields({ form: { control } }: EventFieldProps): ReactElement {
         icon="magnify"
         placeholder="Search for the nearest town"
         text={field.value && formatPosition(field.value)}
-        hint={field.value ? 'Drag the pin to the meeting point.' : undefined}
+        hint={field.value ? 'Tap the map to move the pin to the meeting point.' : undefined}
         error={fieldState.invalid ? 'Choose where the venue is' : undefined}
         onPress={() => setIsSearching(true)}
       />
