@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS } from '@reefcall/core/time/durations';
 import { createDefaultAccount } from '@reefcall/core/users/user';
 import { cancelEvent } from '@reefcall/functions/events/cancelEvent';
 import { createEvent } from '@reefcall/functions/events/createEvent';
+import { notifyEventChange } from '@reefcall/functions/events/eventChanges';
 import { readScope } from '@reefcall/functions/events/readScope';
 import { redeemBoost } from '@reefcall/functions/events/redeemBoost';
 import { createDocumentId, requireDocument } from '@reefcall/functions/platform/documents';
@@ -94,4 +95,7 @@ export async function seedEvents(services: ServerServices): Promise<void> {
       await redeemBoost(services, organiser, { eventId, transactionId: createFakeTransactionId(eventId) });
     }
   }
+  // Triggers are off while seeding.
+  const changes = await services.collections.eventChanges.get();
+  await Promise.all(changes.docs.map((change) => notifyEventChange(services, change.data())));
 }

@@ -3,6 +3,7 @@ import type { Beacon } from '../beacons/beacon';
 import type { FeaturedDestination } from '../discover/featured';
 import type { Boost } from '../events/boost';
 import type { DiveEvent } from '../events/event';
+import type { EventChange } from '../events/eventChange';
 import type { Rsvp } from '../events/rsvp';
 import type { Group } from '../groups/group';
 import type { GroupBan, Membership } from '../groups/membership';
@@ -22,6 +23,7 @@ export interface CollectionTypes {
   beacons: Beacon;
   blocks: Block;
   boosts: Boost;
+  eventChanges: EventChange;
   events: DiveEvent;
   featured: FeaturedDestination;
   groupBans: GroupBan;

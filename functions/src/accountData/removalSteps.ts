@@ -39,7 +39,7 @@ async function cancelOrganisedEvents(services: ServerServices, userId: string): 
     .orderBy('endAt');
 
   for await (const page of iteratePages(upcomingEvents)) {
-    const events = page.map((snapshot) => snapshot.data()).filter((event) => event.status === 'scheduled');
+    const events = page.map((snapshot) => snapshot.data());
     for (const occurrences of Object.values(groupBy(events, (event) => event.seriesId ?? event.id))) {
       await cancelOccurrences(services, occurrences);
     }

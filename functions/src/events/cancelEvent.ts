@@ -1,38 +1,28 @@
 import type { CancelEventInput } from '@reefcall/core/events/contracts';
 import type { DiveEvent } from '@reefcall/core/events/event';
 import { assertActive } from '@reefcall/core/events/eventState';
-import { describeStart } from '@reefcall/core/events/reminders';
 import type { UserAccount } from '@reefcall/core/users/user';
 
 import { assertEditable } from '../platform/authorization';
 import { requireDocument } from '../platform/documents';
-import type { ServerServices } from '../services';
-import { notifyAttendees } from './attendees';
+import type { ProjectServices } from '../services';
+import { recordEventChange } from './eventChanges';
 import { readScope } from './readScope';
 
-/**
- * Cancels one event, or consecutive dates of one series in order, and notifies each attendee once. A repeated
- * call only sends the notifications that an interrupted call did not.
- */
-export async function cancelOccurrences(services: ServerServices, occurrences: DiveEvent[]): Promise<void> {
-  const batch = services.firestore.batch();
-  occurrences.forEach(({ id }) => batch.update(services.collections.events.doc(id), { status: 'cancelled' }));
-  await batch.commit();
-
-  await notifyAttendees(services, occurrences, (event, laterEventCount) => ({
-    type: 'event_cancelled',
-    actorId: event.organiserId,
-    deduplicationKey: event.id,
-    title: `Cancelled: ${event.title}`,
-    body:
-      laterEventCount === 0
-        ? `The event on ${describeStart(event)} will not take place.`
-        : `Every date from ${describeStart(event)} is cancelled.`,
-  }));
+/** Cancels one event, or dates of one series in order. A repeated call changes nothing. */
+export function cancelOccurrences(services: ProjectServices, occurrences: DiveEvent[]): Promise<void> {
+  const references = occurrences.map(({ id }) => services.collections.events.doc(id));
+  return services.firestore.runTransaction(async (transaction) => {
+    const snapshots = await transaction.getAll(...references);
+    const scheduledEvents = snapshots.filter((snapshot) => snapshot.data()?.status === 'scheduled');
+    scheduledEvents.forEach(({ ref }) => transaction.update(ref, { status: 'cancelled' }));
+    const eventIds = scheduledEvents.map(({ id }) => id);
+    recordEventChange(services, transaction, { type: 'event_cancelled', eventIds });
+  });
 }
 
 export async function cancelEvent(
-  services: ServerServices,
+  services: ProjectServices,
   user: UserAccount,
   { eventId, scope }: CancelEventInput,
 ): Promise<void> {

@@ -11,8 +11,10 @@ import type { AreaFunctions } from '../platform/areaFunctions';
 import { requireActiveUser } from '../platform/authorization';
 import { defineCallable } from '../platform/defineCallable';
 import { defineJob } from '../platform/defineJob';
+import { defineCreateTrigger } from '../platform/defineTrigger';
 import { cancelEvent } from './cancelEvent';
 import { createEvent } from './createEvent';
+import { notifyEventChange } from './eventChanges';
 import { joinEvent } from './joinEvent';
 import { leaveEvent } from './leaveEvent';
 import { redeemBoost } from './redeemBoost';
@@ -39,6 +41,13 @@ export const eventFunctions: AreaFunctions = {
     defineCallable({ contract: updateEventContract, authorize, handler: updateEvent }),
     defineCallable({ contract: cancelEventContract, authorize, handler: cancelEvent }),
     defineCallable({ contract: redeemBoostContract, authorize, handler: redeemBoost }),
+  ],
+  triggers: [
+    defineCreateTrigger({
+      name: 'notifyEventChange',
+      collectionName: 'eventChanges',
+      handler: notifyEventChange,
+    }),
   ],
   jobs: [defineJob({ name: 'sendEventReminders', intervalMinutes: 5, handler: sendEventReminders })],
 };

@@ -3,19 +3,18 @@ import { getBoostEnd, type Boost } from '@reefcall/core/events/boost';
 import type { UpdateEventInput } from '@reefcall/core/events/contracts';
 import type { DiveEvent } from '@reefcall/core/events/event';
 import { assertActive, isActive, isBoosted } from '@reefcall/core/events/eventState';
-import { describeStart } from '@reefcall/core/events/reminders';
 import type { Rsvp } from '@reefcall/core/events/rsvp';
 import type { UserAccount } from '@reefcall/core/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
-import { randomUUID } from 'node:crypto';
 
 import { assertEditable } from '../platform/authorization';
 import { getDocuments, requireDocument } from '../platform/documents';
-import type { ProjectServices, ServerServices } from '../services';
+import type { ProjectServices } from '../services';
 import { applyEdit } from './applyEdit';
 import { assertGroupAttachable } from './assertGroupAttachable';
-import { createAttendeesQuery, notifyAttendees, type AttendeeNotification } from './attendees';
+import { createAttendeesQuery } from './attendees';
 import { assertFutureStart } from './convertSchedule';
+import { recordEventChange } from './eventChanges';
 import { getEventLocation, matchesLocation, resolveLocation } from './eventLocation';
 import { readScope } from './readScope';
 
@@ -77,24 +76,13 @@ function writeUpdate(
   }
 }
 
-function createChangeNotification(event: DiveEvent, laterEventCount: number): AttendeeNotification {
-  const summary = `It starts ${describeStart(event)} local time at ${event.locationName}.`;
-  return {
-    type: 'event_changed',
-    actorId: event.organiserId,
-    deduplicationKey: randomUUID(),
-    title: `New time or place: ${event.title}`,
-    body: laterEventCount === 0 ? summary : `${summary} Later dates have changed too.`,
-  };
-}
-
 /** Applies an edit inside a transaction, so it keeps the `attendeeCount` of a concurrent join. */
-export async function updateEvent(
-  services: ServerServices,
+export function updateEvent(
+  services: ProjectServices,
   user: UserAccount,
   { eventId, scope, details }: UpdateEventInput,
 ): Promise<void> {
-  const updates = await services.firestore.runTransaction(async (transaction) => {
+  return services.firestore.runTransaction(async (transaction) => {
     const now = services.getCurrentTime();
     const original = requireDocument(await transaction.get(services.collections.events.doc(eventId)));
     assertEditable(original, original.organiserId, user);
@@ -114,9 +102,10 @@ export async function updateEvent(
         ),
     );
     pendingUpdates.forEach((update) => writeUpdate(services, transaction, update));
-    return pendingUpdates;
-  });
 
-  const changedEvents = updates.filter(({ staleRsvps }) => staleRsvps.length > 0).map(({ event }) => event);
-  await notifyAttendees(services, changedEvents, createChangeNotification);
+    const eventIds = pendingUpdates
+      .filter(({ staleRsvps }) => staleRsvps.length > 0)
+      .map(({ event }) => event.id);
+    recordEventChange(services, transaction, { type: 'event_changed', eventIds });
+  });
 }

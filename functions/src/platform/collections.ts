@@ -23,6 +23,7 @@ export function createCollections(firestore: Firestore): Collections {
     beacons: getTypedCollection(firestore, 'beacons'),
     blocks: getTypedCollection(firestore, 'blocks'),
     boosts: getTypedCollection(firestore, 'boosts'),
+    eventChanges: getTypedCollection(firestore, 'eventChanges'),
     events: getTypedCollection(firestore, 'events'),
     featured: getTypedCollection(firestore, 'featured'),
     groupBans: getTypedCollection(firestore, 'groupBans'),

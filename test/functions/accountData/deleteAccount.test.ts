@@ -7,6 +7,7 @@ import { range } from 'es-toolkit';
 
 import { buildSighting } from '../../support/buildDocuments';
 import { dumpProject } from '../../support/dumpProject';
+import { deliverEventChanges } from '../../support/eventChanges';
 import {
   readCollection,
   readDocument,
@@ -126,7 +127,7 @@ describe('what remains', () => {
   });
 
   it('notifies the attendees of a cancelled event', async () => {
-    expect(await readCollection('notifications')).toMatchObject([
+    expect(await deliverEventChanges()).toMatchObject([
       { type: 'event_cancelled', userId: activity.otherUser.id },
     ]);
   });

@@ -1,5 +1,7 @@
 import { cancelEvent } from '@reefcall/functions/events/cancelEvent';
+import { notifyEventChange } from '@reefcall/functions/events/eventChanges';
 
+import { deliverEventChanges } from '../../support/eventChanges';
 import { readCollection, seedRsvp, seedUser, type TestUser } from '../../support/seedDocuments';
 import { createOccurrences, createServicesAt, NOW, readEvents } from './eventFixtures';
 
@@ -32,7 +34,7 @@ describe('cancelEvent', () => {
 
     await cancelEvent(services, organiser, { eventId: event.id, scope: 'occurrence' });
 
-    expect(await readCollection('notifications')).toMatchObject([
+    expect(await deliverEventChanges()).toMatchObject([
       { userId: attendee.id, type: 'event_cancelled', title: 'Cancelled: Pool night' },
     ]);
   });
@@ -45,9 +47,33 @@ describe('cancelEvent', () => {
     await cancelEvent(services, organiser, input);
     await cancelEvent(services, organiser, input);
 
-    expect(await readCollection('notifications')).toMatchObject([
+    expect(await deliverEventChanges()).toMatchObject([
       { body: 'Every date from Tue 23 Mar, 19:00 is cancelled.' },
     ]);
+  });
+
+  it('notifies a user who is going to an already cancelled date and a later one', async () => {
+    const [first, second, third] = await createOccurrences(organiser, {}, 3);
+    await Promise.all([seedRsvp(second, attendee.id), seedRsvp(third, attendee.id)]);
+    await cancelEvent(services, organiser, { eventId: second.id, scope: 'occurrence' });
+
+    await cancelEvent(services, organiser, { eventId: first.id, scope: 'following' });
+
+    const targetIds = (await deliverEventChanges()).map(({ target }) => target?.id);
+    expect(targetIds.sort()).toEqual([second.id, third.id]);
+  });
+
+  it('notifies once and leaves no record when the trigger repeats', async () => {
+    const [event] = await createOccurrences(organiser);
+    await seedRsvp(event, attendee.id);
+    await cancelEvent(services, organiser, { eventId: event.id, scope: 'occurrence' });
+    const [change] = await readCollection('eventChanges');
+
+    await notifyEventChange(services, change);
+    await notifyEventChange(services, change);
+
+    expect(await readCollection('notifications')).toHaveLength(1);
+    expect(await readCollection('eventChanges')).toEqual([]);
   });
 
   it('rejects a user who is not the organiser', async () => {

@@ -5,6 +5,7 @@ import { HOUR_MS } from '@reefcall/core/time/durations';
 import { joinEvent } from '@reefcall/functions/events/joinEvent';
 import { updateEvent } from '@reefcall/functions/events/updateEvent';
 
+import { deliverEventChanges } from '../../support/eventChanges';
 import {
   readCollection,
   seedDocument,
@@ -131,9 +132,17 @@ describe('updateEvent on one event', () => {
 
     await editEvent(event, changes);
 
-    expect(await readCollection('notifications')).toMatchObject([
-      { userId: attendee.id, type: 'event_changed', body },
-    ]);
+    expect(await deliverEventChanges()).toMatchObject([{ userId: attendee.id, type: 'event_changed', body }]);
+  });
+
+  it('notifies nobody when the event was cancelled before the trigger ran', async () => {
+    const [event] = await createOccurrences(organiser);
+    await seedRsvp(event, attendee.id);
+    const [editedEvent] = await editEvent(event, { schedule: WEDNESDAY_EVENING });
+
+    await seedDocument('events', { ...editedEvent, status: 'cancelled' });
+
+    expect(await deliverEventChanges()).toEqual([]);
   });
 
   it('notifies nobody of a change of title', async () => {
@@ -142,7 +151,7 @@ describe('updateEvent on one event', () => {
 
     await editEvent(event, { title: 'Pool and pizza' });
 
-    expect(await readCollection('notifications')).toEqual([]);
+    expect(await deliverEventChanges()).toEqual([]);
   });
 
   it('copies new times to the RSVPs and resets reminderSent', async () => {
@@ -204,8 +213,6 @@ describe('updateEvent on a series', () => {
 
     await editEvent(first, { schedule: WEDNESDAY_EVENING }, 'following');
 
-    expect(await readCollection('notifications')).toMatchObject([
-      { target: { type: 'event', id: second.id } },
-    ]);
+    expect(await deliverEventChanges()).toMatchObject([{ target: { type: 'event', id: second.id } }]);
   });
 });
