@@ -32,6 +32,7 @@ export const scenes: Scene[] = [
   { name: 'popular-sites', path: '/discover', steps: pressButtons('See all popular sites') },
   { name: 'sighting-feed', path: '/discover', steps: pressButtons('See all sightings') },
   { name: 'sighting', path: `/sighting/${getSeededSightingId('amira', 0)}`, login: 'diver' },
+  { name: 'profile-sightings', path: '/profile/sofia' },
   { name: 'logbook', path: '/profile', login: 'diver', steps: pressButtons('Logbook') },
   {
     name: 'logbook-species',

@@ -35,7 +35,7 @@ export function PhotoCard({ sighting, count, children, ...cardProps }: PhotoCard
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <AppText variant="rowTitle" numberOfLines={2}>
           {getSpeciesName(sighting)}
         </AppText>
         {children}
@@ -55,7 +55,7 @@ export function PhotoGridSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { flexGrow: 1, padding: 0 },
   photo: { width: '100%', aspectRatio: 4 / 3 },
   countBadge: {
     position: 'absolute',
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     backgroundColor: COVER_COLORS.background,
   },
   countText: { color: COVER_COLORS.onSurface, fontWeight: '700' },
-  text: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  text: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   skeletonCard: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -87,6 +87,6 @@ export function ResourceList<Item>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN - CELL_PADDING, paddingTop: SPACING.xs },
   cell: { paddingHorizontal: CELL_PADDING },
-  spacedCell: { paddingBottom: SPACING.md },
+  spacedCell: { flexGrow: 1, paddingBottom: SPACING.md },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -41,6 +41,12 @@ export function SightingCard({ sighting }: SightingCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: 'auto',
+    paddingTop: SPACING.sm,
+  },
   date: { flex: 1 },
 });
