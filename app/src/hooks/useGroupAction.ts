@@ -1,18 +1,12 @@
 import type { CallableContract } from '@reefcall/core/callableContract';
 
 import { useCallable } from './query/useCallable';
-import { useFeedback, type ConfirmationRequest } from './useFeedback';
-import { useWriteGate } from './useWriteGate';
+import { useGatedWrite, type GatedWrite } from './useGatedWrite';
 
 const INVALIDATED_COLLECTIONS = ['groups', 'memberships', 'groupBans'];
 
-interface GroupActionRequest<Input> {
+interface GroupActionRequest<Input> extends Omit<GatedWrite, 'sendRequest'> {
   input: Input;
-  /** The `reason` of the write gate. */
-  reason: string;
-  confirmation?: ConfirmationRequest;
-  successMessage: string;
-  onSuccess?: () => void;
 }
 
 interface GroupAction<Input> {
@@ -22,25 +16,12 @@ interface GroupAction<Input> {
 
 /** Calls `contract` after the write gate and an optional confirmation, and shows the result. */
 export function useGroupAction<Input>(contract: CallableContract<Input, void>): GroupAction<Input> {
-  const { runGatedAction } = useWriteGate();
-  const { requestConfirmation, showError, showSuccess } = useFeedback();
+  const runGatedWrite = useGatedWrite();
   const mutation = useCallable(contract, INVALIDATED_COLLECTIONS);
-
-  async function sendRequest({
-    input,
-    confirmation,
-    successMessage,
-    onSuccess,
-  }: GroupActionRequest<Input>): Promise<void> {
-    if (confirmation && !(await requestConfirmation(confirmation))) return;
-    await mutation.mutateAsync(input);
-    showSuccess(successMessage);
-    onSuccess?.();
-  }
 
   return {
     isPending: mutation.isPending,
-    runAction: (request) =>
-      runGatedAction({ reason: request.reason, onAllowed: () => void sendRequest(request).catch(showError) }),
+    runAction: ({ input, ...write }) =>
+      runGatedWrite({ ...write, sendRequest: () => mutation.mutateAsync(input) }),
   };
 }

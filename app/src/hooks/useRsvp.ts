@@ -8,9 +8,8 @@ import { callFunction } from '../api/callFunction';
 import { useServices } from '../services/appServices';
 import { useNotificationPermission } from './notifications/useNotificationPermission';
 import { getListKey } from './query/queryKeys';
-import { useFeedback } from './useFeedback';
+import { useGatedWrite } from './useGatedWrite';
 import { getUpcomingRsvpsKey, useIsGoing } from './useMyEvents';
-import { useWriteGate } from './useWriteGate';
 
 interface RsvpControls {
   isGoing: boolean;
@@ -29,8 +28,7 @@ export function useRsvp(event: DiveEvent): RsvpControls {
   const { firebase } = useServices();
   const { requestPermission } = useNotificationPermission();
   const queryClient = useQueryClient();
-  const { runGatedAction } = useWriteGate();
-  const { showSuccess, showError, requestConfirmation } = useFeedback();
+  const runGatedWrite = useGatedWrite();
   const mutationKey = ['rsvp', event.id];
 
   /** The reply can arrive before the listener's snapshot, and the button must not revert in between. */
@@ -41,41 +39,42 @@ export function useRsvp(event: DiveEvent): RsvpControls {
     });
   }
 
-  const { mutate: changeRsvp } = useMutation({
+  const { mutateAsync: changeRsvp } = useMutation({
     mutationKey,
     mutationFn: ({ isGoing }: RsvpChange) =>
       callFunction(firebase, isGoing ? joinEventContract : leaveEventContract, { eventId: event.id }),
     meta: { invalidates: ['events'] },
-    onError: showError,
-    onSuccess: (_output, change) => {
-      updateCachedRsvps(change);
-      showSuccess(change.isGoing ? 'You’re going' : 'You’ve left this event');
-      if (change.isGoing && getReminderTime(event) > Date.now()) requestPermission();
-    },
+    onSuccess: (_output, change) => updateCachedRsvps(change),
   });
-
-  async function confirmAndLeave(userId: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Leave this event?',
-      message:
-        event.capacity === null ? 'You can join again at any time.' : 'Another diver can take your place.',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
-      isDestructive: true,
-    });
-    if (isConfirmed) changeRsvp({ userId, isGoing: false });
-  }
 
   return {
     isGoing: useIsGoing(event.id),
     isPending: useIsMutating({ mutationKey }) > 0,
     joinEvent: () =>
-      runGatedAction({
+      runGatedWrite({
         reason: 'join this event',
         requiresSafetyNotice: true,
-        onAllowed: (userId) => changeRsvp({ userId, isGoing: true }),
+        sendRequest: (userId) => changeRsvp({ userId, isGoing: true }),
+        successMessage: 'You’re going',
+        onSuccess: () => {
+          if (getReminderTime(event) > Date.now()) requestPermission();
+        },
       }),
     leaveEvent: () =>
-      runGatedAction({ reason: 'leave this event', onAllowed: (userId) => void confirmAndLeave(userId) }),
+      runGatedWrite({
+        reason: 'leave this event',
+        confirmation: {
+          title: 'Leave this event?',
+          message:
+            event.capacity === null
+              ? 'You can join again at any time.'
+              : 'Another diver can take your place.',
+          confirmLabel: 'Leave',
+          cancelLabel: 'Stay',
+          isDestructive: true,
+        },
+        sendRequest: (userId) => changeRsvp({ userId, isGoing: false }),
+        successMessage: 'You’ve left this event',
+      }),
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Review } from '@reefcall/core/reviews/review';
 
-import { useFeedback } from '../../hooks/useFeedback';
+import { useGatedWrite } from '../../hooks/useGatedWrite';
 import { useDeleteReview } from '../../hooks/useReviews';
 import { useWriteGate } from '../../hooks/useWriteGate';
 
@@ -14,20 +14,8 @@ interface ReviewActions {
 export function useReviewActions(): ReviewActions {
   const navigation = useNavigation();
   const { runGatedAction } = useWriteGate();
-  const { requestConfirmation, showError, showSuccess } = useFeedback();
+  const runGatedWrite = useGatedWrite();
   const deletion = useDeleteReview();
-
-  async function confirmDeletion(review: Review): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete your review?',
-      message: `Your review of ${review.siteName} will be deleted. This can’t be undone.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deletion.mutateAsync(review.id);
-    showSuccess('Review deleted');
-  }
 
   return {
     openReviewForm: (siteId) =>
@@ -36,9 +24,16 @@ export function useReviewActions(): ReviewActions {
         onAllowed: () => navigation.navigate('ReviewForm', { siteId }),
       }),
     deleteReview: (review) =>
-      runGatedAction({
+      runGatedWrite({
         reason: 'delete your review',
-        onAllowed: () => void confirmDeletion(review).catch(showError),
+        confirmation: {
+          title: 'Delete your review?',
+          message: `Your review of ${review.siteName} will be deleted. This can’t be undone.`,
+          confirmLabel: 'Delete',
+          isDestructive: true,
+        },
+        sendRequest: () => deletion.mutateAsync(review.id),
+        successMessage: 'Review deleted',
       }),
   };
 }

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/ui/Button';
 import { useCancelBeacon } from '../../hooks/useBeacons';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useWriteGate } from '../../hooks/useWriteGate';
+import { useGatedWrite } from '../../hooks/useGatedWrite';
 
 interface CancelBeaconButtonProps {
   beacon: Beacon;
@@ -12,23 +11,24 @@ interface CancelBeaconButtonProps {
 
 export function CancelBeaconButton({ beacon }: CancelBeaconButtonProps): ReactElement {
   const { mutateAsync: cancelBeacon, isPending } = useCancelBeacon(beacon.id);
-  const { runGatedAction } = useWriteGate();
-  const { requestConfirmation, showSuccess, showError } = useFeedback();
+  const runGatedWrite = useGatedWrite();
 
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Cancel your Beacon?',
-      message:
-        beacon.joinerIds.length > 0
-          ? "It leaves the map, and we'll tell everyone who is in."
-          : 'It leaves the map straight away.',
-      confirmLabel: 'Cancel Beacon',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
+  function requestCancellation(): void {
+    runGatedWrite({
+      reason: 'cancel your Beacon',
+      confirmation: {
+        title: 'Cancel your Beacon?',
+        message:
+          beacon.joinerIds.length > 0
+            ? "It leaves the map, and we'll tell everyone who is in."
+            : 'It leaves the map straight away.',
+        confirmLabel: 'Cancel Beacon',
+        cancelLabel: 'Keep it',
+        isDestructive: true,
+      },
+      sendRequest: () => cancelBeacon(),
+      successMessage: 'Beacon cancelled',
     });
-    if (!isConfirmed) return;
-    await cancelBeacon();
-    showSuccess('Beacon cancelled');
   }
 
   return (
@@ -38,12 +38,7 @@ export function CancelBeaconButton({ beacon }: CancelBeaconButtonProps): ReactEl
       icon="access-point-off"
       label="Cancel Beacon"
       loading={isPending}
-      onPress={() =>
-        runGatedAction({
-          reason: 'cancel your Beacon',
-          onAllowed: () => void confirmCancellation().catch(showError),
-        })
-      }
+      onPress={requestCancellation}
     />
   );
 }

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 
 import { useModerationActions } from '../../components/moderation/useModerationActions';
 import { ActionSheet, type SheetAction } from '../../components/ui/ActionSheet';
-import { useFeedback } from '../../hooks/useFeedback';
+import { useGatedWrite } from '../../hooks/useGatedWrite';
 import { useMemberActions } from '../../hooks/useMemberActions';
 import { useUserDisplay } from '../../hooks/useProfiles';
 import { useSession } from '../../hooks/useSession';
-import { useWriteGate } from '../../hooks/useWriteGate';
 import { useCopyText } from './useCopyText';
 
 interface MessageActionSheetProps {
@@ -24,8 +23,7 @@ export function MessageActionSheet({
   onDismiss,
 }: MessageActionSheetProps): ReactElement {
   const { userId, blockedUserIds } = useSession();
-  const { runGatedAction } = useWriteGate();
-  const { requestConfirmation, showError, showSuccess } = useFeedback();
+  const runGatedWrite = useGatedWrite();
   const copyText = useCopyText();
   const author = useUserDisplay(message.userId);
   const { removeMember } = useMemberActions(message, author.hasProfile ? author.displayName : 'this diver');
@@ -35,16 +33,18 @@ export function MessageActionSheet({
     authorId: author.hasProfile ? author.id : null,
   });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this message?',
-      message: 'It will be deleted for everyone in the group.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+  function deleteMessage(): void {
+    runGatedWrite({
+      reason: 'delete this message',
+      confirmation: {
+        title: 'Delete this message?',
+        message: 'It will be deleted for everyone in the group.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      sendRequest: () => onDelete(message.id),
+      successMessage: 'Message deleted',
     });
-    if (!isConfirmed) return;
-    await onDelete(message.id);
-    showSuccess('Message deleted');
   }
 
   const copyAction: SheetAction = {
@@ -56,11 +56,7 @@ export function MessageActionSheet({
     label: 'Delete message',
     icon: 'trash-can-outline',
     isDestructive: true,
-    onPress: () =>
-      runGatedAction({
-        reason: 'delete this message',
-        onAllowed: () => void confirmDeletion().catch(showError),
-      }),
+    onPress: deleteMessage,
   };
   const organiserActions: SheetAction[] = isOrganiser
     ? [

@@ -5,6 +5,7 @@ import type { Site } from '@reefcall/core/sites/site';
 import type { SheetAction } from '../../components/ui/ActionSheet';
 import { useCallable } from '../../hooks/query/useCallable';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useGatedWrite } from '../../hooks/useGatedWrite';
 import { useSession } from '../../hooks/useSession';
 import { useWriteGate } from '../../hooks/useWriteGate';
 
@@ -13,23 +14,27 @@ export function useSiteOwnerActions(site: Site | null | undefined, onDeleted?: (
   const navigation = useNavigation();
   const { userId } = useSession();
   const { runGatedAction } = useWriteGate();
-  const { requestConfirmation, showMessage, showSuccess, showError } = useFeedback();
+  const runGatedWrite = useGatedWrite();
+  const { showMessage } = useFeedback();
   const { mutateAsync: deleteSite, isPending } = useCallable(deleteSiteContract, ['sites']);
 
-  async function confirmDeletion({ id, name, geohash }: Site): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${name}?`,
-      message:
-        'Its pin leaves the map for everyone, and this can’t be undone. Divers keep their own events, sightings and reviews.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+  function requestDeletion({ id, name, geohash }: Site): void {
+    runGatedWrite({
+      reason: 'delete this site',
+      confirmation: {
+        title: `Delete ${name}?`,
+        message:
+          'Its pin leaves the map for everyone, and this can’t be undone. Divers keep their own events, sightings and reviews.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      sendRequest: () => {
+        showMessage('Deleting site…');
+        return deleteSite({ siteId: id, previousGeohash: geohash });
+      },
+      successMessage: 'Site deleted',
+      onSuccess: onDeleted,
     });
-    if (!isConfirmed) return;
-
-    showMessage('Deleting site…');
-    await deleteSite({ siteId: id, previousGeohash: geohash });
-    showSuccess('Site deleted');
-    onDeleted?.();
   }
 
   if (!site || userId === null || site.createdBy !== userId || site.hidden || isPending) return [];
@@ -47,11 +52,7 @@ export function useSiteOwnerActions(site: Site | null | undefined, onDeleted?: (
       label: 'Delete site',
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: () =>
-        runGatedAction({
-          reason: 'delete this site',
-          onAllowed: () => void confirmDeletion(site).catch(showError),
-        }),
+      onPress: () => requestDeletion(site),
     },
   ];
 }

@@ -10,7 +10,7 @@ import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { Card } from '../../../components/ui/Card';
 import { IconAction } from '../../../components/ui/IconAction';
 import { useCallable } from '../../../hooks/query/useCallable';
-import { useFeedback } from '../../../hooks/useFeedback';
+import { useGatedWrite } from '../../../hooks/useGatedWrite';
 import { useWriteGate } from '../../../hooks/useWriteGate';
 import { SPACING } from '../../../theme/spacing';
 import { BoostSheet } from './BoostSheet';
@@ -20,34 +20,37 @@ interface OrganiserActionsProps {
   now: number;
 }
 
+const GATE_REASON = 'manage this event';
+
 export function OrganiserActions({ event, now }: OrganiserActionsProps): ReactElement {
   const navigation = useNavigation();
   const { runGatedAction } = useWriteGate();
-  const { requestConfirmation, showSuccess, showError } = useFeedback();
+  const runGatedWrite = useGatedWrite();
   const cancellation = useCallable(cancelEventContract, ['events']);
   const [openSheet, setOpenSheet] = useState<'boost' | 'cancelScope' | null>(null);
 
-  async function confirmAndCancel(scope: SeriesScope): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: scope === 'following' ? 'Cancel this and following dates?' : 'Cancel this event?',
-      message: 'Everyone who is going will be told. This can’t be undone.',
-      confirmLabel: scope === 'following' ? 'Cancel dates' : 'Cancel event',
-      cancelLabel: 'Keep',
-      isDestructive: true,
+  function cancelEvent(scope: SeriesScope): void {
+    runGatedWrite({
+      reason: GATE_REASON,
+      confirmation: {
+        title: scope === 'following' ? 'Cancel this and following dates?' : 'Cancel this event?',
+        message: 'Everyone who is going will be told. This can’t be undone.',
+        confirmLabel: scope === 'following' ? 'Cancel dates' : 'Cancel event',
+        cancelLabel: 'Keep',
+        isDestructive: true,
+      },
+      sendRequest: () => cancellation.mutateAsync({ eventId: event.id, scope }),
+      successMessage: 'Event cancelled',
     });
-    if (!isConfirmed) return;
-    await cancellation
-      .mutateAsync({ eventId: event.id, scope })
-      .then(() => showSuccess('Event cancelled'), showError);
   }
 
   function startCancellation(): void {
-    if (event.seriesId === null) void confirmAndCancel('occurrence');
+    if (event.seriesId === null) cancelEvent('occurrence');
     else setOpenSheet('cancelScope');
   }
 
   function runOrganiserAction(onAllowed: () => void): void {
-    runGatedAction({ reason: 'manage this event', onAllowed });
+    runGatedAction({ reason: GATE_REASON, onAllowed });
   }
 
   return (
@@ -80,7 +83,7 @@ export function OrganiserActions({ event, now }: OrganiserActionsProps): ReactEl
           label,
           icon,
           isDestructive: true,
-          onPress: () => void confirmAndCancel(scope),
+          onPress: () => cancelEvent(scope),
         }))}
       />
     </>
