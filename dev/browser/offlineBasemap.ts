@@ -18,7 +18,7 @@ function unwrapRing(ring: Position[]): Position[] {
 
 /** Returns Natural Earth's 1:10m land as a URL, so that a style update does not copy or compare its 20 MB. */
 function createLandUrl(): string {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import makes the compiler infer a type for 3 MB of JSON.
+  // An `import` would make the compiler infer a type for 3 MB of JSON.
   const topology = require('world-atlas/land-10m.json') as Topology<{ land: GeometryCollection }>;
   const { features } = feature(topology, topology.objects.land) as FeatureCollection<MultiPolygon>;
   const land: FeatureCollection = {

@@ -1,6 +1,7 @@
 import type { Position } from '@reefcall/core/geo/position';
 import { REQUEST_TIMEOUT_MS } from '@reefcall/core/limits';
 import { MINUTE_MS } from '@reefcall/core/time/durations';
+// eslint-disable-next-line no-restricted-imports -- The position is not server data and is readable offline.
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { withTimeout } from 'es-toolkit';
 import * as Location from 'expo-location';
