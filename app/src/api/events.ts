@@ -6,8 +6,8 @@ import { compact } from 'es-toolkit';
 import { limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
-import { fetchAllPages } from './fetchAllPages';
 import { fetchDocuments, getCollection } from './firestore';
+import { fetchAllInRanges } from './geohashQueries';
 import { fetchPage, type Cursor, type Page } from './paging';
 
 const ANYWHERE_PAGE_SIZE = 30;
@@ -47,31 +47,14 @@ export function fetchEventsAnywhere(
   });
 }
 
-function fetchEventsInRange(firebase: FirebaseClient, { start, end }: GeohashRange): Promise<DiveEvent[]> {
-  const rangeQuery = createScheduledQuery(
-    firebase,
-    where('geohash', '>=', start),
-    where('geohash', '<', end),
-    where('endAt', '>', new Date()),
-  );
-  return fetchAllPages((cursor) =>
-    fetchPage(rangeQuery, {
-      sortFields: [
-        ['geohash', 'asc'],
-        ['endAt', 'asc'],
-      ],
-      cursor,
-      pageSize: GEOHASH_RANGE_PAGE_SIZE,
-    }),
-  );
-}
-
-/** Fetches every upcoming event in `ranges`: they arrive in geohash order, so any of them can be the soonest. */
-export async function fetchEventsInRanges(
-  firebase: FirebaseClient,
-  ranges: GeohashRange[],
-): Promise<DiveEvent[]> {
-  return (await Promise.all(ranges.map((range) => fetchEventsInRange(firebase, range)))).flat();
+export function fetchEventsInRanges(firebase: FirebaseClient, ranges: GeohashRange[]): Promise<DiveEvent[]> {
+  return fetchAllInRanges(createScheduledQuery(firebase, where('endAt', '>', new Date())), ranges, {
+    sortFields: [
+      ['geohash', 'asc'],
+      ['endAt', 'asc'],
+    ],
+    pageSize: GEOHASH_RANGE_PAGE_SIZE,
+  });
 }
 
 export function fetchGroupEvents(firebase: FirebaseClient, groupId: string): Promise<DiveEvent[]> {

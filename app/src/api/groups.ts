@@ -3,8 +3,8 @@ import type { GeohashRange } from '@reefcall/core/map/geohashRanges';
 import { query, where, type Query } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
-import { fetchAllPages } from './fetchAllPages';
 import { getCollection } from './firestore';
+import { fetchAllInRanges } from './geohashQueries';
 import { fetchPage, type Cursor, type Page } from './paging';
 
 const RANGE_PAGE_SIZE = 200;
@@ -32,21 +32,9 @@ export function fetchGroupsAnywhere(
   return fetchPage(groupsQuery, { sortFields: [['memberCount', 'desc']], cursor });
 }
 
-function fetchGroupsInRange(firebase: FirebaseClient, { start, end }: GeohashRange): Promise<Group[]> {
-  const rangeQuery = query(
-    createGroupsQuery(firebase),
-    where('geohash', '>=', start),
-    where('geohash', '<', end),
-  );
-  return fetchAllPages((cursor) =>
-    fetchPage(rangeQuery, { sortFields: [['geohash', 'asc']], cursor, pageSize: RANGE_PAGE_SIZE }),
-  );
-}
-
-/** Fetches every group in `ranges`: they arrive in geohash order, so any of them can be the nearest. */
-export async function fetchGroupsInRanges(
-  firebase: FirebaseClient,
-  ranges: GeohashRange[],
-): Promise<Group[]> {
-  return (await Promise.all(ranges.map((range) => fetchGroupsInRange(firebase, range)))).flat();
+export function fetchGroupsInRanges(firebase: FirebaseClient, ranges: GeohashRange[]): Promise<Group[]> {
+  return fetchAllInRanges(createGroupsQuery(firebase), ranges, {
+    sortFields: [['geohash', 'asc']],
+    pageSize: RANGE_PAGE_SIZE,
+  });
 }

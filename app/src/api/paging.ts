@@ -24,7 +24,7 @@ export interface Page<Item> {
   nextCursor: Cursor | null;
 }
 
-interface PageOptions<Document> {
+export interface PageOptions<Document> {
   sortFields: [field: keyof Document & string, direction: OrderByDirection][];
   cursor: Cursor | null;
   pageSize?: number;
@@ -49,4 +49,19 @@ export async function fetchPage<Document extends { id: string }>(
   const items = await fetchDocuments(query(baseQuery, ...constraints));
   const lastItem = items[pageSize - 1];
   return { items, nextCursor: lastItem ? { ...pick(lastItem, fieldNames), id: lastItem.id } : null };
+}
+
+/** Fetches every page of `baseQuery`, which must be bounded in another way, such as by one geohash range. */
+export async function fetchAllPages<Document extends { id: string }>(
+  baseQuery: Query<Document>,
+  pageOptions: Omit<PageOptions<Document>, 'cursor'>,
+): Promise<Document[]> {
+  const items: Document[] = [];
+  let cursor: Cursor | null = null;
+  do {
+    const page: Page<Document> = await fetchPage(baseQuery, { ...pageOptions, cursor });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  return items;
 }

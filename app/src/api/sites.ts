@@ -6,6 +6,7 @@ import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
 import { fetchDocuments, getCollection } from './firestore';
+import { createGeohashConstraints } from './geohashQueries';
 import { fetchPage, type Cursor, type Page } from './paging';
 
 const SITES_PER_SEARCH_TERM = 20;
@@ -38,11 +39,10 @@ async function fetchSitesWithin(
   position: Position,
   radiusKm: number,
 ): Promise<Site[]> {
-  const queries = getGeohashRangesAround(position, radiusKm).map(({ start, end }) =>
+  const queries = getGeohashRangesAround(position, radiusKm).map((range) =>
     query(
       createVisibleSitesQuery(firebase),
-      where('geohash', '>=', start),
-      where('geohash', '<', end),
+      ...createGeohashConstraints(range),
       limit(SITES_PER_GEOHASH_RANGE),
     ),
   );
