@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
 import {
-  PersistQueryClientProvider,
-  type PersistQueryClientProviderProps,
+  persistQueryClientRestore,
+  type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { noop } from 'es-toolkit';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 
+import { startSavingCache } from './cacheSaving';
 import { serializeCache } from './cacheSerialization';
 import { CACHE_MAX_AGE_MS, createQueryClient } from './queryClient';
 import { useDeviceStateSync } from './useDeviceStateSync';
@@ -14,12 +17,15 @@ export const CACHE_STORAGE_KEY = 'reefcall.queryCache';
 /** Increment when a cached type changes incompatibly. A cache with another version is discarded. */
 const CACHE_FORMAT_VERSION = '1';
 
-function createPersistOptions(): PersistQueryClientProviderProps['persistOptions'] {
+function createPersistOptions(): PersistQueryClientOptions {
   return {
+    queryClient: createQueryClient(),
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
       key: CACHE_STORAGE_KEY,
       serialize: serializeCache,
+      // `startSavingCache` throttles.
+      throttleTime: 0,
     }),
     maxAge: CACHE_MAX_AGE_MS,
     buster: CACHE_FORMAT_VERSION,
@@ -31,13 +37,25 @@ function createPersistOptions(): PersistQueryClientProviderProps['persistOptions
 
 /** Provides the persisted query cache, and keeps it informed of the connection and the foreground state. */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
-  const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(createPersistOptions);
+  const [isRestoring, setIsRestoring] = useState(true);
   useDeviceStateSync();
 
+  useEffect(() => {
+    // It rejects after discarding a corrupt cache, and the app then starts with an empty one.
+    void persistQueryClientRestore(persistOptions)
+      .catch(noop)
+      .then(() => setIsRestoring(false));
+  }, [persistOptions]);
+
+  useEffect(
+    () => (isRestoring ? undefined : startSavingCache(persistOptions)),
+    [isRestoring, persistOptions],
+  );
+
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      {children}
-    </PersistQueryClientProvider>
+    <QueryClientProvider client={persistOptions.queryClient}>
+      <IsRestoringProvider value={isRestoring}>{children}</IsRestoringProvider>
+    </QueryClientProvider>
   );
 }

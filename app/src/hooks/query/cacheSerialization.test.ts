@@ -11,7 +11,12 @@ function buildQuery(
   queryHash: string,
   { ageMs = 0, data = LARGE_DATA, isUserData = false, status = 'success' },
 ) {
-  return { queryHash, meta: { isUserData }, state: { data, status, dataUpdatedAt: CURRENT_TIME - ageMs } };
+  return {
+    queryHash,
+    queryKey: [queryHash],
+    meta: { isUserData },
+    state: { data, status, dataUpdatedAt: CURRENT_TIME - ageMs },
+  };
 }
 
 function serializeQueries(queries) {
@@ -64,3 +69,17 @@ it('saves the data of a query whose refetch failed', () => {
 
   expect(clientState.queries).toMatchObject([{ state: { status: 'success', data: 'list' } }]);
 });
+
+it.each([{ data: 'new list' }, { dataUpdatedAt: CURRENT_TIME - 1 }, { isInvalidated: true }])(
+  'saves a change of %j to a query that was saved before',
+  (change) => {
+    const query = buildQuery('events', { data: 'list' });
+    serializeQueries([query]);
+
+    const { clientState } = JSON.parse(
+      serializeQueries([{ ...query, state: { ...query.state, ...change } }]),
+    );
+
+    expect(clientState.queries).toMatchObject([{ state: change }]);
+  },
+);

@@ -1,6 +1,5 @@
-import type { DehydratedState } from '@tanstack/react-query';
+import type { DehydratedState, QueryKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
-import { orderBy } from 'es-toolkit';
 
 import { CACHE_MAX_AGE_MS } from './queryClient';
 
@@ -8,6 +7,15 @@ import { CACHE_MAX_AGE_MS } from './queryClient';
 export const MAX_CACHE_BYTES = 1_800_000;
 
 type PersistedQuery = DehydratedState['queries'][number];
+
+interface SerializedQuery {
+  query: PersistedQuery;
+  json: string;
+  byteCount: number;
+}
+
+/** A query keeps its key array for life, so an entry is collected with its query. */
+const serializedQueries = new WeakMap<QueryKey, SerializedQuery>();
 
 /** A query whose refetch failed keeps its data and is restored without the error. */
 function removeErrorState(query: PersistedQuery): PersistedQuery {
@@ -17,24 +25,51 @@ function removeErrorState(query: PersistedQuery): PersistedQuery {
   };
 }
 
-/** Serialises the cache within `MAX_CACHE_BYTES`. The oldest browsing data is evicted first. */
-export function serializeCache(client: PersistedClient): string {
-  const queriesByPriority = orderBy(
-    client.clientState.queries.filter(
-      (query) => client.timestamp - query.state.dataUpdatedAt < CACHE_MAX_AGE_MS,
-    ),
-    [(query) => query.meta?.isUserData === true, (query) => query.state.dataUpdatedAt],
-    ['desc', 'desc'],
-  );
+function isUserData(query: PersistedQuery): boolean {
+  return query.meta?.isUserData === true;
+}
 
-  const encoder = new TextEncoder();
-  const queries: PersistedQuery[] = [];
+function isUnchanged(previous: PersistedQuery, query: PersistedQuery): boolean {
+  return (
+    previous.state.data === query.state.data &&
+    previous.state.dataUpdatedAt === query.state.dataUpdatedAt &&
+    previous.state.isInvalidated === query.state.isInvalidated &&
+    isUserData(previous) === isUserData(query)
+  );
+}
+
+/** Memoised, because a save runs on the JavaScript thread and few queries change between saves. */
+function serializeQuery(query: PersistedQuery): SerializedQuery {
+  const previous = serializedQueries.get(query.queryKey);
+  if (previous && isUnchanged(previous.query, query)) return previous;
+
+  const json = JSON.stringify(removeErrorState(query));
+  const serializedQuery = { query, json, byteCount: new TextEncoder().encode(json).length };
+  serializedQueries.set(query.queryKey, serializedQuery);
+  return serializedQuery;
+}
+
+/** Orders the user's own data first, then the newest. */
+function comparePriority(first: PersistedQuery, second: PersistedQuery): number {
+  return (
+    Number(isUserData(second)) - Number(isUserData(first)) ||
+    second.state.dataUpdatedAt - first.state.dataUpdatedAt
+  );
+}
+
+/** Serialises the cache within `MAX_CACHE_BYTES`. The oldest browsing data is evicted first. */
+export function serializeCache({ buster, timestamp, clientState }: PersistedClient): string {
+  const queriesByPriority = clientState.queries
+    .filter((query) => timestamp - query.state.dataUpdatedAt < CACHE_MAX_AGE_MS)
+    .sort(comparePriority);
+
+  const queryTexts: string[] = [];
   let remainingBytes = MAX_CACHE_BYTES;
-  for (const query of queriesByPriority.map(removeErrorState)) {
-    const byteCount = encoder.encode(JSON.stringify(query)).length;
+  for (const { json, byteCount } of queriesByPriority.map(serializeQuery)) {
     if (byteCount > remainingBytes) continue;
-    queries.push(query);
+    queryTexts.push(json);
     remainingBytes -= byteCount;
   }
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const stateText = `{"mutations":[],"queries":[${queryTexts.join(',')}]}`;
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${stateText}}`;
 }
