@@ -2,7 +2,8 @@ import { BEACON_DURATION_MS, isPlannedTimeInRange } from '@reefcall/core/beacons
 import { beaconNoteSchema } from '@reefcall/core/beacons/contracts';
 import { locationChoiceSchema } from '@reefcall/core/geo/locationChoice';
 import { HOUR_MS, MINUTE_MS } from '@reefcall/core/time/durations';
-import { getHours, roundToNearestHours } from 'date-fns';
+import { getHours } from 'date-fns/getHours';
+import { roundToNearestHours } from 'date-fns/roundToNearestHours';
 import { range } from 'es-toolkit';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { isSameYear } from 'date-fns';
+import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 

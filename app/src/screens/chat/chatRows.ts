@@ -1,7 +1,8 @@
 import type { ChatHistory } from '@reefcall/core/groups/chatHistory';
 import type { Message } from '@reefcall/core/groups/message';
 import { isBehindRefusedEntry, type OutboxEntry } from '@reefcall/core/groups/outbox';
-import { isSameDay, startOfDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 
 export type ChatRow = { key: string } & (
   | { type: 'day'; time: number }

@@ -1,6 +1,6 @@
 import type { Group } from '@reefcall/core/groups/group';
 import type { Membership } from '@reefcall/core/groups/membership';
-import { differenceInCalendarMonths } from 'date-fns';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
