@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Review } from '@reefcall/core/reviews/review';
 import type { Site } from '@reefcall/core/sites/site';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -7,23 +8,24 @@ import { NoReviewsState } from '../../components/reviews/NoReviewsState';
 import { RatingSummary } from '../../components/reviews/RatingSummary';
 import { ReviewCard } from '../../components/reviews/ReviewCard';
 import { ResourceView } from '../../components/ui/ResourceView';
-import { mapResource } from '../../hooks/query/resource';
-import { useOwnReview, useSiteReviews } from '../../hooks/useReviews';
+import { mapResource, type Resource } from '../../hooks/query/resource';
+import { useOwnReview } from '../../hooks/useReviews';
 import { useSession } from '../../hooks/useSession';
 import { Section } from '../../components/ui/Section';
 
 interface ReviewsSectionProps {
   site: Site;
+  latestReviews: Resource<Review[]>;
 }
 
-const PREVIEW_REVIEW_COUNT = 3;
+export const PREVIEW_REVIEW_COUNT = 3;
 
 /** The rating, the user's own review and the reviews of the latest dives. */
-export function ReviewsSection({ site }: ReviewsSectionProps): ReactElement {
+export function ReviewsSection({ site, latestReviews }: ReviewsSectionProps): ReactElement {
   const navigation = useNavigation();
   const { userId } = useSession();
   const ownReview = useOwnReview(site.id).data;
-  const reviews = mapResource(useSiteReviews(site.id, PREVIEW_REVIEW_COUNT), (items) =>
+  const reviews = mapResource(latestReviews, (items) =>
     compact([ownReview, ...items.filter((review) => review.userId !== userId)]).slice(
       0,
       PREVIEW_REVIEW_COUNT,

@@ -7,6 +7,7 @@ import { RemovedBanner } from '../../components/RemovedBanner';
 import { SightingRail } from '../../components/sightings/SightingRail';
 import { HeroScreen } from '../../components/ui/HeroScreen';
 import { ResourceView } from '../../components/ui/ResourceView';
+import { useSiteReviews } from '../../hooks/useReviews';
 import { useSession } from '../../hooks/useSession';
 import { useSite } from '../../hooks/useSites';
 import type { StackScreenProps } from '../../navigation/routeTypes';
@@ -14,7 +15,7 @@ import { SPACING } from '../../theme/spacing';
 import { AboutSection } from './AboutSection';
 import { ConditionsSection } from './conditions/ConditionsSection';
 import { NearbyEventsSection } from './NearbyEventsSection';
-import { ReviewsSection } from './ReviewsSection';
+import { PREVIEW_REVIEW_COUNT, ReviewsSection } from './ReviewsSection';
 import { SiteActionBar } from './SiteActionBar';
 import { SiteBeaconsSection } from './SiteBeaconsSection';
 import { SiteHeaderActions } from './SiteHeaderActions';
@@ -27,6 +28,8 @@ export function SiteDetailScreen({ route }: StackScreenProps<'SiteDetail'>): Rea
   const queryClient = useQueryClient();
   const { userId } = useSession();
   const resource = useSite(siteId);
+  // Requested beside the site, not after it, because the authors' profiles take another round trip.
+  const latestReviews = useSiteReviews(siteId, PREVIEW_REVIEW_COUNT);
   const cachedSummary = useCachedSiteSummary(siteId);
   // The first render omits the sections below the fold, so the transition starts without waiting for them.
   const isMounted = useDeferredValue(true, false);
@@ -66,7 +69,7 @@ export function SiteDetailScreen({ route }: StackScreenProps<'SiteDetail'>): Rea
                 <>
                   <SiteBeaconsSection site={loadedSite} />
                   <AboutSection site={loadedSite} />
-                  <ReviewsSection site={loadedSite} />
+                  <ReviewsSection site={loadedSite} latestReviews={latestReviews} />
                   <SightingRail siteId={siteId} />
                   <NearbyEventsSection site={loadedSite} />
                 </>
