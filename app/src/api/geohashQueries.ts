@@ -1,7 +1,7 @@
 import type { GeohashRange } from '@reefcall/core/map/geohashRanges';
 import { query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 
-import { fetchAllPages, type PageOptions } from './paging';
+import { fetchAllPages, fetchPage, type PageOptions } from './paging';
 
 export function createGeohashConstraints({ start, end }: GeohashRange): QueryConstraint[] {
   return [where('geohash', '>=', start), where('geohash', '<', end)];
@@ -14,6 +14,10 @@ export async function fetchAllInRanges<Document extends { id: string }>(
   pageOptions: Omit<PageOptions<Document>, 'cursor'>,
 ): Promise<Document[]> {
   const rangeQueries = ranges.map((range) => query(baseQuery, ...createGeohashConstraints(range)));
-  const results = await Promise.all(rangeQueries.map((rangeQuery) => fetchAllPages(rangeQuery, pageOptions)));
+  const results = await Promise.all(
+    rangeQueries.map((rangeQuery) =>
+      fetchAllPages((cursor) => fetchPage(rangeQuery, { ...pageOptions, cursor })),
+    ),
+  );
   return results.flat();
 }

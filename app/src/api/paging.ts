@@ -51,15 +51,14 @@ export async function fetchPage<Document extends { id: string }>(
   return { items, nextCursor: lastItem ? { ...pick(lastItem, fieldNames), id: lastItem.id } : null };
 }
 
-/** Fetches every page of `baseQuery`, which must be bounded in another way, such as by one geohash range. */
-export async function fetchAllPages<Document extends { id: string }>(
-  baseQuery: Query<Document>,
-  pageOptions: Omit<PageOptions<Document>, 'cursor'>,
-): Promise<Document[]> {
-  const items: Document[] = [];
+/** Fetches every page of a query that is bounded in another way, such as by one geohash range. */
+export async function fetchAllPages<Item>(
+  fetchPageAt: (cursor: Cursor | null) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
   let cursor: Cursor | null = null;
   do {
-    const page: Page<Document> = await fetchPage(baseQuery, { ...pageOptions, cursor });
+    const page: Page<Item> = await fetchPageAt(cursor);
     items.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor !== null);

@@ -1,5 +1,5 @@
 import { fetchEventsAnywhere, fetchEventsInRanges } from '@reefcall/app/src/api/events';
-import { fetchAllPages } from '@reefcall/app/src/api/fetchAllPages';
+import { fetchAllPages } from '@reefcall/app/src/api/paging';
 import { fetchPastEvents } from '@reefcall/app/src/api/rsvps';
 import type { FirebaseClient } from '@reefcall/app/src/services/firebase/firebaseClient';
 import { EVENT_TYPES, type DiveEvent } from '@reefcall/core/events/event';
