@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ERROR_MESSAGES } from '../../format/errorMessages';
 import type { Resource } from '../../hooks/query/resource';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -11,12 +12,23 @@ interface ResourceFallbackProps {
   compact?: boolean;
 }
 
-/** Renders a resource that has no data: a skeleton, an error or the offline state. */
+/** Renders a resource that has no data: it is loading, failed or offline, or its document is missing. */
 export function ResourceFallback({
   resource,
   skeleton,
   compact = false,
 }: ResourceFallbackProps): ReactElement {
+  if (resource.data === null) {
+    return (
+      <EmptyState
+        icon="waves"
+        accent="neutral"
+        title={ERROR_MESSAGES.not_found}
+        message="It may have ended or been removed."
+        compact={compact}
+      />
+    );
+  }
   if (resource.status === 'error') {
     return <ErrorState error={resource.error} onRetry={() => void resource.refetch()} compact={compact} />;
   }

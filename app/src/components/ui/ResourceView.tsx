@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { ERROR_MESSAGES } from '../../format/errorMessages';
 import type { Resource } from '../../hooks/query/resource';
-import { EmptyState } from './EmptyState';
 import { ResourceFallback } from './ResourceFallback';
 
 interface ResourceViewProps<Data> {
@@ -20,18 +18,8 @@ export function ResourceView<Data>({
   compact,
   children,
 }: ResourceViewProps<Data>): ReactNode {
-  if (resource.data === undefined)
+  if (resource.data === undefined || resource.data === null) {
     return <ResourceFallback resource={resource} skeleton={skeleton} compact={compact} />;
-  if (resource.data === null) {
-    return (
-      <EmptyState
-        icon="waves"
-        accent="neutral"
-        title={ERROR_MESSAGES.not_found}
-        message="It may have ended or been removed."
-        compact={compact}
-      />
-    );
   }
   return children(resource.data);
 }

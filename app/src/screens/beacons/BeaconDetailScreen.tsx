@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ResourceView } from '../../components/ui/ResourceView';
+import { ResourceFallback } from '../../components/ui/ResourceFallback';
 import { ScreenScroll } from '../../components/ui/ScreenScroll';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { SkeletonList } from '../../components/ui/SkeletonList';
@@ -23,9 +23,7 @@ export function BeaconDetailScreen({ route }: StackScreenProps<'BeaconDetail'>):
   return (
     <StackScreen title="Beacon">
       <ScreenScroll>
-        <ResourceView resource={beacon} skeleton={SKELETON}>
-          {() => null}
-        </ResourceView>
+        <ResourceFallback resource={beacon} skeleton={SKELETON} />
       </ScreenScroll>
     </StackScreen>
   );

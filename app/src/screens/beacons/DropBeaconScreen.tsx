@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { FormFallbackScreen } from '../../components/ui/FormFallbackScreen';
 import { ResourceFallback } from '../../components/ui/ResourceFallback';
-import { ScreenScroll } from '../../components/ui/ScreenScroll';
-import { StackScreen } from '../../components/ui/StackScreen';
 import { useSite } from '../../hooks/useSites';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { DropBeaconForm } from './DropBeaconForm';
@@ -12,11 +11,9 @@ export function DropBeaconScreen({ navigation, route }: StackScreenProps<'DropBe
 
   if (site.data === undefined) {
     return (
-      <StackScreen title="Drop Beacon" backType="close">
-        <ScreenScroll>
-          <ResourceFallback resource={site} />
-        </ScreenScroll>
-      </StackScreen>
+      <FormFallbackScreen title="Drop Beacon">
+        <ResourceFallback resource={site} />
+      </FormFallbackScreen>
     );
   }
   return (

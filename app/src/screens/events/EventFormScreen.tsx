@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ResourceView } from '../../components/ui/ResourceView';
-import { ScreenScroll } from '../../components/ui/ScreenScroll';
-import { StackScreen } from '../../components/ui/StackScreen';
+import { FormFallbackScreen } from '../../components/ui/FormFallbackScreen';
+import { ResourceFallback } from '../../components/ui/ResourceFallback';
 import { useEvent } from '../../hooks/useEvents';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { EventForm } from './form/EventForm';
@@ -13,10 +12,8 @@ export function EventFormScreen({ route }: StackScreenProps<'EventForm'>): React
   if (eventId === undefined) return <EventForm event={null} groupId={groupId} />;
   if (event.data) return <EventForm event={event.data} />;
   return (
-    <StackScreen title="Edit event" backType="close">
-      <ScreenScroll>
-        <ResourceView resource={event}>{() => null}</ResourceView>
-      </ScreenScroll>
-    </StackScreen>
+    <FormFallbackScreen title="Edit event">
+      <ResourceFallback resource={event} />
+    </FormFallbackScreen>
   );
 }

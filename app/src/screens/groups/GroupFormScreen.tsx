@@ -9,10 +9,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormTextField } from '../../components/form/FormTextField';
+import { FormFallbackScreen } from '../../components/ui/FormFallbackScreen';
 import { FormScreen } from '../../components/ui/FormScreen';
-import { ResourceView } from '../../components/ui/ResourceView';
-import { ScreenScroll } from '../../components/ui/ScreenScroll';
-import { StackScreen } from '../../components/ui/StackScreen';
+import { ResourceFallback } from '../../components/ui/ResourceFallback';
 import { useCallable } from '../../hooks/query/useCallable';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useGroup } from '../../hooks/useGroups';
@@ -79,10 +78,8 @@ export function GroupFormScreen({ route }: StackScreenProps<'GroupForm'>): React
   if (groupId === undefined || group.data) return <GroupForm group={group.data ?? null} />;
 
   return (
-    <StackScreen title="Edit group" backType="close">
-      <ScreenScroll>
-        <ResourceView resource={group}>{() => null}</ResourceView>
-      </ScreenScroll>
-    </StackScreen>
+    <FormFallbackScreen title="Edit group">
+      <ResourceFallback resource={group} />
+    </FormFallbackScreen>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { FormFallbackScreen } from '../../components/ui/FormFallbackScreen';
 import { ResourceFallback } from '../../components/ui/ResourceFallback';
-import { ScreenScroll } from '../../components/ui/ScreenScroll';
-import { StackScreen } from '../../components/ui/StackScreen';
 import { useOwnProfile } from '../../hooks/useProfiles';
 import { ProfileForm } from './ProfileForm';
 
@@ -11,10 +10,8 @@ export function EditProfileScreen(): ReactElement {
   if (profile.data) return <ProfileForm profile={profile.data} />;
 
   return (
-    <StackScreen title="Edit profile" backType="close">
-      <ScreenScroll>
-        <ResourceFallback resource={profile} />
-      </ScreenScroll>
-    </StackScreen>
+    <FormFallbackScreen title="Edit profile">
+      <ResourceFallback resource={profile} />
+    </FormFallbackScreen>
   );
 }

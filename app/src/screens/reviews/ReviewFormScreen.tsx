@@ -5,9 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { RemovedBanner } from '../../components/RemovedBanner';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { FormFallbackScreen } from '../../components/ui/FormFallbackScreen';
 import { ResourceFallback } from '../../components/ui/ResourceFallback';
-import { ScreenScroll } from '../../components/ui/ScreenScroll';
-import { StackScreen } from '../../components/ui/StackScreen';
 import { useOwnReview } from '../../hooks/useReviews';
 import { useSession } from '../../hooks/useSession';
 import { useSite } from '../../hooks/useSites';
@@ -23,11 +22,7 @@ function getSubject(site: Site | null, review: Review | null, userId: string | n
 }
 
 function renderWithoutForm(content: ReactNode): ReactElement {
-  return (
-    <StackScreen title="Review" backType="close">
-      <ScreenScroll>{content}</ScreenScroll>
-    </StackScreen>
-  );
+  return <FormFallbackScreen title="Review">{content}</FormFallbackScreen>;
 }
 
 export function ReviewFormScreen({ route }: StackScreenProps<'ReviewForm'>): ReactElement {

@@ -1,9 +1,8 @@
 import { createSiteDraft } from '@reefcall/core/sites/siteForm';
 import type { ReactElement } from 'react';
 
-import { ResourceView } from '../../components/ui/ResourceView';
-import { ScreenScroll } from '../../components/ui/ScreenScroll';
-import { StackScreen } from '../../components/ui/StackScreen';
+import { FormFallbackScreen } from '../../components/ui/FormFallbackScreen';
+import { ResourceFallback } from '../../components/ui/ResourceFallback';
 import { useSite } from '../../hooks/useSites';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { SiteForm } from './SiteForm';
@@ -14,10 +13,8 @@ export function SiteFormScreen({ route: { params } }: StackScreenProps<'SiteForm
   if ('position' in params) return <SiteForm draft={createSiteDraft(params.position)} editedSite={null} />;
   if (site.data) return <SiteForm draft={site.data} editedSite={site.data} />;
   return (
-    <StackScreen title="Edit site" backType="close">
-      <ScreenScroll>
-        <ResourceView resource={site}>{() => null}</ResourceView>
-      </ScreenScroll>
-    </StackScreen>
+    <FormFallbackScreen title="Edit site">
+      <ResourceFallback resource={site} />
+    </FormFallbackScreen>
   );
 }
