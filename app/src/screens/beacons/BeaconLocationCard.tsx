@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Beacon } from '@reefcall/core/beacons/beacon';
 import { getDistanceKm } from '@reefcall/core/geo/position';
 import type { ReactElement } from 'react';
@@ -12,6 +11,7 @@ import { useConditionsSummaries } from '../../hooks/useConditions';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenContent } from '../../hooks/useOpenContent';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
 
 interface BeaconLocationCardProps {
   beacon: Beacon;
@@ -21,7 +21,7 @@ interface BeaconLocationCardProps {
 export function BeaconLocationCard({
   beacon: { siteId, locationName, lat, lng },
 }: BeaconLocationCardProps): ReactElement {
-  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
   const openContent = useOpenContent();
   const { formatDistance } = useFormatters();
   const { position } = useDevicePosition();
@@ -35,9 +35,7 @@ export function BeaconLocationCard({
           title="Approximate area"
           subtitle={joinDetails([locationName, distance])}
           leading={<IconTile icon="map-marker-radius-outline" />}
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Map', params: { focus: { lat, lng } } }, { pop: true })
-          }
+          onPress={() => showOnMap({ lat, lng })}
         />
       ) : (
         <ListRow

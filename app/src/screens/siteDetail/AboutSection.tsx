@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatPosition } from '@reefcall/core/geo/coordinateText';
 import type { Site } from '@reefcall/core/sites/site';
 import { setStringAsync } from 'expo-clipboard';
@@ -18,22 +17,19 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { useProfile } from '../../hooks/useProfiles';
 import { Section } from '../../components/ui/Section';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
 
 interface AboutSectionProps {
   site: Site;
 }
 
 export function AboutSection({ site }: AboutSectionProps): ReactElement {
-  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
   const openContent = useOpenContent();
   const { showError, showSuccess } = useFeedback();
   const creator = useProfile(site.createdBy).data;
   const position = { lat: site.lat, lng: site.lng };
   const coordinates = formatPosition(position);
-
-  function openMapTab(): void {
-    navigation.navigate('Tabs', { screen: 'Map', params: { focus: position } }, { pop: true });
-  }
 
   function copyCoordinates(): void {
     setStringAsync(coordinates).then(() => showSuccess('Coordinates copied'), showError);
@@ -43,7 +39,7 @@ export function AboutSection({ site }: AboutSectionProps): ReactElement {
     <Section title="About this site">
       {site.description !== '' && <ExpandableText text={site.description} />}
       <Card style={styles.card}>
-        <Touchable accessibilityLabel="Show on the map" onPress={openMapTab}>
+        <Touchable accessibilityLabel="Show on the map" onPress={() => showOnMap(site)}>
           <LocationMap position={position} kind="site" style={styles.map} />
         </Touchable>
         <Divider />

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { pick } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 
 import { ActionSheet } from '../../../components/ui/ActionSheet';
@@ -10,6 +8,7 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { UserRow } from '../../../components/UserRow';
 import { useDocument } from '../../../hooks/query/useDocuments';
 import { useOpenContent } from '../../../hooks/useOpenContent';
+import { useShowOnMap } from '../../../hooks/useShowOnMap';
 import { GroupLinkRow } from './GroupLinkRow';
 import { ScheduleRow } from './ScheduleRow';
 
@@ -20,18 +19,10 @@ interface EventFactsProps {
 
 /** A venue opens the map. A dive site also has a screen of its own, so it offers both. */
 function LocationRow({ event }: Pick<EventFactsProps, 'event'>): ReactElement {
-  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
   const openContent = useOpenContent();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { siteId } = event;
-
-  function showOnMap(): void {
-    navigation.navigate(
-      'Tabs',
-      { screen: 'Map', params: { focus: pick(event, ['lat', 'lng']) } },
-      { pop: true },
-    );
-  }
 
   return (
     <>
@@ -39,7 +30,7 @@ function LocationRow({ event }: Pick<EventFactsProps, 'event'>): ReactElement {
         leading={<IconTile icon={siteId === null ? 'map-marker-outline' : 'diving-scuba-flag'} />}
         title={event.locationName}
         subtitle={event.region}
-        onPress={siteId === null ? showOnMap : () => setIsSheetOpen(true)}
+        onPress={siteId === null ? () => showOnMap(event) : () => setIsSheetOpen(true)}
       />
       {siteId !== null && (
         <ActionSheet
@@ -47,7 +38,7 @@ function LocationRow({ event }: Pick<EventFactsProps, 'event'>): ReactElement {
           visible={isSheetOpen}
           onDismiss={() => setIsSheetOpen(false)}
           actions={[
-            { label: 'Show on the map', icon: 'map-outline', onPress: showOnMap },
+            { label: 'Show on the map', icon: 'map-outline', onPress: () => showOnMap(event) },
             {
               label: 'Open the dive site',
               description: 'Conditions, reviews and sightings',
