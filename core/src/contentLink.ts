@@ -1,8 +1,10 @@
 export const LINK_PREFIX = 'reefcall://';
 
+export const CONTENT_TYPES = ['beacon', 'event', 'group', 'site', 'sighting', 'profile'] as const;
+
 /** A document that has a screen of its own. Share links, notifications and reports point to one. */
 export interface ContentLink {
-  type: 'beacon' | 'event' | 'group' | 'site' | 'sighting' | 'profile';
+  type: (typeof CONTENT_TYPES)[number];
   id: string;
 }
 

@@ -1,3 +1,5 @@
+import type { ContentLink } from '../contentLink';
+
 export type NotificationType =
   | 'beacon_nearby'
   | 'beacon_joined'
@@ -12,12 +14,6 @@ export type NotificationType =
   | 'account_suspended'
   | 'account_restored';
 
-/** The screen that a notification opens. */
-export interface NotificationTarget {
-  type: 'beacon' | 'event' | 'group' | 'site' | 'sighting' | 'profile';
-  id: string;
-}
-
 /** `notifications/{id}`. `userId` is the recipient. */
 export interface InboxNotification {
   id: string;
@@ -27,7 +23,8 @@ export interface InboxNotification {
   type: NotificationType;
   title: string;
   body: string;
-  target: NotificationTarget | null;
+  /** The screen that a tap opens. */
+  target: ContentLink | null;
   createdAt: number;
   expiresAt: number;
   readAt: number | null;

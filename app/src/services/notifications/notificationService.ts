@@ -1,4 +1,4 @@
-import type { NotificationTarget } from '@reefcall/core/notifications/notification';
+import type { ContentLink } from '@reefcall/core/contentLink';
 
 /** `undetermined` means that the system will show its prompt. After `denied`, only Settings can grant it. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
@@ -8,7 +8,7 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
-  target: NotificationTarget | null;
+  target: ContentLink | null;
 }
 
 export interface ScheduledNotification extends LocalNotification {
