@@ -1,6 +1,9 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { REPORT_TARGET_TYPES, type ReportTargetType } from '@reefcall/core/moderation/report';
-import { TARGET_COLLECTIONS } from '@reefcall/functions/moderation/reportTargets';
+import {
+  REPORT_TARGET_TYPES,
+  TARGET_COLLECTIONS,
+  type ReportTargetType,
+} from '@reefcall/core/moderation/report';
 import { resolveReport } from '@reefcall/functions/moderation/resolveReport';
 import { undoResolution } from '@reefcall/functions/moderation/undoResolution';
 import {

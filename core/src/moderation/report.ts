@@ -12,6 +12,17 @@ export const REPORT_TARGET_TYPES = [
 ] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
+export const TARGET_COLLECTIONS = {
+  beacon: 'beacons',
+  event: 'events',
+  group: 'groups',
+  message: 'messages',
+  profile: 'profiles',
+  review: 'reviews',
+  sighting: 'sightings',
+  site: 'sites',
+} as const;
+
 /** What users call each target type. */
 export const TARGET_TYPE_NOUNS: Record<ReportTargetType, string> = {
   beacon: 'Beacon',

@@ -1,18 +1,12 @@
 import { getAuthorId } from '@reefcall/core/moderation/authorship';
 import type { CollectionName, CollectionTypes } from '@reefcall/core/documents/collectionTypes';
-import type { ContentSnapshot, ReportCase, ReportTargetType } from '@reefcall/core/moderation/report';
+import {
+  TARGET_COLLECTIONS,
+  type ContentSnapshot,
+  type ReportCase,
+  type ReportTargetType,
+} from '@reefcall/core/moderation/report';
 import { compact } from 'es-toolkit';
-
-export const TARGET_COLLECTIONS = {
-  beacon: 'beacons',
-  event: 'events',
-  group: 'groups',
-  message: 'messages',
-  profile: 'profiles',
-  review: 'reviews',
-  sighting: 'sightings',
-  site: 'sites',
-} as const;
 
 export type TargetDocuments = {
   [Type in ReportTargetType]: CollectionTypes[(typeof TARGET_COLLECTIONS)[Type]];

@@ -1,8 +1,12 @@
-import type { ReportTarget, ReportTargetType } from '@reefcall/core/moderation/report';
+import {
+  TARGET_COLLECTIONS,
+  type ReportTarget,
+  type ReportTargetType,
+} from '@reefcall/core/moderation/report';
 import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import type { ProjectServices } from '../services';
-import { getSeriesId, TARGET_COLLECTIONS, type TargetDocuments } from './reportTargets';
+import { getSeriesId, type TargetDocuments } from './reportTargets';
 
 export type TargetDocument = TargetDocuments[ReportTargetType];
 

@@ -13,9 +13,9 @@ interface CaseButtonsProps {
 
 export function CaseButtons({ reportCase }: CaseButtonsProps): ReactElement {
   const { userId } = useSession();
-  const { resolveCase, undoResolution, isWorking } = useCaseActions(reportCase);
+  const { resolveCase, undoResolution, isPending } = useCaseActions(reportCase);
   const canSuspend = reportCase.authorId !== null && reportCase.authorId !== userId;
-  const buttonProps = { size: 'small', grow: true, disabled: isWorking } as const;
+  const buttonProps = { size: 'small', grow: true, disabled: isPending } as const;
 
   return (
     <View style={styles.row}>

@@ -1,5 +1,10 @@
 import { resolveReportContract, undoResolutionContract } from '@reefcall/core/moderation/contracts';
-import { TARGET_TYPE_NOUNS, type ModerationAction, type ReportCase } from '@reefcall/core/moderation/report';
+import {
+  TARGET_COLLECTIONS,
+  TARGET_TYPE_NOUNS,
+  type ModerationAction,
+  type ReportCase,
+} from '@reefcall/core/moderation/report';
 import { useQueryClient } from '@tanstack/react-query';
 
 import { OUTCOME_LABELS } from '../../format/moderationLabels';
@@ -11,7 +16,7 @@ import { useWriteGate } from '../../hooks/useWriteGate';
 interface CaseActions {
   resolveCase: (action: ModerationAction) => void;
   undoResolution: () => void;
-  isWorking: boolean;
+  isPending: boolean;
 }
 
 /** The case leaves its list at once, so a moderator never waits between cases. A failure restores it. */
@@ -19,8 +24,9 @@ export function useCaseActions({ id: caseId, targetType }: ReportCase): CaseActi
   const queryClient = useQueryClient();
   const { runGatedAction } = useWriteGate();
   const { requestConfirmation, showError, showMessage, showSuccess } = useFeedback();
-  const resolveMutation = useCallable(resolveReportContract, ['reportCases', `${targetType}s`]);
-  const undoMutation = useCallable(undoResolutionContract, ['reportCases', `${targetType}s`]);
+  const affectedCollections = ['reportCases', TARGET_COLLECTIONS[targetType]];
+  const resolveMutation = useCallable(resolveReportContract, affectedCollections);
+  const undoMutation = useCallable(undoResolutionContract, affectedCollections);
   const noun = TARGET_TYPE_NOUNS[targetType];
 
   function confirmAction(action: ModerationAction): Promise<boolean> {
@@ -61,8 +67,8 @@ export function useCaseActions({ id: caseId, targetType }: ReportCase): CaseActi
     resolveCase: (action) => runModeratorAction(() => sendResolution(action)),
     undoResolution: () => runModeratorAction(sendUndo),
     // The list recycles a row for the next case while this request is still pending.
-    isWorking: [resolveMutation, undoMutation].some(
-      ({ isPending, variables }) => isPending && variables.caseId === caseId,
+    isPending: [resolveMutation, undoMutation].some(
+      (mutation) => mutation.isPending && mutation.variables.caseId === caseId,
     ),
   };
 }
