@@ -3,7 +3,7 @@ import { AppError, hasErrorCode, isTransientError } from '@reefcall/core/errors'
 import { sendMessageContract } from '@reefcall/core/groups/contracts';
 import { findNextEntry, type Delivery, type OutboxEntry } from '@reefcall/core/groups/outbox';
 import { SECOND_MS } from '@reefcall/core/time/durations';
-import { delay, isEqual } from 'es-toolkit';
+import { delay, isEqual, retry } from 'es-toolkit';
 import { useCallback, useEffect } from 'react';
 
 import { callFunction } from '../api/callFunction';
@@ -17,33 +17,33 @@ import { useSession } from './useSession';
 const INITIAL_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 15 * SECOND_MS;
 
-/** Sends `entry` once. It stays `queued` after a transient error; its `requestId` makes a retry safe. */
+function isRetryableError(error: unknown): boolean {
+  // The Functions SDK omits an expired ID token when a weak signal prevents its refresh.
+  return isTransientError(error) || hasErrorCode(error, 'unauthenticated');
+}
+
+/**
+ * Sends an entry with exponential backoff until the server accepts or refuses it; its `requestId` makes a
+ * retry safe. Resolves to null when `signal` aborts first.
+ */
 async function sendEntry(
   firebase: FirebaseClient,
   { groupId, requestId, text }: OutboxEntry,
-): Promise<Delivery> {
-  try {
-    const { sentAt } = await callFunction(firebase, sendMessageContract, { groupId, requestId, text });
-    return { status: 'sent', sentAt };
-  } catch (error) {
-    // The Functions SDK omits an expired ID token when a weak signal prevents its refresh.
-    if (isTransientError(error) || hasErrorCode(error, 'unauthenticated')) return { status: 'queued' };
-    return { status: 'refused', errorCode: error instanceof AppError ? error.code : 'unknown' };
-  }
-}
-
-/** Sends `entry` with exponential backoff until the server answers. Resolves to null once `signal` aborts. */
-async function sendWithRetries(
-  firebase: FirebaseClient,
-  entry: OutboxEntry,
   signal: AbortSignal,
 ): Promise<Delivery | null> {
-  for (let retryCount = 0; !signal.aborted; retryCount += 1) {
-    const delivery = await sendEntry(firebase, entry);
-    if (delivery.status !== 'queued') return delivery;
-    await delay(Math.min(INITIAL_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS));
+  const input = { groupId, requestId, text };
+  try {
+    const { sentAt } = await retry(() => callFunction(firebase, sendMessageContract, input), {
+      signal,
+      shouldRetry: isRetryableError,
+      delay: (attemptIndex) => Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptIndex, MAX_RETRY_DELAY_MS),
+    });
+    return { status: 'sent', sentAt };
+  } catch (error) {
+    // After an abort, `retry` rejects with the last retryable error.
+    if (isRetryableError(error)) return null;
+    return { status: 'refused', errorCode: error instanceof AppError ? error.code : 'unknown' };
   }
-  return null;
 }
 
 /** Returns a function that announces a refused message, unless its chat is open and shows the error. */
@@ -74,7 +74,7 @@ export function useOutboxSender(): void {
   useEffect(() => {
     if (!isOnline || nextEntry === undefined) return;
     const controller = new AbortController();
-    void sendWithRetries(firebase, nextEntry, controller.signal).then((delivery) => {
+    void sendEntry(firebase, nextEntry, controller.signal).then((delivery) => {
       if (delivery === null) return;
       setDelivery(nextEntry.requestId, delivery);
       if (delivery.status === 'refused') announceRefusal(nextEntry.groupId);
