@@ -1,5 +1,6 @@
 import type { DateFormatters } from './dateFormatters';
 import { formatCount } from './text';
+import { formatViewerTime } from './viewerTime';
 
 interface PlannedTime {
   plannedAt: number;
@@ -36,12 +37,12 @@ export function formatBeaconTitle(
 }
 
 /** "Local time · 12:00 your time", or undefined when the phone's clock shows the same time. */
-export function formatViewerTime(
-  { formatTime }: DateFormatters,
+export function formatTimeZoneNote(
+  formatters: DateFormatters,
   { plannedAt, timeZone }: PlannedTime,
 ): string | undefined {
-  const viewerTime = formatTime(plannedAt);
-  return viewerTime === formatTime(plannedAt, timeZone) ? undefined : `Local time · ${viewerTime} your time`;
+  const viewerTime = formatViewerTime(formatters, plannedAt, timeZone);
+  return viewerTime === null ? undefined : `Local time · ${viewerTime}`;
 }
 
 /** "Jonas is in", "You and Sofia are in" or "Jonas, Sofia and 3 others are in". */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
-import { formatPlannedTime, formatViewerTime } from '../../format/beaconText';
+import { formatPlannedTime, formatTimeZoneNote } from '../../format/beaconText';
 import { formatDuration } from '../../format/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/spacing';
@@ -18,7 +18,7 @@ interface BeaconHeadingProps {
 export function BeaconHeading({ beacon, isActive, currentTime }: BeaconHeadingProps): ReactElement {
   const formatters = useFormatters();
   const isUpcoming = isActive && beacon.plannedAt >= currentTime;
-  const viewerTime = formatViewerTime(formatters, beacon);
+  const viewerTime = formatTimeZoneNote(formatters, beacon);
   // A phone whose clock is slow would otherwise show "1 day" for a new Beacon.
   const remainingMs = Math.min(beacon.expiresAt - currentTime, BEACON_DURATION_MS - 1);
 

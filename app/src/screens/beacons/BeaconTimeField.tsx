@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormDateTimeField } from '../../components/form/FormDateTimeField';
 import { FilterPill } from '../../components/ui/FilterPill';
 import { HorizontalScroll } from '../../components/ui/HorizontalScroll';
-import { formatPlannedTime, formatViewerTime } from '../../format/beaconText';
+import { formatPlannedTime, formatTimeZoneNote } from '../../format/beaconText';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSite } from '../../hooks/useSites';
@@ -37,7 +37,7 @@ export function BeaconTimeField({ control }: BeaconTimeFieldProps): ReactElement
         control={control}
         name="plannedAt"
         label="Planned time"
-        hint={formatViewerTime(formatters, { plannedAt: field.value, timeZone })}
+        hint={formatTimeZoneNote(formatters, { plannedAt: field.value, timeZone })}
         mode="datetime"
         timeZone={timeZone}
         min={currentTime}

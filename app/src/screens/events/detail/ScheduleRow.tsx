@@ -6,6 +6,7 @@ import { isMultiDay } from '../../../components/events/eventText';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
 import type { DateFormatters } from '../../../format/dateFormatters';
+import { formatViewerTime } from '../../../format/viewerTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 interface ScheduleRowProps {
@@ -28,19 +29,18 @@ function formatDates(event: DiveEvent, now: number, { formatDate }: DateFormatte
 }
 
 /** "19:00–21:00", or "Starts 07:00 local time · 05:00 your time" when the phone's clock differs. */
-function formatTimes(event: DiveEvent, { formatDate, formatTime }: DateFormatters): string {
+function formatTimes(event: DiveEvent, formatters: DateFormatters): string {
   const { startAt, endAt, timeZone } = event;
-  const [localStart, localEnd] = [formatTime(startAt, timeZone), formatTime(endAt, timeZone)];
-  const isSameDate = getCalendarDate(startAt) === getCalendarDate(startAt, timeZone);
-  const viewerStart = isSameDate
-    ? formatTime(startAt)
-    : `${formatDate(startAt, 'weekday')} ${formatTime(startAt)}`;
-  if (viewerStart === localStart) {
+  const localStart = formatters.formatTime(startAt, timeZone);
+  const localEnd = formatters.formatTime(endAt, timeZone);
+  const viewerStart = formatViewerTime(formatters, startAt, timeZone);
+
+  if (viewerStart === null) {
     return isMultiDay(event) ? `Starts ${localStart} · ends ${localEnd}` : `${localStart}–${localEnd}`;
   }
   return isMultiDay(event)
-    ? `Starts ${localStart} local time · ${viewerStart} your time\nEnds ${localEnd} local time`
-    : `${localStart}–${localEnd} local time · ${viewerStart} your time`;
+    ? `Starts ${localStart} local time · ${viewerStart}\nEnds ${localEnd} local time`
+    : `${localStart}–${localEnd} local time · ${viewerStart}`;
 }
 
 export function ScheduleRow({ event, now }: ScheduleRowProps): ReactElement {
