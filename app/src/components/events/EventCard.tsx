@@ -3,6 +3,7 @@ import { getDistanceKm, type Position } from '@reefcall/core/geo/position';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getCountryName } from '../../format/regionText';
 import { joinDetails } from '../../format/text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -25,16 +26,13 @@ interface EventCardProps {
 /** The typical height, for skeletons. */
 export const EVENT_CARD_HEIGHT = 132;
 
-/** Returns the last part of `event.region`: "Egypt" for "South Sinai, Egypt". */
-function getCountry(event: DiveEvent): string | undefined {
-  return event.region.split(', ').at(-1);
-}
-
 export const EventCard = memo(function EventCard({ event, origin }: EventCardProps): ReactElement {
   const formatters = useFormatters();
   const openContent = useOpenContent();
   const now = useCurrentTime([event.boostedUntil]);
-  const area = origin ? formatters.formatDistance(getDistanceKm(origin, event)) : getCountry(event);
+  const area = origin
+    ? formatters.formatDistance(getDistanceKm(origin, event))
+    : getCountryName(event.region);
   return (
     <Card
       testID={`event-card-${event.id}`}

@@ -7,6 +7,7 @@ import { PickerField } from '../../components/form/PickerField';
 import { LocationSearch } from '../../components/LocationSearch';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
+import { getCountryName } from '../../format/regionText';
 import type { GeocodingResult } from '../../services/geocoding/geocodingService';
 
 interface HomeAreaFieldProps {
@@ -15,7 +16,7 @@ interface HomeAreaFieldProps {
 
 /** "Dahab, Egypt" for Dahab in the region "South Sinai, Egypt". */
 function formatHomeAreaName({ name, region }: GeocodingResult): string {
-  return uniq(compact([name, region.split(', ').at(-1)])).join(', ');
+  return uniq(compact([name, getCountryName(region)])).join(', ');
 }
 
 export function HomeAreaField({ control }: HomeAreaFieldProps): ReactElement {
