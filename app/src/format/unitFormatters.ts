@@ -18,7 +18,7 @@ export interface UnitFormatters {
   formatTemperature: (celsius: number) => string;
 }
 
-function formatMeasurement({ value, unit }: Measurement): string {
+export function formatMeasurement({ value, unit }: Measurement): string {
   // Adding 0 converts -0, which rounding produces, to 0.
   return `${formatNumber(value + 0)} ${unit}`;
 }

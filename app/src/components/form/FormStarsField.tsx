@@ -1,14 +1,14 @@
+import { REVIEW_SCORES } from '@reefcall/core/reviews/rating';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '../../format/text';
 import { SPACING } from '../../theme/spacing';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { FieldGroup } from './FieldGroup';
 import type { FieldProps } from './fieldProps';
-
-const STAR_COUNTS = [1, 2, 3, 4, 5];
 
 /** A rating whose form value is a number from 1 to 5, or null. */
 export function FormStarsField<Values extends FieldValues, Output>({
@@ -23,11 +23,11 @@ export function FormStarsField<Values extends FieldValues, Output>({
   return (
     <FieldGroup label={label} error={fieldState.error?.message} hint={hint}>
       <View accessibilityRole="radiogroup" accessibilityLabel={label} style={styles.stars}>
-        {STAR_COUNTS.map((starCount) => (
+        {REVIEW_SCORES.map((starCount) => (
           <Touchable
             key={starCount}
             accessibilityRole="radio"
-            accessibilityLabel={starCount === 1 ? '1 star' : `${starCount} stars`}
+            accessibilityLabel={formatCount(starCount, 'star')}
             aria-checked={starCount === rating}
             onPress={() => field.onChange(starCount)}
             style={styles.star}

@@ -4,6 +4,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
+import { ERROR_MESSAGES } from '../../../format/errorMessages';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 
@@ -24,7 +25,7 @@ export function ForecastUnavailableCard({ onRetry }: ForecastUnavailableCardProp
     <RowGroup>
       <ListRow
         leading={<IconTile icon="cloud-off-outline" accent="neutral" />}
-        title="Conditions unavailable – retry"
+        title={ERROR_MESSAGES.conditions_unavailable}
         subtitle={isOnline ? 'The forecast didn’t load.' : 'You have no saved forecast.'}
         numberOfLines={0}
         trailing={<Icon name="refresh" color="primary" />}

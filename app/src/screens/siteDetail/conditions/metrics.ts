@@ -7,6 +7,8 @@ import {
 } from '@reefcall/core/units/units';
 import { round } from 'es-toolkit';
 
+import { formatMeasurement } from '../../../format/unitFormatters';
+
 /** A field of `Reading` that the hourly chart can show. */
 export type MetricField = keyof Pick<
   Reading,
@@ -37,6 +39,5 @@ export const METRICS: Record<MetricField, Metric> = {
 
 /** "0.4 m" or "11 kn". */
 export function formatMetric(field: MetricField, metricValue: number, units: UnitSystem): string {
-  const { value, unit } = METRICS[field].convertValue(metricValue, units);
-  return `${value} ${unit}`;
+  return formatMeasurement(METRICS[field].convertValue(metricValue, units));
 }
