@@ -49,10 +49,6 @@ export const SEED_USER_IDS = Object.keys(DIVERS) as SeedUserId[];
 const OLDEST_ACCOUNT_AGE_DAYS = 540;
 const DAYS_BETWEEN_SIGN_UPS = 15;
 
-export function getSeedUserName(userId: SeedUserId): string {
-  return DIVERS[userId][0];
-}
-
 /** Creates every diver's two documents, and an Auth user for each of `TEST_LOGINS`. */
 export async function seedUsers({
   auth,

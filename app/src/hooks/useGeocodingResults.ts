@@ -9,10 +9,15 @@ interface GeocodingState {
   isSearching: boolean;
 }
 
+interface GeocodingResponse {
+  searchText: string;
+  results: GeocodingResult[];
+}
+
 /** Searches locations on each keystroke. It bypasses the query cache, which pauses while offline. */
 export function useGeocodingResults(searchText: string, limit: number): GeocodingState {
   const { geocoding } = useServices();
-  const [response, setResponse] = useState({ searchText: '', results: [] as GeocodingResult[] });
+  const [response, setResponse] = useState<GeocodingResponse>({ searchText: '', results: [] });
 
   useEffect(() => {
     if (searchText === '') return undefined;

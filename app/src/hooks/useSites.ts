@@ -45,7 +45,7 @@ export function useNearbySites(position: Position | null, radiusKm: number): Res
   const sites = useList({
     collectionName: 'sites',
     queryKey: ['nearby', position?.lat, position?.lng, radiusKm],
-    fetchItems: () => fetchNearbySites(firebase, position as Position, radiusKm),
+    fetchItems: async () => (position === null ? [] : fetchNearbySites(firebase, position, radiusKm)),
     enabled: position !== null,
   });
   return position === null ? NO_SITES : sites;

@@ -38,7 +38,7 @@ export const occurrenceCountSchema = createIntegerSchema(
   `A weekly series can have up to ${occurrenceCount.max} dates`,
 );
 
-export const venueNameSchema = createTextSchema(TEXT_LIMITS.locationName);
+const venueNameSchema = createTextSchema(TEXT_LIMITS.locationName);
 
 const locationSchema = z.discriminatedUnion('kind', [
   z.strictObject({ kind: z.literal('site'), siteId: idSchema }),

@@ -4,7 +4,6 @@ import type { RatingDistribution, Site } from '../sites/site';
 
 /** The values of a review's `rating` and `difficulty`. */
 export const REVIEW_SCORES = [1, 2, 3, 4, 5] as const;
-export type ReviewScore = (typeof REVIEW_SCORES)[number];
 
 export type SiteRating = Pick<Site, 'ratingAvg' | 'ratingCount' | 'ratingDistribution'>;
 

@@ -11,7 +11,7 @@ import { createTestServices } from '../../support/testServices';
 
 export const NOW = Date.parse('2027-03-01T12:00Z');
 
-export const LONDON_POOL = {
+const LONDON_POOL = {
   kind: 'venue',
   name: 'Lambeth pool',
   position: { lat: 51.49, lng: -0.12 },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getAccentToken } from '../../theme/accents';
 import { RADIUS } from '../../theme/radius';
@@ -14,16 +14,15 @@ interface BadgeProps {
   label: string;
   accent?: Accent;
   icon?: IconName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, accent = 'primary', icon, style }: BadgeProps): ReactElement {
+export function Badge({ label, accent = 'primary', icon }: BadgeProps): ReactElement {
   const { accents } = useAppTheme();
   const color = getAccentToken(accent);
 
   // The outer row stops the pill from stretching to the width of a column.
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={[styles.row, styles.pill, { backgroundColor: accents[accent].tint }]}>
         {icon && <Icon name={icon} size={13} color={color} />}
         <AppText

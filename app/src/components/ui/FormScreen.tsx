@@ -24,7 +24,6 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   isSubmitDisabled?: boolean;
   /** Whether leaving asks for confirmation. Defaults to the form's `isDirty`. */
   hasUnsavedChanges?: boolean;
-  actions?: ReactNode;
   /** Content above the submit button, such as upload progress. */
   status?: ReactNode;
   children: ReactNode;
@@ -42,7 +41,6 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitIcon,
   isSubmitDisabled = false,
   hasUnsavedChanges,
-  actions,
   status,
   children,
 }: FormScreenProps<Values, Output>): ReactElement {
@@ -79,13 +77,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   );
 
   return (
-    <StackScreen
-      title={title}
-      backType="close"
-      isBackDisabled={submission.isSubmitting}
-      actions={actions}
-      footer={footer}
-    >
+    <StackScreen title={title} backType="close" isBackDisabled={submission.isSubmitting} footer={footer}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"

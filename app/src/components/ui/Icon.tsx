@@ -1,6 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactElement } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
 
 import type { ColorToken } from '../../theme/colors';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -11,11 +10,10 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorToken;
-  style?: StyleProp<TextStyle>;
 }
 
 /** A decorative glyph. The control that contains it carries the accessibility label. */
-export function Icon({ name, size = 20, color = 'onSurface', style }: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'onSurface' }: IconProps): ReactElement {
   const { colors } = useAppTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
 }

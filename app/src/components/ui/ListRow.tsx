@@ -25,7 +25,6 @@ interface ListRowProps extends RowContentProps, AccessibilityProps {
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   testID?: string;
 }
 
@@ -39,7 +38,6 @@ export function ListRow({
   titleColor,
   numberOfLines = 2,
   onPress,
-  onLongPress,
   trailing = onPress && <Icon name="chevron-right" color="onSurfaceVariant" />,
   ...viewProps
 }: ListRowProps): ReactElement {
@@ -72,7 +70,6 @@ export function ListRow({
     <Touchable
       disabled={disabled}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
       style={[styles.row, disabled && styles.disabled]}
       {...viewProps}
     >

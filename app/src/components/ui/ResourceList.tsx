@@ -16,13 +16,11 @@ interface ResourceListProps<Item> {
   /** Shown when the list has loaded and has no items. */
   empty: ReactElement;
   header?: ReactNode;
-  footer?: ReactNode;
   skeleton?: ReactElement;
   separator?: 'divider' | 'gap' | 'none';
   numColumns?: number;
   /** Required when items have no `id`. */
   keyExtractor?: (item: Item) => string;
-  getItemType?: (item: Item) => string;
 }
 
 /** Each cell has half of the gap on either side, so that columns are one gap apart. */
@@ -38,12 +36,10 @@ export function ResourceList<Item>({
   renderItem,
   empty,
   header,
-  footer,
   skeleton,
   separator = 'divider',
   numColumns,
   keyExtractor = getItemId,
-  getItemType,
 }: ResourceListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(resource.refetch);
   const paddingBottom = useScrollEndPadding();
@@ -53,7 +49,6 @@ export function ResourceList<Item>({
     <FlashList
       data={resource.data ?? []}
       keyExtractor={keyExtractor}
-      getItemType={getItemType}
       numColumns={numColumns}
       renderItem={({ item, index }) => (
         <View style={[styles.cell, separator === 'gap' && styles.spacedCell]}>
@@ -70,7 +65,6 @@ export function ResourceList<Item>({
       ListFooterComponent={
         <View style={[styles.cell, { paddingBottom }]}>
           {isPaged && resource.data && <NextPageStatus resource={resource} />}
-          {footer}
         </View>
       }
       onEndReached={isPaged ? resource.fetchNextPage : undefined}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { ColorToken } from '../../theme/colors';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme/spacing';
 import { TYPOGRAPHY } from '../../theme/typography';
 import { AppText } from './AppText';
@@ -10,7 +9,6 @@ import { Touchable } from './Touchable';
 interface TextLinkProps {
   label: string;
   onPress: () => void;
-  color?: ColorToken;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -18,16 +16,10 @@ interface TextLinkProps {
 const VERTICAL_PADDING = (MIN_TARGET_SIZE - TYPOGRAPHY.control.lineHeight) / 2;
 
 /** A text action. Negative margins give it a full-size touch target while it lays out as one line of text. */
-export function TextLink({
-  label,
-  onPress,
-  color = 'primary',
-  accessibilityLabel = label,
-  style,
-}: TextLinkProps): ReactElement {
+export function TextLink({ label, onPress, accessibilityLabel = label, style }: TextLinkProps): ReactElement {
   return (
     <Touchable accessibilityLabel={accessibilityLabel} onPress={() => onPress()} style={[styles.link, style]}>
-      <AppText variant="control" color={color}>
+      <AppText variant="control" color="primary">
         {label}
       </AppText>
     </Touchable>
