@@ -7,7 +7,7 @@ const createProfileInputSchema = z.strictObject({ displayName: displayNameSchema
 
 export type CreateProfileInput = z.infer<typeof createProfileInputSchema>;
 
-export const createProfileContract: CallableContract<CreateProfileInput, null> = {
+export const createProfileContract: CallableContract<CreateProfileInput, void> = {
   name: 'createProfile',
   inputSchema: createProfileInputSchema,
 };

@@ -18,7 +18,7 @@ export async function createProfile(
   services: ServerServices,
   caller: Caller,
   { displayName }: CreateProfileInput,
-): Promise<null> {
+): Promise<void> {
   const { users, profiles } = services.collections;
 
   await services.firestore.runTransaction(async (transaction) => {
@@ -29,5 +29,4 @@ export async function createProfile(
     transaction.set(users.doc(caller.id), createDefaultAccount(caller.id, createdAt));
     transaction.set(profiles.doc(caller.id), createDefaultProfile(caller.id, displayName, createdAt));
   });
-  return null;
 }

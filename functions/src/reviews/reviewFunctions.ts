@@ -4,6 +4,6 @@ import { handleReviewWrite } from './handleReviewWrite';
 
 export const reviewFunctions: AreaFunctions = {
   triggers: [
-    defineWriteTrigger({ name: 'onReviewWritten', collectionName: 'reviews', handler: handleReviewWrite }),
+    defineWriteTrigger({ name: 'handleReviewWrite', collectionName: 'reviews', handler: handleReviewWrite }),
   ],
 };
