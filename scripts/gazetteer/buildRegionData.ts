@@ -15,7 +15,7 @@ function getGridCell({ lat, lng }: Position): string {
 }
 
 /** Keeps one sample for each region and grid cell, and every sample that those would mislabel. */
-function thinSamples(samples: RegionSample[]): RegionSample[] {
+function downsampleRegions(samples: RegionSample[]): RegionSample[] {
   const gridSamples = uniqBy(samples, (sample) => `${sample.label}@${getGridCell(sample)}`);
   const index = createPositionIndex(gridSamples);
   const borderSamples = samples.filter(
@@ -32,7 +32,7 @@ function buildCountryRegions(samples: RegionSample[], timeZones: string[]): Regi
   }));
   const zoneIndex = createPositionIndex(zonedSamples);
 
-  return Object.values(groupBy(thinSamples(samples), ({ label }) => label)).map((regionSamples) => {
+  return Object.values(groupBy(downsampleRegions(samples), ({ label }) => label)).map((regionSamples) => {
     const { label, countryCode, lat, lng } = regionSamples[0] as RegionSample;
     const zonedSample = zoneIndex.findNearest({ lat, lng }, Infinity, ({ timeZone }) =>
       timeZones.includes(timeZone),

@@ -18,7 +18,7 @@ const MAX_ISLAND_RADIUS_KM = 60;
 /** Towns in the outer part of an island's radius can be on the mainland. */
 const ISLAND_CORE_FRACTION = 0.8;
 
-/** The source files some towns under the wrong area. Such a town has close neighbours, none in its area. */
+/** The source assigns some towns to the wrong area. Such a town has close neighbours, none in its area. */
 const OUTLIER_DISTANCES_KM = { anyNeighbour: 15, sameAreaNeighbour: 60 };
 
 /** Removes a trailing note, as in "Larnaca (Larnaka)". */
@@ -84,7 +84,7 @@ function applyIslandLabel(sample: RegionSample, islands: DiveLocation[]): Region
   return island ? createSample(island.name, island.countryCode, sample) : sample;
 }
 
-/** Returns the samples of all regions. Islands and dive destinations come first, so that thinning keeps them. */
+/** Returns the samples of all regions. Islands and dive destinations come first, so downsampling keeps them. */
 export async function loadRegionSamples(diveLocations: DiveLocation[]): Promise<RegionSample[]> {
   const islands = diveLocations.filter(({ kind }) => kind === 'island');
   const islandSamples = islands.map((island) => createSample(island.name, island.countryCode, island));

@@ -31,7 +31,7 @@ function collectVertices(coordinates: unknown): Position[] {
 }
 
 /** Returns a point itself, or the mean vertex of a line or polygon, which can cross the antimeridian. */
-function getCentre(coordinates: unknown): Position | null {
+function getCenter(coordinates: unknown): Position | null {
   const vertices = uniqBy(collectVertices(coordinates), ({ lat, lng }) => `${lat},${lng}`);
   const [origin = null] = vertices;
   if (origin === null || vertices.length === 1) return origin;
@@ -55,7 +55,7 @@ function createRecord(member: unknown, index: number): SourceRecord {
     values: collectValues(
       Object.entries(relevantProperties).map(([key, value]) => [key, convertToText(value)]),
     ),
-    position: getCentre(feature?.geometry?.coordinates),
+    position: getCenter(feature?.geometry?.coordinates),
     syntaxError: feature ? null : 'is not a GeoJSON Feature',
   };
 }

@@ -57,7 +57,7 @@ export const FIELD_KEYS = {
   attribution: ['attribution', 'credit'],
 };
 
-/** What spreadsheets and databases write in place of a missing value. */
+/** The placeholders that spreadsheets and databases use for a missing value. */
 const MISSING_VALUE_PATTERN = /^(|[-–—?]+|#?n\/?a|null|none|nan|unknown|\\N)$/i;
 
 const CONTROL_CHARACTER_PATTERN = /(?!\s)\p{Cc}/gu;

@@ -17,7 +17,7 @@ beforeEach(async () => {
   await seedBeacon({ userId: user.id, note: 'My first Beacon' });
 });
 
-it('says that only one Beacon is allowed when the user tries to drop another', async () => {
+it('shows the one-Beacon limit when the user tries to drop another', async () => {
   await renderApp({ user, url: `reefcall://site/${site.id}` });
 
   await pressButton('Drop Beacon here');
@@ -26,7 +26,7 @@ it('says that only one Beacon is allowed when the user tries to drop another', a
   expect(screen.getByRole('button', { name: 'Send Beacon' })).toBeDisabled();
 });
 
-it('shows the active Beacon on the map in place of Drop Beacon', async () => {
+it('shows the active Beacon on the map instead of Drop Beacon', async () => {
   await renderApp({ user });
 
   const button = await screen.findByRole('button', { name: /^Your Beacon/ });

@@ -160,7 +160,7 @@ describe('group detail', () => {
     expect(await screen.findByText('1 member')).toBeOnTheScreen();
   });
 
-  it('tells a removed member why they cannot join', async () => {
+  it('shows the member_banned message when a removed member joins', async () => {
     const { groupId, organiser, member } = await seedClub();
     await removeMember(createTestServices(), organiser, { groupId, userId: member.id });
     await renderGroup(groupId, member);

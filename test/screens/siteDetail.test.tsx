@@ -207,7 +207,7 @@ describe('tide and daylight', () => {
     expect(screen.queryByText(/^Tide/)).toBeNull();
   });
 
-  it('shows polar night in place of a sunrise', async () => {
+  it('shows polar night instead of a sunrise', async () => {
     const site = await seedSite({ lat: 78.22, lng: 15.63, timeZone: 'Arctic/Longyearbyen' });
     setDeviceClock(Date.parse('2025-12-21T12:00Z'));
 

@@ -50,7 +50,7 @@ export async function seedReportTarget(targetType: ReportTargetType) {
   return { author, reporter, moderator, target: { targetType, targetId } };
 }
 
-/** Reports `target` as spam, unless `overrides` says otherwise, and returns the target's open case. */
+/** Reports `target` with the default reason `spam`, and returns the target's open case. */
 export async function fileReport(
   reporter: UserAccount,
   target: ReportTarget,

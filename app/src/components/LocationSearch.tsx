@@ -8,7 +8,7 @@ import { SearchField } from './ui/SearchField';
 interface LocationSearchProps extends LocationSelectionProps {
   placeholder: string;
   autoFocus?: boolean;
-  /** Shown in place of the results while the field is empty, for example nearby sites. */
+  /** Replaces the results while the field is empty, for example nearby sites. */
   children?: ReactNode;
 }
 

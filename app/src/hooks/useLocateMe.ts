@@ -9,7 +9,7 @@ interface LocateMe {
   locateDevice: () => Promise<void>;
 }
 
-/** Passes the phone's position to `onLocated` on request, or tells the user why there is none. */
+/** Passes the phone's position to `onLocated` on request, or shows why it is unavailable. */
 export function useLocateMe(onLocated: (position: Position) => void): LocateMe {
   const { openSettings } = useServices();
   const { showMessage } = useFeedback();

@@ -6,7 +6,7 @@ import type { ProjectServices } from '../services';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 
-/** Ends the user's access. The Auth user goes first, so that no other phone can recreate the profile. */
+/** Ends the user's access. The Auth user is deleted first, so that no other phone can recreate the profile. */
 export async function deleteIdentity(services: ProjectServices, userId: string): Promise<void> {
   await services.auth.deleteUser(userId).catch((error: { code?: string }) => {
     if (error.code !== 'auth/user-not-found') throw error;

@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { updateQueryResults } from '../platform/paging';
 import type { ProjectServices } from '../services';
 
-/** Takes `joinerId` out of the Beacons of `authorId`, or out of every Beacon when `authorId` is omitted. */
+/** Removes `joinerId` from the Beacons of `authorId`, or from every Beacon when `authorId` is omitted. */
 export function removeBeaconJoiner(
   services: ProjectServices,
   joinerId: string,

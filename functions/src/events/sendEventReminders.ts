@@ -26,7 +26,7 @@ async function remindAttendees(services: ServerServices, eventId: string, rsvps:
   });
 
   await services.firestore.runTransaction(async (transaction) => {
-    // A concurrent reschedule has reset reminderSent for the new startAt, and that must stand.
+    // A concurrent reschedule has reset reminderSent for the new startAt, which must not be overwritten.
     if ((await transaction.get(eventReference)).data()?.startAt !== event.startAt) return;
     dueRsvps.forEach(({ id }) =>
       transaction.update(services.collections.rsvps.doc(id), { reminderSent: true }),

@@ -21,7 +21,7 @@ async function removeFromUpcomingEvents(
   }
 }
 
-/** Takes each user of `block` out of the other's Beacons and upcoming events. */
+/** Removes each user of `block` from the other's Beacons and upcoming events. */
 export async function separateBlockedUsers(
   services: ProjectServices,
   { blockerId, blockedId }: Block,

@@ -9,7 +9,7 @@ interface SubmissionNoticeProps {
   submission: Pick<FormSubmission, 'isOffline' | 'error' | 'hasFieldErrors'>;
 }
 
-/** Says, beside the submit button, why a form was not saved or cannot be saved. */
+/** Shows, beside the submit button, why a form was not saved or cannot be saved. */
 export function SubmissionNotice({ submission }: SubmissionNoticeProps): ReactElement | null {
   if (submission.isOffline) {
     return (

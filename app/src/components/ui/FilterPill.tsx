@@ -19,7 +19,7 @@ interface FilterPillProps {
   checked?: boolean;
   icon?: IconName;
   iconColor?: ColorToken;
-  /** Takes a share of its row's spare width in place of a fixed padding. */
+  /** Takes a share of its row's spare width instead of a fixed padding. */
   grow?: boolean;
   accessibilityLabel?: string;
 }

@@ -10,7 +10,7 @@ interface EventBannerProps {
   now: number;
 }
 
-/** Says why `event` cannot be joined, if it is hidden, cancelled or ended. */
+/** Shows why `event` cannot be joined, if it is hidden, cancelled or ended. */
 export function EventBanner({ event, now }: EventBannerProps): ReactElement | null {
   if (event.hidden) return <RemovedBanner />;
   if (event.status === 'cancelled') {
