@@ -25,7 +25,7 @@ it.each([
 
 it.each([
   ['Amira', '2027-03-12T14:00Z', 'Amira is diving at 14:00'],
-  [null, '2027-03-13T07:00Z', "You're diving tomorrow at 07:00"],
+  [null, '2027-03-13T07:00Z', 'You’re diving tomorrow at 07:00'],
   ['Amira', '2027-03-11T18:00Z', 'Amira planned a dive yesterday at 18:00'],
 ])('formats the title for authorName=%s, plannedAt=%s', (authorName, plannedAt, expected) => {
   const beacon = { plannedAt: Date.parse(plannedAt), timeZone: 'UTC' };

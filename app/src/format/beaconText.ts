@@ -33,7 +33,7 @@ export function formatBeaconTitle(
 ): string {
   const time = formatPlannedTime(formatters, beacon, currentTime).replace(/^today /, '');
   if (beacon.plannedAt < currentTime) return `${authorName ?? 'You'} planned a dive ${time}`;
-  return authorName === null ? `You're diving ${time}` : `${authorName} is diving ${time}`;
+  return authorName === null ? `You’re diving ${time}` : `${authorName} is diving ${time}`;
 }
 
 /** "Local time · 12:00 your time", or undefined when the phone's clock shows the same time. */

@@ -53,7 +53,7 @@ export function BeaconJoiners({ beacon }: BeaconJoinersProps): ReactElement {
           {summary}
         </AppText>
       </Touchable>
-      <Sheet visible={isSheetOpen} title="Who's in" onDismiss={() => setIsSheetOpen(false)}>
+      <Sheet visible={isSheetOpen} title="Who’s in" onDismiss={() => setIsSheetOpen(false)}>
         <RowGroup variant="plain">
           {joinerIds.map((id) => (
             <UserRow key={id} userId={id} />

@@ -20,7 +20,7 @@ export function CancelBeaconButton({ beacon }: CancelBeaconButtonProps): ReactEl
         title: 'Cancel your Beacon?',
         message:
           beacon.joinerIds.length > 0
-            ? "It leaves the map, and we'll tell everyone who is in."
+            ? 'It leaves the map, and we’ll tell everyone who is in.'
             : 'It leaves the map straight away.',
         confirmLabel: 'Cancel Beacon',
         cancelLabel: 'Keep it',

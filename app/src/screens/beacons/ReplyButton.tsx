@@ -30,13 +30,13 @@ export function ReplyButton({ beacon }: ReplyButtonProps): ReactElement {
     // A guest can sign in as the Beacon's own author.
     if (variables.userId === beacon.userId) return;
     await reply.mutateAsync(variables);
-    showSuccess(variables.isJoining ? 'Enjoy the dive' : "You're no longer in");
+    showSuccess(variables.isJoining ? 'Enjoy the dive' : 'You’re no longer in');
     if (variables.isJoining) requestPermission();
   }
 
   function requestReply(isJoining: boolean): void {
     runGatedAction({
-      reason: isJoining ? "say you're in" : 'change your reply',
+      reason: isJoining ? 'say you’re in' : 'change your reply',
       requiresSafetyNotice: isJoining,
       onAllowed: (signedInId) => void sendReply({ userId: signedInId, isJoining }).catch(showError),
     });
@@ -58,7 +58,7 @@ export function ReplyButton({ beacon }: ReplyButtonProps): ReactElement {
     <>
       <Icon name="check-circle" size={26} color="success" />
       <AppText variant="section" color="success" style={styles.status}>
-        {"You're in"}
+        You’re in
       </AppText>
       <Button variant="outline" label="Undo" loading={reply.isPending} onPress={() => requestReply(false)} />
     </>

@@ -15,7 +15,7 @@ export function PermissionNotice(): ReactElement | null {
       variant="warning"
       icon="bell-off-outline"
       title="Notifications are off on this phone"
-      message="You'll only see them in your Reefcall inbox."
+      message="You’ll only see them in your Reefcall inbox."
       action={
         permission === 'denied'
           ? { label: 'Settings', onPress: () => void openSettings() }

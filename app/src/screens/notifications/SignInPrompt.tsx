@@ -15,7 +15,7 @@ export function SignInPrompt(): ReactElement {
   return (
     <EmptyState
       icon="bell-outline"
-      title="You're signed out"
+      title="You’re signed out"
       message="Sign in to hear about Beacons near you and the events you join."
       action={{ label: 'Sign in', onPress: openSignIn }}
     />
