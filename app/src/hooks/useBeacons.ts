@@ -16,7 +16,7 @@ import { useServices } from '../services/appServices';
 import { getDocumentKey } from './query/queryKeys';
 import type { Resource } from './query/resource';
 import { useLiveDocument } from './query/useDocuments';
-import { useLiveLists } from './query/useLists';
+import { useOwnLiveList } from './query/useLists';
 import { useCurrentTime } from './useCurrentTime';
 import { useSession } from './useSession';
 
@@ -52,16 +52,12 @@ export function useBeacon(beaconId: string): Resource<Beacon | null> {
 /** Returns the signed-in user's active Beacon, or null when there is none or it is not known yet. */
 export function useOwnActiveBeacon(): Beacon | null {
   const { firebase } = useServices();
-  const { userId } = useSession();
-  const [beacons] = useLiveLists({
+  const beacons = useOwnLiveList({
     collectionName: 'beacons',
-    sources:
-      userId === null
-        ? []
-        : [{ queryKey: ['own', userId], createQuery: () => createOwnBeaconQuery(firebase, userId) }],
-    isUserData: true,
+    queryKey: ['own'],
+    createQuery: (userId) => createOwnBeaconQuery(firebase, userId),
   });
-  const beacon = beacons?.data?.[0];
+  const beacon = beacons.data?.[0];
   const currentTime = useCurrentTime([beacon?.expiresAt]);
   return beacon && !beacon.hidden && isBeaconActive(beacon, currentTime) ? beacon : null;
 }

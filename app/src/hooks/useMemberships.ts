@@ -9,27 +9,19 @@ import {
   fetchRosterPage,
 } from '../api/memberships';
 import { useServices } from '../services/appServices';
-import { createReadyResource, mapResource, type PagedResource, type Resource } from './query/resource';
+import { mapResource, type PagedResource, type Resource } from './query/resource';
 import { useDocument } from './query/useDocuments';
-import { useLiveList, useLiveLists } from './query/useLists';
+import { useLiveList, useOwnLiveList } from './query/useLists';
 import { usePagedList } from './query/usePagedList';
 import { useProfile } from './useProfiles';
-import { useSession } from './useSession';
-
-const GUEST_MEMBERSHIPS = createReadyResource<Membership[]>([]);
 
 export function useOwnMemberships(): Resource<Membership[]> {
   const { firebase } = useServices();
-  const { userId } = useSession();
-  const [memberships] = useLiveLists({
+  return useOwnLiveList({
     collectionName: 'memberships',
-    sources:
-      userId === null
-        ? []
-        : [{ queryKey: ['user', userId], createQuery: () => createUserMembershipsQuery(firebase, userId) }],
-    isUserData: true,
+    queryKey: ['user'],
+    createQuery: (userId) => createUserMembershipsQuery(firebase, userId),
   });
-  return memberships ?? GUEST_MEMBERSHIPS;
 }
 
 export function useOwnGroupIds(): Resource<string[]> {

@@ -8,26 +8,27 @@ import { compact } from 'es-toolkit';
 import { fetchOrganisedEvents } from '../api/events';
 import { createUpcomingRsvpsQuery, fetchPastEvents } from '../api/rsvps';
 import { useServices } from '../services/appServices';
+import { getListKey } from './query/queryKeys';
 import { combineResources, mapResource, type PagedResource, type Resource } from './query/resource';
 import { useLiveDocuments } from './query/useDocuments';
-import { useList, useLiveLists } from './query/useLists';
+import { useList, useOwnLiveList } from './query/useLists';
 import { usePagedList } from './query/usePagedList';
 import { useCurrentTime } from './useCurrentTime';
-import { useSession } from './useSession';
+
+const UPCOMING_LIST_NAME = 'upcoming';
 
 export function getUpcomingRsvpsKey(userId: string): QueryKey {
-  return ['upcoming', userId];
+  return getListKey('rsvps', [UPCOMING_LIST_NAME, userId]);
 }
 
-/** A guest has no source, and so an empty list. */
 function useUpcomingRsvps({ enabled }: { enabled: boolean }): Resource<Rsvp[]> {
   const { firebase } = useServices();
-  const sources = compact([useSession().userId]).map((userId) => ({
-    queryKey: getUpcomingRsvpsKey(userId),
-    createQuery: () => createUpcomingRsvpsQuery(firebase, userId),
-  }));
-  const lists = useLiveLists({ collectionName: 'rsvps', isUserData: true, enabled, sources });
-  return mapResource(combineResources(lists), (rsvps) => rsvps.flat());
+  return useOwnLiveList({
+    collectionName: 'rsvps',
+    queryKey: [UPCOMING_LIST_NAME],
+    enabled,
+    createQuery: (userId) => createUpcomingRsvpsQuery(firebase, userId),
+  });
 }
 
 /** Reads the cache only, so a list of cards opens no listeners. `useEventReminders` keeps the cache current. */

@@ -7,7 +7,6 @@ import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-quer
 import { callFunction } from '../api/callFunction';
 import { useServices } from '../services/appServices';
 import { useNotificationPermission } from './notifications/useNotificationPermission';
-import { getListKey } from './query/queryKeys';
 import { useGatedWrite } from './useGatedWrite';
 import { getUpcomingRsvpsKey, useIsGoing } from './useMyEvents';
 
@@ -33,7 +32,7 @@ export function useRsvp(event: DiveEvent): RsvpControls {
 
   /** The reply can arrive before the listener's snapshot, and the button must not revert in between. */
   function updateCachedRsvps({ userId, isGoing }: RsvpChange): void {
-    queryClient.setQueryData<Rsvp[]>(getListKey('rsvps', getUpcomingRsvpsKey(userId)), (rsvps) => {
+    queryClient.setQueryData<Rsvp[]>(getUpcomingRsvpsKey(userId), (rsvps) => {
       const otherRsvps = rsvps?.filter((rsvp) => rsvp.eventId !== event.id);
       return isGoing ? otherRsvps?.concat(createRsvp(event, userId, Date.now())) : otherRsvps;
     });

@@ -16,9 +16,8 @@ import type { Page } from '../../api/paging';
 import { useServices } from '../../services/appServices';
 import { getPagedListKey } from '../query/queryKeys';
 import type { PagedResource } from '../query/resource';
-import { useLiveLists } from '../query/useLists';
+import { useOwnLiveList } from '../query/useLists';
 import { usePagedList } from '../query/usePagedList';
-import { useSession } from '../useSession';
 
 type InboxPages = InfiniteData<Page<InboxNotification>>;
 
@@ -29,21 +28,12 @@ const NO_NOTIFICATIONS: InboxNotification[] = [];
 /** Returns the newest unread notifications, live. */
 export function useUnreadNotifications(): InboxNotification[] {
   const { firebase } = useServices();
-  const { userId } = useSession();
-  const [notifications] = useLiveLists({
+  const notifications = useOwnLiveList({
     collectionName: 'notifications',
-    sources:
-      userId === null
-        ? []
-        : [
-            {
-              queryKey: ['unread', userId],
-              createQuery: () => createUnreadQuery(firebase, userId, MAX_UNREAD_COUNT),
-            },
-          ],
-    isUserData: true,
+    queryKey: ['unread'],
+    createQuery: (userId) => createUnreadQuery(firebase, userId, MAX_UNREAD_COUNT),
   });
-  return notifications?.data ?? NO_NOTIFICATIONS;
+  return notifications.data ?? NO_NOTIFICATIONS;
 }
 
 export function useInbox(userId: string): PagedResource<InboxNotification> {

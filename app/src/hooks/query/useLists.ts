@@ -3,9 +3,10 @@ import { useQueries, type QueryKey } from '@tanstack/react-query';
 import type { Query } from 'firebase/firestore';
 
 import { subscribeToDocuments } from '../../api/listeners';
+import { useSession } from '../useSession';
 import { createQueryOptions, type CacheOptions } from './cacheOptions';
 import { getListKey } from './queryKeys';
-import { createResource, type Resource } from './resource';
+import { createReadyResource, createResource, type Resource } from './resource';
 import { useBlockFilter, type BlockOptions } from './useBlockFilter';
 import { useLiveSources } from './useLiveSources';
 
@@ -23,6 +24,15 @@ export interface LiveListSource<Name extends CollectionName> {
   /** Called when the listener starts. For a time bound use `getQueryTime`, so that equal queries share reads. */
   createQuery: () => Query<CollectionTypes[Name]>;
 }
+
+interface OwnListOptions<Name extends CollectionName> extends Pick<CacheOptions, 'enabled'> {
+  collectionName: Name;
+  /** Identifies the list within its collection, together with the user's id, which is appended. */
+  queryKey: QueryKey;
+  createQuery: (userId: string) => Query<CollectionTypes[Name]>;
+}
+
+const EMPTY_LIST = createReadyResource([]);
 
 /** Fetches a bounded list of documents, without those of blocked users. */
 export function useList<Name extends CollectionName>(options: ListOptions<Name>): ListResource<Name> {
@@ -57,4 +67,17 @@ export function useLiveList<Name extends CollectionName>(
   options: BlockOptions<Name> & CacheOptions & LiveListSource<Name>,
 ): ListResource<Name> {
   return useLiveLists({ ...options, sources: [options] })[0] as ListResource<Name>;
+}
+
+/** Listens to one list of the signed-in user's own data. It is empty for a guest. */
+export function useOwnLiveList<Name extends CollectionName>({
+  queryKey,
+  createQuery,
+  ...options
+}: OwnListOptions<Name>): ListResource<Name> {
+  const { userId } = useSession();
+  const sources =
+    userId === null ? [] : [{ queryKey: [...queryKey, userId], createQuery: () => createQuery(userId) }];
+
+  return useLiveLists({ ...options, sources, isUserData: true })[0] ?? EMPTY_LIST;
 }
