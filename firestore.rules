@@ -224,7 +224,9 @@ service cloud.firestore {
     }
 
     match /messages/{messageId} {
-      allow read: if isMember(resource.data.groupId) && canRead(resource.data, 'userId');
+      allow read: if isMember(resource.data.groupId)
+        && canReadParent('groups', resource.data.groupId, 'ownerId')
+        && canRead(resource.data, 'userId');
       // A moderator reads one reported message, never a whole chat.
       allow get: if isModerator();
       allow delete: if canDelete();

@@ -64,6 +64,20 @@ describe('reading messages', () => {
     await assertFails(getDoc(getMessageReference(member, message.id)));
   });
 
+  it('denies the chat to a removed account whose membership is not yet deleted', async () => {
+    const { groupId, member } = await seedChat();
+    await createTestServices().collections.users.doc(member.id).delete();
+
+    await assertFails(listMessages(getFirestoreAs(member.id), groupId));
+  });
+
+  it('denies a member the chat of a hidden group', async () => {
+    const { groupId, member } = await seedChat();
+    await createTestServices().collections.groups.doc(groupId).update({ hidden: true });
+
+    await assertFails(listMessages(getFirestoreAs(member.id), groupId));
+  });
+
   it("denies a member another's hidden message", async () => {
     const { organiser, message } = await seedChat({ hidden: true });
 

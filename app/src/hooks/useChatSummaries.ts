@@ -26,9 +26,11 @@ export function useChatSummaries(): Resource<ChatSummary[]> {
   const groups = useMyGroups();
   const memberships = useOwnMemberships().data ?? [];
   const readUntilByGroupId = useChatStore((state) => state.readUntilByGroupId);
+  // The rules deny the chat of a hidden group, which `groups` omits once it has loaded.
+  const groupIds = groups.data?.map(({ id }) => id) ?? memberships.map(({ groupId }) => groupId);
   const latestMessages = useLiveLists({
     collectionName: 'messages',
-    sources: memberships.map(({ groupId }) => ({
+    sources: groupIds.map((groupId) => ({
       queryKey: ['newest', groupId],
       createQuery: () => createLatestMessagesQuery(firebase, groupId, 1),
     })),
