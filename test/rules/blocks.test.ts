@@ -71,6 +71,21 @@ describe('create', () => {
   });
 });
 
+describe('update', () => {
+  beforeEach(() => seedBlock('blocker', 'blocked'));
+
+  it('denies the blocked user', async () => {
+    await assertFails(writeBlock(getFirestoreAs('blocked')));
+  });
+
+  it.each([
+    ['another blockedId', { blockedId: 'other' }],
+    ['a client time', { createdAt: new Date(0) }],
+  ])('denies %s', async (_description, overrides) => {
+    await assertFails(writeBlock((await createRulesContext('owner', 'blocker')).firestore, overrides));
+  });
+});
+
 describe('delete', () => {
   beforeEach(() => seedBlock('blocker', 'blocked'));
 

@@ -3,6 +3,14 @@ import { doc, getDoc, setDoc } from 'firebase/firestore';
 
 import { createRulesContext } from '../support/rules';
 
+const SERVER_COLLECTIONS = [
+  'accountRemovals',
+  'conditionsCache',
+  'eventChanges',
+  'rateLimits',
+  'speciesCache',
+];
+
 describe.each(['guest', 'other', 'moderator'] as const)('a collection without a rule, as %s', (role) => {
   it('denies a read', async () => {
     const { firestore } = await createRulesContext(role);
@@ -15,4 +23,12 @@ describe.each(['guest', 'other', 'moderator'] as const)('a collection without a 
 
     await assertFails(setDoc(doc(firestore, 'unlisted', userId), { userId }));
   });
+});
+
+it.each(SERVER_COLLECTIONS)('denies a moderator all access to %s', async (collectionName) => {
+  const { firestore, userId } = await createRulesContext('moderator');
+  const reference = doc(firestore, collectionName, userId);
+
+  await assertFails(getDoc(reference));
+  await assertFails(setDoc(reference, { userId }));
 });

@@ -1,9 +1,11 @@
 import { assertFails } from '@firebase/rules-unit-testing';
 import { getMembershipId } from '@reefcall/core/groups/membership';
+import { deleteGroup } from '@reefcall/functions/groups/deleteGroup';
 import { collection, deleteDoc, doc, getDocs, query, setDoc, updateDoc, where } from 'firebase/firestore';
 
 import { seedClub } from '../support/groups';
 import { createRulesContext, getFirestoreAs } from '../support/rules';
+import { createTestServices } from '../support/testServices';
 
 function listMemberships(callerId, field, value) {
   return getDocs(query(collection(getFirestoreAs(callerId), 'memberships'), where(field, '==', value)));
@@ -18,6 +20,13 @@ describe('memberships', () => {
 
   it('denies a guest the roster of a hidden group', async () => {
     const { groupId } = await seedClub({ hidden: true });
+
+    await assertFails(listMemberships(null, 'groupId', groupId));
+  });
+
+  it('denies a guest the remaining roster of a deleted group', async () => {
+    const { groupId, organiser } = await seedClub();
+    await deleteGroup(createTestServices(), organiser, { groupId });
 
     await assertFails(listMemberships(null, 'groupId', groupId));
   });

@@ -117,6 +117,12 @@ describe('update', () => {
     expect(await readCollection('reviews')).toMatchObject([{ id: REVIEW.id, rating: 2 }]);
   });
 
+  it("allows an edit that takes the site's new name", async () => {
+    await seedSite({ id: SITE_ID, name: 'Renamed Reef' });
+
+    await assertSucceeds(setDoc(await getReviewAs('owner'), { ...REVIEW_FIELDS, siteName: 'Renamed Reef' }));
+  });
+
   it('allows an edit after the site is deleted', async () => {
     const review = await seedReview({ siteId: 'deleted', userId: AUTHOR_ID });
 
@@ -171,6 +177,10 @@ describe('read', () => {
 
   it.each(['guest', 'other'])('denies role %s a hidden review', async (role) => {
     await assertFails(getDoc(await getReviewAs(role)));
+  });
+
+  it('allows getting a missing review', async () => {
+    await assertSucceeds(getDoc(await getReviewAs('owner', getReviewId('another-site', AUTHOR_ID))));
   });
 
   it('allows a guest to list visible reviews', async () => {

@@ -98,6 +98,10 @@ describe('create', () => {
     await assertFails(setDoc(await getSightingAs('owner', 'someone-else_1'), FIELDS));
   });
 
+  it("denies an id that extends another sighting's photo prefix", async () => {
+    await assertFails(setDoc(await getSightingAs('owner', `${SIGHTING.id}_2`), FIELDS));
+  });
+
   it('denies a hidden site', async () => {
     await seedSite({ ...SITE, hidden: true });
 
@@ -159,6 +163,10 @@ describe('a hidden sighting', () => {
     await assertFails(updateDoc(reference, { hidden: false }));
     await assertFails(deleteDoc(reference));
   });
+});
+
+it('allows getting a missing sighting', async () => {
+  await assertSucceeds(getDoc(await getSightingAs('owner')));
 });
 
 describe('list', () => {
