@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CACHE_STORAGE_KEY } from '@reefcall/app/src/hooks/query/QueryProvider';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 import { RefreshControl } from 'react-native';
 
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
-import { seedEvent, seedRsvp, seedUser } from '../support/seedDocuments';
+import { seedDocument, seedEvent, seedRsvp, seedUser } from '../support/seedDocuments';
 
 const EVENTS_URL = 'reefcall://events';
 
@@ -74,4 +74,15 @@ it('discards a corrupt cache and leaves the other storage entries unchanged', as
 
   expect(await screen.findByText(event.title)).toBeOnTheScreen();
   expect(await readOtherEntries()).toEqual(entriesBeforeRestart);
+});
+
+it('removes a hidden event from the cached list once its screen has found it unavailable', async () => {
+  const { app, event } = await openEventsTab();
+  await seedDocument('events', { ...event, hidden: true });
+  fireEvent.press(screen.getByText(event.title));
+  await screen.findByText('This is no longer available');
+
+  await app.restartApp({ url: EVENTS_URL, isOffline: true });
+
+  expect(await screen.findByText('No events here yet – create one')).toBeOnTheScreen();
 });

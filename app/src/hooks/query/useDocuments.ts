@@ -7,7 +7,7 @@ import { fetchDocument, getDocumentReference } from '../../api/firestore';
 import { subscribeToDocument } from '../../api/listeners';
 import { useServices } from '../../services/appServices';
 import { createQueryOptions, type CacheOptions } from './cacheOptions';
-import { findListedDocument } from './cachedLists';
+import { findListedDocument, removeListedDocument } from './cachedLists';
 import { getDocumentKey } from './queryKeys';
 import { createReadyResource, createResource, type Resource } from './resource';
 import { useBlockFilter, type BlockOptions } from './useBlockFilter';
@@ -83,13 +83,20 @@ export function useLiveDocuments<Name extends CollectionName>(
   options: DocumentsOptions<Name>,
 ): DocumentResource<Name>[] {
   const { firebase } = useServices();
+  const queryClient = useQueryClient();
   const { collectionName, ids } = options;
 
   return useLiveSources<CollectionTypes[Name] | null, DocumentResource<Name>[]>(
     ids.map((id) => ({
       queryKey: getDocumentKey(collectionName, id),
       subscribe: (observer) =>
-        subscribeToDocument(getDocumentReference(firebase, collectionName, id), observer),
+        subscribeToDocument(getDocumentReference(firebase, collectionName, id), {
+          ...observer,
+          onData: (document) => {
+            observer.onData(document);
+            if (document === null) removeListedDocument(queryClient, collectionName, id);
+          },
+        }),
     })),
     options,
     useDocumentSelector(options),
