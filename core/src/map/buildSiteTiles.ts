@@ -1,9 +1,11 @@
 import { groupBy, pick, sortBy, sumBy } from 'es-toolkit';
 
+import { getGeohash } from '../geo/position';
 import type { Site, SiteSummary } from '../sites/site';
 import { getParentCell, MAX_CELL_PRECISION } from './cells';
 import { createPointCluster, mergeClusters } from './cluster';
 import { getTileId, type SiteCluster, type SiteTile } from './siteTile';
+import type { TileContents } from './tileSelection';
 
 export type IndexedSite = SiteSummary & Pick<Site, 'geohash'>;
 
@@ -28,7 +30,7 @@ export function createTile(cell: string, sites: SiteSummary[] = [], clusters: Si
   return { id: getTileId(cell), cell, sites, clusters };
 }
 
-export function countSites({ sites, clusters }: Pick<SiteTile, 'sites' | 'clusters'>): number {
+export function countSites({ sites, clusters }: TileContents): number {
   return sites.length + sumBy(clusters, (cluster) => cluster.count);
 }
 
@@ -54,15 +56,39 @@ export function buildLeafTile(cell: string, sites: IndexedSite[]): SiteTile {
   );
 }
 
-/** Builds the tile of any coarser cell from the tiles of its non-empty children. */
-export function buildParentTile(cell: string, childTiles: SiteTile[]): SiteTile {
-  const listsEverySite = sumBy(childTiles, countSites) <= MAX_LISTED_SITE_COUNT;
-  const tile = createTile(cell);
+function listChildTiles(childTiles: SiteTile[], listsEverySite: boolean): TileContents {
+  const contents: TileContents = { sites: [], clusters: [] };
   for (const child of sortBy(childTiles, ['cell'])) {
-    if (listsEverySite || countSites(child) === 1) tile.sites.push(...child.sites);
-    else tile.clusters.push(createSiteCluster(child));
+    if (listsEverySite || countSites(child) <= 1) contents.sites.push(...child.sites);
+    else contents.clusters.push(createSiteCluster(child));
   }
-  return tile;
+  return contents;
+}
+
+/** Builds the tile of any coarser cell from the tiles of its children. */
+export function buildParentTile(cell: string, childTiles: SiteTile[]): SiteTile {
+  const { sites, clusters } = listChildTiles(
+    childTiles,
+    sumBy(childTiles, countSites) <= MAX_LISTED_SITE_COUNT,
+  );
+  return createTile(cell, sites, clusters);
+}
+
+/**
+ * Returns `parent` with `child` in place of its entries for that cell. Returns null when the result has so few
+ * sites that it must list them, and the clusters of the other children do not say which they are.
+ */
+export function replaceChildTile(parent: SiteTile, child: SiteTile): SiteTile | null {
+  const otherSites = parent.sites.filter((site) => !getGeohash(site).startsWith(child.cell));
+  const otherClusters = parent.clusters.filter((cluster) => cluster.cell !== child.cell);
+  const siteCount = countSites({ sites: otherSites, clusters: otherClusters }) + countSites(child);
+  const listsEverySite = siteCount <= MAX_LISTED_SITE_COUNT;
+  if (listsEverySite && otherClusters.length > 0) return null;
+
+  const sitesByCell = groupBy(otherSites, (site) => getGeohash(site).slice(0, child.cell.length));
+  const listedTiles = Object.entries(sitesByCell).map(([cell, sites]) => createTile(cell, sites));
+  const { sites, clusters } = listChildTiles([...listedTiles, child], listsEverySite);
+  return createTile(parent.cell, sites, sortBy([...clusters, ...otherClusters], ['cell']));
 }
 
 /** Builds every non-empty tile, with one pass over each precision. */

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { getGeohash } from '../geo/position';
 import { containsPosition, wrapLongitude } from './bounds';
-import { buildSiteTiles, countSites, createTile } from './buildSiteTiles';
+import { buildSiteTiles, countSites, createTile, replaceChildTile } from './buildSiteTiles';
 import { getCoveringCells } from './cells';
 import { getTileContents, selectTileCells } from './tileSelection';
 import { getViewportBounds, MAX_ZOOM, MIN_ZOOM } from './viewport';
@@ -64,6 +64,50 @@ describe('buildSiteTiles', () => {
     const sites = [...createSiteRow(40, 0.01), createSite('popular', { lat: 27, lng: 34 }, 9)];
 
     expect(buildTileMap(sites).get('').clusters[0].topSite.id).toBe('popular');
+  });
+});
+
+describe('replaceChildTile', () => {
+  const getTile = (tiles, cell) => tiles.get(cell) ?? createTile(cell);
+
+  it('equals a full rebuild after one site is added, at every precision', () => {
+    const offset = fc.integer({ min: -400, max: 400 }).map((steps) => steps * 0.001);
+    const offsets = fc.array(fc.tuple(offset, offset), { minLength: 1, maxLength: 80, size: 'max' });
+
+    fc.assert(
+      fc.property(offsets, fc.nat(5), (siteOffsets, precision) => {
+        const sites = siteOffsets.map(([lat, lng], index) =>
+          createSite(`site-${index}`, { lat: MALTA.lat + lat, lng: MALTA.lng + lng }, index % 4),
+        );
+        const [{ geohash }, ...otherSites] = sites;
+        const expectedTiles = buildTileMap(sites);
+        const parent = getTile(buildTileMap(otherSites), geohash.slice(0, precision));
+
+        const tile = replaceChildTile(parent, getTile(expectedTiles, geohash.slice(0, precision + 1)));
+
+        expect(tile).toEqual(getTile(expectedTiles, parent.cell));
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+
+  it('removes the entry of a child that is now empty', () => {
+    const sites = createSiteRow(40, 0.01);
+    const fijiSite = createSite('fiji', { lat: -17, lng: 179 });
+
+    const tile = replaceChildTile(
+      buildTileMap([...sites, fijiSite]).get(''),
+      createTile(fijiSite.geohash[0]),
+    );
+
+    expect(tile).toEqual(buildTileMap(sites).get(''));
+  });
+
+  it("returns null when the result must list the sites of another child's cluster", () => {
+    const fijiSite = createSite('fiji', { lat: -17, lng: 179 });
+    const parent = buildTileMap([...createSiteRow(32, 0.01), fijiSite]).get('');
+
+    expect(replaceChildTile(parent, createTile(fijiSite.geohash[0]))).toBeNull();
   });
 });
 

@@ -1,12 +1,12 @@
-import { buildSiteTiles, type IndexedSite } from '@reefcall/core/map/buildSiteTiles';
-import { MAX_CELL_PRECISION } from '@reefcall/core/map/cells';
+import { buildParentTile, buildSiteTiles, type IndexedSite } from '@reefcall/core/map/buildSiteTiles';
+import { getChildCells, MAX_CELL_PRECISION } from '@reefcall/core/map/cells';
 import { getTileId, type SiteTile } from '@reefcall/core/map/siteTile';
 import { isEqual, pick, union } from 'es-toolkit';
 import type { BulkWriter, DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { iteratePages } from '../platform/paging';
 import type { ProjectServices } from '../services';
-import { rebuildSiteTiles } from './rebuildSiteTiles';
+import { computeLeafTile, readTiles, writeTile } from './tileTransaction';
 
 type TileSnapshot = QueryDocumentSnapshot<SiteTile>;
 
@@ -38,6 +38,17 @@ function replaceTile(
   return writer.update(reference, pick(tile, ['sites', 'clusters']), { lastUpdateTime: stored.updateTime });
 }
 
+/** Recomputes one tile from its sites or from all of its stored children. */
+function recomputeTile({ firestore, collections }: ProjectServices, cell: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const tile =
+      cell.length === MAX_CELL_PRECISION
+        ? await computeLeafTile(collections, transaction, cell)
+        : buildParentTile(cell, await readTiles(collections, transaction, getChildCells(cell)));
+    writeTile(collections, transaction, tile);
+  });
+}
+
 /** Rebuilds all tiles. It reads each site and tile once, and writes only the tiles that differ. */
 export async function rebuildAllSiteTiles(services: ProjectServices): Promise<void> {
   // Tiles are read before sites, so a site that is saved during the rebuild fails a precondition below.
@@ -49,16 +60,17 @@ export async function rebuildAllSiteTiles(services: ProjectServices): Promise<vo
 
   const writer = services.firestore.bulkWriter();
   const failedCells: string[] = [];
-  const writeTile = (cell: string): Promise<unknown> => {
+  const replaceCell = (cell: string): Promise<unknown> => {
     const reference = services.collections.siteTiles.doc(getTileId(cell));
     return replaceTile(writer, reference, storedTiles.get(cell), tiles.get(cell)).catch(() =>
       failedCells.push(cell),
     );
   };
   for (let precision = MAX_CELL_PRECISION; precision >= 0; precision -= 1) {
-    const writes = changedCells.filter((cell) => cell.length === precision).map(writeTile);
+    const writes = changedCells.filter((cell) => cell.length === precision).map(replaceCell);
     await Promise.all([...writes, writer.flush()]);
   }
   await writer.close();
-  await rebuildSiteTiles(services, failedCells);
+  // Children come before their parents.
+  for (const cell of failedCells) await recomputeTile(services, cell);
 }

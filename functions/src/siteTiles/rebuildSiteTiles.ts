@@ -1,63 +1,63 @@
-import {
-  buildLeafTile,
-  buildParentTile,
-  countSites,
-  MAX_LEAF_SITE_COUNT,
-} from '@reefcall/core/map/buildSiteTiles';
-import { getChildCells, MAX_CELL_PRECISION } from '@reefcall/core/map/cells';
-import { getCellRange } from '@reefcall/core/map/geohashRanges';
+import { buildParentTile, replaceChildTile } from '@reefcall/core/map/buildSiteTiles';
+import { getChildCells, getParentCell, MAX_CELL_PRECISION, ROOT_CELL } from '@reefcall/core/map/cells';
 import type { SiteTile } from '@reefcall/core/map/siteTile';
-import { uniq } from 'es-toolkit';
+import { differenceWith, isEqual, range, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Collections } from '../platform/collections';
-import { getDocuments } from '../platform/documents';
 import type { ProjectServices } from '../services';
+import { computeLeafTile, readTiles, writeTile } from './tileTransaction';
 
-async function computeTile(
-  collections: Collections,
-  transaction: Transaction,
-  cell: string,
-): Promise<SiteTile> {
-  if (cell.length < MAX_CELL_PRECISION) {
-    // Reading by id locks only the children, so transactions on different tiles cannot deadlock.
-    const references = getChildCells(cell).map((childCell) => collections.siteTiles.doc(childCell));
-    const snapshots = await transaction.getAll(...references);
-    const childTiles = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
-    return buildParentTile(cell, childTiles);
-  }
-  const { start, end } = getCellRange(cell);
-  const sites = await transaction.get(
-    collections.sites
-      .where('hidden', '==', false)
-      .where('geohash', '>=', start)
-      .where('geohash', '<', end)
-      .limit(MAX_LEAF_SITE_COUNT),
-  );
-  return buildLeafTile(cell, getDocuments(sites));
+/** Twice Firestore's default, because concurrent calls contend for the root tile. */
+const MAX_ATTEMPT_COUNT = 10;
+
+function getAncestorCells(cell: string): string[] {
+  return range(cell.length).map((precision) => cell.slice(0, precision));
 }
 
-function rebuildTile({ firestore, collections }: ProjectServices, cell: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const tile = await computeTile(collections, transaction, cell);
-    const reference = collections.siteTiles.doc(tile.id);
-    if (countSites(tile) === 0) transaction.delete(reference);
-    else transaction.set(reference, tile);
-  });
+async function updateBranches(
+  collections: Collections,
+  transaction: Transaction,
+  leafCells: string[],
+): Promise<void> {
+  const ancestors = await readTiles(collections, transaction, uniq(leafCells.flatMap(getAncestorCells)));
+  const tiles = new Map(ancestors.map((tile) => [tile.cell, tile]));
+
+  async function computeFromChildren(cell: string): Promise<SiteTile> {
+    const storedChildren = await readTiles(collections, transaction, getChildCells(cell));
+    return buildParentTile(
+      cell,
+      storedChildren.map((child) => tiles.get(child.cell) ?? child),
+    );
+  }
+
+  async function updateBranch(tile: SiteTile): Promise<void> {
+    tiles.set(tile.cell, tile);
+    if (tile.cell === ROOT_CELL) return;
+    const parent = tiles.get(getParentCell(tile.cell)) as SiteTile;
+    await updateBranch(replaceChildTile(parent, tile) ?? (await computeFromChildren(parent.cell)));
+  }
+
+  for (const cell of leafCells) await updateBranch(await computeLeafTile(collections, transaction, cell));
+  for (const tile of differenceWith([...tiles.values()], ancestors, isEqual))
+    writeTile(collections, transaction, tile);
 }
 
 /**
- * Recomputes every tile that contains one of `geohashes`. Call it after a site's change is committed, with
- * the site's old and new geohash.
+ * Updates every tile that contains one of `geohashes`. Call it after a site's change is committed, with the
+ * site's old and new geohash.
  *
- * Each tile has its own transaction, from the leaf up. The last transaction on a tile therefore reads the
- * final state of its children, whatever the order of concurrent calls.
+ * One transaction recomputes each leaf from its sites and replaces that branch in its ancestors, so calls can
+ * repeat, overlap and arrive in any order.
  */
-export async function rebuildSiteTiles(services: ProjectServices, geohashes: string[]): Promise<void> {
-  for (let precision = MAX_CELL_PRECISION; precision >= 0; precision -= 1) {
-    const cells = geohashes
-      .filter(({ length }) => length >= precision)
-      .map((hash) => hash.slice(0, precision));
-    for (const cell of uniq(cells)) await rebuildTile(services, cell);
-  }
+export async function rebuildSiteTiles(
+  { firestore, collections }: ProjectServices,
+  geohashes: string[],
+): Promise<void> {
+  const leafCells = uniq(geohashes.map((geohash) => geohash.slice(0, MAX_CELL_PRECISION)));
+  if (leafCells.length === 0) return;
+
+  await firestore.runTransaction((transaction) => updateBranches(collections, transaction, leafCells), {
+    maxAttempts: MAX_ATTEMPT_COUNT,
+  });
 }
