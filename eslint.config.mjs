@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.bench.{ts,tsx}', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.bench.{ts,tsx}', 'benchmarks/world/**', 'test/**'];
 
 const DEVELOPMENT_IMPORTS = {
   regex: '^(\\.\\./)+(benchmarks|dev|scripts|test)/|^@reefcall/dev',
