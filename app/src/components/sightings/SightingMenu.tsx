@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Sighting } from '@reefcall/core/sightings/sighting';
 import type { ReactElement } from 'react';
 
-import { useFeedback } from '../../hooks/useFeedback';
+import { useGatedWrite } from '../../hooks/useGatedWrite';
 import { useSession } from '../../hooks/useSession';
 import { useDeleteSighting } from '../../hooks/useSightings';
 import { useWriteGate } from '../../hooks/useWriteGate';
@@ -20,21 +20,26 @@ export function SightingMenu({ sighting, accessibilityLabel, onDeleted }: Sighti
   const navigation = useNavigation();
   const { userId } = useSession();
   const { runGatedAction } = useWriteGate();
-  const { requestConfirmation, showError, showSuccess } = useFeedback();
+  const runGatedWrite = useGatedWrite();
   const { mutateAsync: deleteSighting } = useDeleteSighting();
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this sighting?',
-      message: 'It leaves your logbook and the public feed, and its photo is deleted. This can’t be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+  function requestDeletion(): void {
+    runGatedWrite({
+      reason: 'delete your sighting',
+      confirmation: {
+        title: 'Delete this sighting?',
+        message:
+          'It leaves your logbook and the public feed, and its photo is deleted. This can’t be undone.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      sendRequest: () => deleteSighting(sighting),
+      successMessage: 'Sighting deleted',
+      onSuccess: () => {
+        // On a slow connection the user can have left the screen by now.
+        if (navigation.isFocused()) onDeleted?.();
+      },
     });
-    if (!isConfirmed) return;
-    await deleteSighting(sighting);
-    showSuccess('Sighting deleted');
-    // On a slow connection the user can have left the screen by now.
-    if (navigation.isFocused()) onDeleted?.();
   }
 
   const authorActions: SheetAction[] = [
@@ -51,11 +56,7 @@ export function SightingMenu({ sighting, accessibilityLabel, onDeleted }: Sighti
       label: 'Delete sighting',
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: () =>
-        runGatedAction({
-          reason: 'delete your sighting',
-          onAllowed: () => void confirmAndDelete().catch(showError),
-        }),
+      onPress: requestDeletion,
     },
   ];
 

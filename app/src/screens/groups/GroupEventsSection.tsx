@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { DiveEvent } from '@reefcall/core/events/event';
 import type { Group } from '@reefcall/core/groups/group';
 import type { ReactElement } from 'react';
@@ -10,7 +9,7 @@ import { ResourceView } from '../../components/ui/ResourceView';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import type { Resource } from '../../hooks/query/resource';
-import { useWriteGate } from '../../hooks/useWriteGate';
+import { useOpenEventForm } from '../../hooks/useOpenEventForm';
 import { SPACING } from '../../theme/spacing';
 import { useCanManageGroup } from './useCanManageGroup';
 
@@ -20,16 +19,8 @@ interface GroupEventsSectionProps {
 }
 
 export function GroupEventsSection({ group, events }: GroupEventsSectionProps): ReactElement {
-  const navigation = useNavigation();
-  const { runGatedAction } = useWriteGate();
+  const openEventForm = useOpenEventForm(group.id);
   const canManage = useCanManageGroup(group);
-
-  function openEventForm(): void {
-    runGatedAction({
-      reason: 'create an event',
-      onAllowed: () => navigation.navigate('EventForm', { groupId: group.id }),
-    });
-  }
 
   return (
     <View style={styles.section}>

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { FilterPill } from '../../components/ui/FilterPill';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
+import { PillGroup } from '../../components/ui/PillGroup';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';
 import {
@@ -73,11 +74,11 @@ export function SearchSuggestions({ onSelect, onSearch }: SearchSuggestionsProps
         </Section>
       )}
       <Section title="Classic destinations">
-        <View style={styles.pills}>
+        <PillGroup>
           {DESTINATION_NAMES.map((name) => (
             <FilterPill key={name} label={name} onPress={() => onSearch(name)} />
           ))}
-        </View>
+        </PillGroup>
       </Section>
     </View>
   );
@@ -85,5 +86,4 @@ export function SearchSuggestions({ onSelect, onSearch }: SearchSuggestionsProps
 
 const styles = StyleSheet.create({
   sections: { gap: SPACING.xl },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Sighting } from '@reefcall/core/sightings/sighting';
 import type { ReactElement } from 'react';
 
@@ -9,20 +8,21 @@ import { UserRow } from '../../components/UserRow';
 import { formatSightingLocation } from '../../format/sightingLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenContent } from '../../hooks/useOpenContent';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
 
 interface SightingFactsProps {
   sighting: Sighting;
 }
 
 export function SightingFacts({ sighting }: SightingFactsProps): ReactElement {
-  const { siteId, lat, lng, seenAt, depthM, userId } = sighting;
-  const navigation = useNavigation();
+  const { siteId, seenAt, depthM, userId } = sighting;
+  const showOnMap = useShowOnMap();
   const openContent = useOpenContent();
   const { formatDate, formatLength } = useFormatters();
 
   function openLocation(): void {
     if (siteId !== null) openContent({ type: 'site', id: siteId });
-    else navigation.navigate('Tabs', { screen: 'Map', params: { focus: { lat, lng } } }, { pop: true });
+    else showOnMap(sighting);
   }
 
   return (

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { RemovedBanner } from '../../components/RemovedBanner';
+import { FormFallbackScreen } from '../../components/ui/FormFallbackScreen';
 import { ResourceView } from '../../components/ui/ResourceView';
-import { ScreenScroll } from '../../components/ui/ScreenScroll';
-import { StackScreen } from '../../components/ui/StackScreen';
 import { useSession } from '../../hooks/useSession';
 import { useSighting } from '../../hooks/useSightings';
 import type { StackScreenProps } from '../../navigation/routeTypes';
@@ -33,10 +32,8 @@ export function SightingFormScreen({ navigation, route }: StackScreenProps<'Sigh
     return <EditSightingForm sighting={sighting.data} onSaved={closeForm} />;
 
   return (
-    <StackScreen title="Sighting" backType="close">
-      <ScreenScroll>
-        <ResourceView resource={sighting}>{() => <RemovedBanner />}</ResourceView>
-      </ScreenScroll>
-    </StackScreen>
+    <FormFallbackScreen title="Sighting">
+      <ResourceView resource={sighting}>{() => <RemovedBanner />}</ResourceView>
+    </FormFallbackScreen>
   );
 }
