@@ -28,7 +28,7 @@ function getSpeciesKey({ taxonId, taxonName }: Taxon): string {
 }
 
 /** An approximate area is not a site. */
-export function countSites(sightings: Sighting[]): number {
+export function countDistinctSites(sightings: Sighting[]): number {
   return new Set(compact(sightings.map((sighting) => sighting.siteId))).size;
 }
 
@@ -41,7 +41,7 @@ export function buildLogbook(sightings: Sighting[]): Logbook {
       sightings: group,
     })),
     sightingCount: sightings.length,
-    siteCount: countSites(sightings),
+    siteCount: countDistinctSites(sightings),
   };
 }
 

@@ -1,4 +1,4 @@
-import { countSites, type LogbookSpecies } from '@reefcall/core/sightings/logbook';
+import { countDistinctSites, type LogbookSpecies } from '@reefcall/core/sightings/logbook';
 import { isNotNil } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
@@ -21,7 +21,7 @@ export function SpeciesSummary({
       <SpeciesHeading taxon={latestSighting} />
       <StatRow>
         <StatTile label="Sightings" value={sightings.length} />
-        <StatTile label="Sites" value={countSites(sightings)} />
+        <StatTile label="Sites" value={countDistinctSites(sightings)} />
         {depthsM.length > 0 && <StatTile label="Deepest" value={formatLength(Math.max(...depthsM))} />}
       </StatRow>
     </>
