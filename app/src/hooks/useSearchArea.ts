@@ -1,4 +1,4 @@
-import type { SearchArea } from '@reefcall/core/events/eventFilters';
+import type { SearchArea } from '@reefcall/core/geo/position';
 
 import type { AreaFilter } from '../stores/areaFilter';
 import { useDevicePosition } from './useDevicePosition';

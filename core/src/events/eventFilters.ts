@@ -1,6 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { getDistanceKm, type Position } from '../geo/position';
+import { getDistanceKm, type SearchArea } from '../geo/position';
 import { NUMBER_LIMITS } from '../limits';
 import { getCalendarDate, type CalendarDate } from '../time/calendarDate';
 import { DAY_MS, HOUR_MS } from '../time/durations';
@@ -17,11 +17,6 @@ const MAX_EVENT_DURATION_MS = (NUMBER_LIMITS.eventDayCount.max + 1) * DAY_MS;
 export interface DateRange {
   firstDate: CalendarDate;
   lastDate: CalendarDate;
-}
-
-export interface SearchArea {
-  center: Position;
-  radiusKm: number;
 }
 
 /** An empty `types`, a null `dateRange` and a null `area` each match every event. */

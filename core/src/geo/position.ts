@@ -6,6 +6,11 @@ export interface Position {
   lng: number;
 }
 
+export interface SearchArea {
+  center: Position;
+  radiusKm: number;
+}
+
 /** About 2 km of latitude. */
 const PRIVACY_GRID_DEGREES = 0.02;
 

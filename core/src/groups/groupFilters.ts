@@ -1,7 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import type { SearchArea } from '../events/eventFilters';
-import { getDistanceKm, type Position } from '../geo/position';
+import { getDistanceKm, type Position, type SearchArea } from '../geo/position';
 import { matchesSearchText } from '../text/searchTerms';
 import type { Group, GroupKind } from './group';
 
