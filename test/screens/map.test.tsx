@@ -227,7 +227,7 @@ describe('presses', () => {
 });
 
 describe('filters', () => {
-  it('remembers a hidden kind and an unchecked event type after a restart', async () => {
+  it('persists a hidden kind and an unchecked event type across a restart', async () => {
     const [trip] = await Promise.all([
       seedEvent({ type: 'trip' }),
       seedEvent({ type: 'social' }),

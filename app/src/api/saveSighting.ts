@@ -30,7 +30,7 @@ function getLocation(location: SightingLocation): SightingLocation {
 }
 
 /**
- * The rules require a site's current name and position, which can change while a draft waits. A site that
+ * The rules require a site's current name and position, which can change before a draft is saved. A site that
  * no longer exists becomes its approximate area.
  */
 async function fetchCurrentLocation(

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-const TYPING_PAUSE_MS = 250;
+const DEFAULT_DELAY_MS = 250;
 
 /** Returns `value` once it has been unchanged for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
+export function useDebouncedValue<Value>(value: Value, delayMs = DEFAULT_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {

@@ -16,7 +16,7 @@ export interface DevicePosition {
   requestPosition: () => Promise<PositionResult>;
 }
 
-export const DEVICE_POSITION_QUERY_KEY = ['devicePosition'] as const;
+const DEVICE_POSITION_QUERY_KEY = ['devicePosition'] as const;
 const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
 /** Android's default accuracy relies on Wi-Fi and cell towers, which are out of range on a boat. */
 const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };

@@ -13,7 +13,7 @@ import { useRequest } from './query/useRequest';
 import { useDebouncedValue } from './useDebouncedValue';
 
 export interface SpeciesSearchResult extends Resource<Taxon[]> {
-  /** True until the answer for the current text arrives. Meanwhile `data` holds the previous answer. */
+  /** True until the response for the current text arrives. Meanwhile `data` holds the previous response. */
   isSearching: boolean;
 }
 
@@ -25,7 +25,7 @@ export function useSpeciesSearch(text: string): SpeciesSearchResult | null {
   const { firebase } = useServices();
   const currentText = normalizeSpeciesSearch(text);
   const searchText = useDebouncedValue(currentText, DEBOUNCE_DELAY_MS);
-  // Each text has its own cache entry, so a slow answer cannot replace a newer one.
+  // Each text has its own cache entry, so a slow response cannot replace a newer one.
   const response = useRequest({
     queryKey: ['species', searchText],
     fetchData: async () => ({

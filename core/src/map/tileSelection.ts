@@ -12,7 +12,7 @@ function getEnclosingTiles(cell: string, tiles: LoadedTiles): SiteTile[] {
   return range(cell.length + 1).flatMap((precision) => tiles.get(cell.slice(0, precision)) ?? []);
 }
 
-/** Returns the coarsest loaded tile that says as much about `cell` as the tile of `cell` itself. */
+/** Returns the coarsest loaded tile that has as much detail for `cell` as the tile of `cell` itself. */
 function findSufficientTile(cell: string, tiles: LoadedTiles): SiteTile | undefined {
   return getEnclosingTiles(cell, tiles).find(
     (tile) => !tile.clusters.some((cluster) => cell.startsWith(cluster.cell)),

@@ -12,7 +12,7 @@ interface MapStatusProps {
   onZoomIn: () => void;
 }
 
-/** Says why the map may be missing pins. */
+/** Shows why the map may be missing pins. */
 export function MapStatus({ resource, isTruncated, onZoomIn }: MapStatusProps): ReactElement {
   return (
     <View aria-live="polite" style={styles.column}>

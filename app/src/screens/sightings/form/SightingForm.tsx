@@ -22,7 +22,7 @@ interface SightingFormProps {
   units: UnitSystem;
   submitLabel: string;
   onSubmit: (output: SightingFormOutput) => Promise<void>;
-  /** Copies a picked photo, and returns the URI that the form holds in its place. */
+  /** Copies a picked photo, and returns the copy's URI, which becomes the form value. */
   savePhoto?: (uri: string) => Promise<string | null>;
   suggestedSite?: SiteChoice | null;
   hasUnsavedChanges?: boolean;
