@@ -5,7 +5,10 @@ import { createContourRing } from '@reefcall/app/src/components/ui/coverPattern'
 import { COLORS } from '@reefcall/app/src/theme/colors';
 import sharp from 'sharp';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../app/assets');
+import { getRepositoryPath } from './repositoryPath';
+import { runCommand } from './runCommand';
+
+const OUTPUT_DIRECTORY = getRepositoryPath('app/assets');
 const IMAGE_SIZE_PX = 1024;
 const CENTER = { x: 0, y: 0 };
 const { background, beacon, primary } = COLORS.dark;
@@ -52,4 +55,4 @@ async function drawAppIcons(): Promise<void> {
   }
 }
 
-void drawAppIcons();
+runCommand(drawAppIcons);
