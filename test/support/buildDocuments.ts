@@ -1,3 +1,5 @@
+import { createGroupQueryFields } from '@reefcall/core/groups/groupQueryFields';
+import { createSiteSearchTerms } from '@reefcall/core/sites/siteSearch';
 import { randomUUID } from 'node:crypto';
 
 import type { Beacon } from '@reefcall/core/beacons/beacon';
@@ -7,9 +9,8 @@ import type { Group } from '@reefcall/core/groups/group';
 import type { Message } from '@reefcall/core/groups/message';
 import type { InboxNotification } from '@reefcall/core/notifications/notification';
 import { getReviewId, type Review } from '@reefcall/core/reviews/review';
-import type { Sighting } from '@reefcall/core/sightings/sighting';
+import { getSightingId, type Sighting } from '@reefcall/core/sightings/sighting';
 import type { Site } from '@reefcall/core/sites/site';
-import { createSearchTerms } from '@reefcall/core/text/searchTerms';
 import { DAY_MS, HOUR_MS } from '@reefcall/core/time/durations';
 
 // Each builder returns a valid document with `overrides` applied. None of them touches the database.
@@ -35,7 +36,7 @@ export function buildSite({ name = 'Coral Garden', ...overrides }: Partial<Site>
     createdBy: null,
     attribution: null,
     region: 'South Sinai, Egypt',
-    searchTerms: createSearchTerms(name),
+    searchTerms: createSiteSearchTerms(name),
     ratingAvg: 0,
     ratingCount: 0,
     ratingDistribution: [0, 0, 0, 0, 0],
@@ -104,8 +105,7 @@ export function buildGroup({
     kind: 'club',
     description: '',
     homeArea,
-    geohash: homeArea && getGeohash(homeArea),
-    searchTerms: createSearchTerms(name),
+    ...createGroupQueryFields({ name, homeArea }),
     memberCount: 1,
     hidden: false,
     createdAt: Date.now(),
@@ -149,7 +149,7 @@ export function buildReview({
 }
 
 export function buildSighting({ userId = randomUUID(), ...overrides }: Partial<Sighting> = {}): Sighting {
-  const id = overrides.id ?? `${userId}_${randomUUID()}`;
+  const id = overrides.id ?? getSightingId(userId, randomUUID());
   return {
     id,
     userId,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Beacon } from '@reefcall/core/beacons/beacon';
 import type { CollectionName, CollectionTypes } from '@reefcall/core/documents/collectionTypes';
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { getRsvpId, type Rsvp } from '@reefcall/core/events/rsvp';
+import { createRsvp, type Rsvp } from '@reefcall/core/events/rsvp';
 import type { Group } from '@reefcall/core/groups/group';
 import { getMembershipId, type Membership } from '@reefcall/core/groups/membership';
 import type { Message } from '@reefcall/core/groups/message';
@@ -103,14 +103,8 @@ export function seedEvent(overrides?: Partial<DiveEvent>) {
 /** A `going` RSVP, the default, also increments the stored event's `attendeeCount`. */
 export async function seedRsvp(event: DiveEvent, userId: string, overrides: Partial<Rsvp> = {}) {
   const rsvp = await seedDocument('rsvps', {
-    id: getRsvpId(event.id, userId),
-    eventId: event.id,
-    userId,
-    status: 'going',
-    startAt: event.startAt,
-    endAt: event.endAt,
+    ...createRsvp(event, userId, Date.now()),
     reminderSent: false,
-    createdAt: Date.now(),
     ...overrides,
   });
   if (rsvp.status === 'going') {
