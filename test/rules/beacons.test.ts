@@ -14,7 +14,7 @@ import {
 } from 'firebase/firestore';
 
 import { buildBeacon } from '../support/buildDocuments';
-import { createRulesContext } from '../support/rules';
+import { ALL_ROLES, createRulesContext } from '../support/rules';
 import { seedBeacon } from '../support/seedDocuments';
 
 async function createBeaconContext(role, overrides = {}) {
@@ -23,7 +23,7 @@ async function createBeaconContext(role, overrides = {}) {
   return { firestore, userId, reference: doc(firestore, 'beacons', beacon.id) };
 }
 
-describe.each(['guest', 'owner', 'other', 'suspended', 'removed', 'moderator'])('role=%s', (role) => {
+describe.each(ALL_ROLES)('role=%s', (role) => {
   const canReadHidden = role === 'owner' || role === 'moderator';
 
   it('can get and list visible Beacons', async () => {

@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { encodeDocument } from '@reefcall/core/documents/encoding';
 import { deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
 
-import { createRulesContext, type Role } from '../support/rules';
+import { ALL_ROLES, createRulesContext, type Role } from '../support/rules';
 import { seedDocument } from '../support/seedDocuments';
 
 async function seedBoostFor(role: Role) {
@@ -32,25 +32,22 @@ describe('reading boosts', () => {
   });
 });
 
-describe.each(['guest', 'owner', 'other', 'suspended', 'removed', 'moderator'] as const)(
-  'writing boosts as %s',
-  (role) => {
-    it('denies a create', async () => {
-      const { boost, reference } = await seedBoostFor(role);
+describe.each(ALL_ROLES)('writing boosts as %s', (role) => {
+  it('denies a create', async () => {
+    const { boost, reference } = await seedBoostFor(role);
 
-      await assertFails(setDoc(doc(reference.parent, 'new'), encodeDocument(boost)));
-    });
+    await assertFails(setDoc(doc(reference.parent, 'new'), encodeDocument(boost)));
+  });
 
-    it('denies an update of endsAt', async () => {
-      const { reference } = await seedBoostFor(role);
+  it('denies an update of endsAt', async () => {
+    const { reference } = await seedBoostFor(role);
 
-      await assertFails(updateDoc(reference, { endsAt: new Date('2030-01-01') }));
-    });
+    await assertFails(updateDoc(reference, { endsAt: new Date('2030-01-01') }));
+  });
 
-    it('denies a delete, which would make the transaction redeemable again', async () => {
-      const { reference } = await seedBoostFor(role);
+  it('denies a delete, which would make the transaction redeemable again', async () => {
+    const { reference } = await seedBoostFor(role);
 
-      await assertFails(deleteDoc(reference));
-    });
-  },
-);
+    await assertFails(deleteDoc(reference));
+  });
+});

@@ -13,7 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import { buildEvent } from '../support/buildDocuments';
-import { createRulesContext, type Role } from '../support/rules';
+import { ALL_ROLES, createRulesContext, UNPRIVILEGED_ROLES, type Role } from '../support/rules';
 import { seedEvent } from '../support/seedDocuments';
 
 const ITINERARY = [{ dayIndex: 0, date: '2027-03-26', title: 'Check dive', notes: 'Meet at the marina' }];
@@ -29,23 +29,17 @@ async function seedEventFor(role: Role, hidden = false) {
 }
 
 describe('reading events', () => {
-  it.each(['guest', 'other', 'suspended', 'removed'] as const)(
-    'allows %s to get a visible event',
-    async (role) => {
-      const { reference } = await seedEventFor(role);
+  it.each(UNPRIVILEGED_ROLES)('allows %s to get a visible event', async (role) => {
+    const { reference } = await seedEventFor(role);
 
-      expect((await getDoc(reference)).get('itinerary')).toEqual(ITINERARY);
-    },
-  );
+    expect((await getDoc(reference)).get('itinerary')).toEqual(ITINERARY);
+  });
 
-  it.each(['guest', 'other', 'suspended', 'removed'] as const)(
-    'denies %s a hidden event and its itinerary',
-    async (role) => {
-      const { reference } = await seedEventFor(role, true);
+  it.each(UNPRIVILEGED_ROLES)('denies %s a hidden event and its itinerary', async (role) => {
+    const { reference } = await seedEventFor(role, true);
 
-      await assertFails(getDoc(reference));
-    },
-  );
+    await assertFails(getDoc(reference));
+  });
 
   it.each(['owner', 'moderator'] as const)('allows %s to get a hidden event', async (role) => {
     const { reference } = await seedEventFor(role, true);
@@ -72,30 +66,27 @@ describe('reading events', () => {
   });
 });
 
-describe.each(['guest', 'owner', 'other', 'suspended', 'removed', 'moderator'] as const)(
-  'writing events as %s',
-  (role) => {
-    it('denies a create', async () => {
-      const { firestore, userId } = await createRulesContext(role);
+describe.each(ALL_ROLES)('writing events as %s', (role) => {
+  it('denies a create', async () => {
+    const { firestore, userId } = await createRulesContext(role);
 
-      await assertFails(
-        setDoc(doc(firestore, 'events/new'), encodeDocument(buildEvent({ organiserId: userId }))),
-      );
-    });
+    await assertFails(
+      setDoc(doc(firestore, 'events/new'), encodeDocument(buildEvent({ organiserId: userId }))),
+    );
+  });
 
-    it('denies an update', async () => {
-      const { reference } = await seedEventFor(role);
+  it('denies an update', async () => {
+    const { reference } = await seedEventFor(role);
 
-      await assertFails(updateDoc(reference, { title: 'New title' }));
-    });
+    await assertFails(updateDoc(reference, { title: 'New title' }));
+  });
 
-    it('denies a delete', async () => {
-      const { reference } = await seedEventFor(role);
+  it('denies a delete', async () => {
+    const { reference } = await seedEventFor(role);
 
-      await assertFails(deleteDoc(reference));
-    });
-  },
-);
+    await assertFails(deleteDoc(reference));
+  });
+});
 
 describe('server-only fields', () => {
   it.each([

@@ -2,10 +2,10 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { encodeDocument } from '@reefcall/core/documents/encoding';
 import { collection, deleteDoc, doc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 
-import { createRulesContext } from '../support/rules';
+import { createRulesContext, NON_OWNER_ROLES } from '../support/rules';
 import { seedFeatured } from '../support/seedFeatured';
 
-describe.each(['guest', 'other', 'suspended', 'removed', 'moderator'] as const)('role %s', (role) => {
+describe.each(NON_OWNER_ROLES)('role %s', (role) => {
   it('can list Featured destinations', async () => {
     const { firestore } = await createRulesContext(role);
 

@@ -19,7 +19,7 @@ import {
 } from 'firebase/firestore';
 
 import { seedReportCase } from '../support/reportTargets';
-import { createRulesContext, getFirestoreAs } from '../support/rules';
+import { createRulesContext, getFirestoreAs, UNPRIVILEGED_ROLES } from '../support/rules';
 import { seedUser } from '../support/seedDocuments';
 import { createTestServices } from '../support/testServices';
 
@@ -72,7 +72,7 @@ describe.each(['reports', 'reportCases'])('%s', (collectionName) => {
     await assertSucceeds(getDocs(collection(firestore, collectionName)));
   });
 
-  it.each(['guest', 'other', 'suspended', 'removed'] as const)('denies a list by role %s', async (role) => {
+  it.each(UNPRIVILEGED_ROLES)('denies a list by role %s', async (role) => {
     const { firestore } = await createRulesContext(role);
 
     await assertFails(getDocs(collection(firestore, collectionName)));

@@ -14,7 +14,7 @@ import {
 } from 'firebase/firestore';
 
 import { buildNotification } from '../support/buildDocuments';
-import { createRulesContext } from '../support/rules';
+import { createRulesContext, NON_OWNER_ROLES } from '../support/rules';
 import { seedNotification, seedUser } from '../support/seedDocuments';
 
 /** The recipient is the caller unless `recipientId` is given. */
@@ -39,17 +39,14 @@ it.each(['owner', 'suspended'])(
   },
 );
 
-it.each(['guest', 'other', 'suspended', 'removed', 'moderator'])(
-  "denies role=%s all access to another user's inbox",
-  async (role) => {
-    const { reference, inboxQuery } = await createInboxContext(role, (await seedUser()).id);
+it.each(NON_OWNER_ROLES)("denies role=%s all access to another user's inbox", async (role) => {
+  const { reference, inboxQuery } = await createInboxContext(role, (await seedUser()).id);
 
-    await assertFails(getDoc(reference));
-    await assertFails(getDocs(inboxQuery));
-    await assertFails(updateDoc(reference, { readAt: serverTimestamp() }));
-    await assertFails(deleteDoc(reference));
-  },
-);
+  await assertFails(getDoc(reference));
+  await assertFails(getDocs(inboxQuery));
+  await assertFails(updateDoc(reference, { readAt: serverTimestamp() }));
+  await assertFails(deleteDoc(reference));
+});
 
 it('denies a removed recipient setting readAt', async () => {
   const { reference } = await createInboxContext('removed');

@@ -3,7 +3,7 @@ import { encodeDocument } from '@reefcall/core/documents/encoding';
 import { createRsvp } from '@reefcall/core/events/rsvp';
 import { collection, deleteDoc, doc, getDocs, query, setDoc, updateDoc, where } from 'firebase/firestore';
 
-import { createRulesContext, type Role } from '../support/rules';
+import { ALL_ROLES, createRulesContext, UNPRIVILEGED_ROLES, type Role } from '../support/rules';
 import { seedEvent, seedRsvp } from '../support/seedDocuments';
 
 async function seedRsvpFor(role: Role, hidden = false) {
@@ -17,14 +17,11 @@ async function seedRsvpFor(role: Role, hidden = false) {
 }
 
 describe('reading rsvps', () => {
-  it.each(['guest', 'other', 'suspended', 'removed'] as const)(
-    'allows %s to list the attendees of one event',
-    async (role) => {
-      const { listByField } = await seedRsvpFor(role);
+  it.each(UNPRIVILEGED_ROLES)('allows %s to list the attendees of one event', async (role) => {
+    const { listByField } = await seedRsvpFor(role);
 
-      expect((await listByField('eventId')).size).toBe(1);
-    },
-  );
+    expect((await listByField('eventId')).size).toBe(1);
+  });
 
   it.each(['guest', 'other'] as const)('denies %s the attendees of a hidden event', async (role) => {
     const { listByField } = await seedRsvpFor(role, true);
@@ -54,26 +51,23 @@ describe('reading rsvps', () => {
   });
 });
 
-describe.each(['guest', 'owner', 'other', 'suspended', 'removed', 'moderator'] as const)(
-  'writing rsvps as %s',
-  (role) => {
-    it('denies a create, which would skip the capacity check', async () => {
-      const { firestore, userId } = await createRulesContext(role);
-      const rsvp = createRsvp(await seedEvent(), userId, Date.now());
+describe.each(ALL_ROLES)('writing rsvps as %s', (role) => {
+  it('denies a create, which would skip the capacity check', async () => {
+    const { firestore, userId } = await createRulesContext(role);
+    const rsvp = createRsvp(await seedEvent(), userId, Date.now());
 
-      await assertFails(setDoc(doc(firestore, 'rsvps', rsvp.id), encodeDocument(rsvp)));
-    });
+    await assertFails(setDoc(doc(firestore, 'rsvps', rsvp.id), encodeDocument(rsvp)));
+  });
 
-    it('denies an update', async () => {
-      const { reference } = await seedRsvpFor(role);
+  it('denies an update', async () => {
+    const { reference } = await seedRsvpFor(role);
 
-      await assertFails(updateDoc(reference, { reminderSent: true }));
-    });
+    await assertFails(updateDoc(reference, { reminderSent: true }));
+  });
 
-    it('denies a delete', async () => {
-      const { reference } = await seedRsvpFor(role);
+  it('denies a delete', async () => {
+    const { reference } = await seedRsvpFor(role);
 
-      await assertFails(deleteDoc(reference));
-    });
-  },
-);
+    await assertFails(deleteDoc(reference));
+  });
+});

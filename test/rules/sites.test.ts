@@ -13,10 +13,8 @@ import {
 } from 'firebase/firestore';
 
 import { buildSite } from '../support/buildDocuments';
-import { createRulesContext } from '../support/rules';
+import { ALL_ROLES, createRulesContext, UNPRIVILEGED_ROLES } from '../support/rules';
 import { seedSite } from '../support/seedDocuments';
-
-const ROLES = ['guest', 'owner', 'other', 'suspended', 'removed', 'moderator'];
 
 /** Seeds a community site and returns its reference in the client of `role`. */
 async function seedSiteReference(role, overrides = {}) {
@@ -30,7 +28,7 @@ function listSites(firestore, ...constraints) {
 }
 
 describe('reading sites', () => {
-  it.each(ROLES)('lets %s read a visible site', async (role) => {
+  it.each(ALL_ROLES)('lets %s read a visible site', async (role) => {
     await assertSucceeds(getDoc(await seedSiteReference(role)));
   });
 
@@ -38,7 +36,7 @@ describe('reading sites', () => {
     await assertSucceeds(getDoc(await seedSiteReference(role, { hidden: true })));
   });
 
-  it.each(['guest', 'other', 'suspended', 'removed'])('denies %s a hidden site', async (role) => {
+  it.each(UNPRIVILEGED_ROLES)('denies %s a hidden site', async (role) => {
     await assertFails(getDoc(await seedSiteReference(role, { hidden: true })));
   });
 
@@ -65,7 +63,7 @@ describe('reading sites', () => {
   });
 });
 
-describe.each(ROLES)('writing sites as %s', (role) => {
+describe.each(ALL_ROLES)('writing sites as %s', (role) => {
   it('denies a create', async () => {
     const { firestore, userId } = await createRulesContext(role);
     const site = buildSite({ createdBy: userId });

@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
@@ -12,7 +13,12 @@ import { getTestProjectId } from './testFirebase';
 import { getWorkerPortOffset } from './workerPortOffset';
 
 /** A `removed` user has a valid ID token and no account. `owner` and `other` are ordinary users. */
-export type Role = 'guest' | 'owner' | 'other' | 'suspended' | 'removed' | 'moderator';
+export const ALL_ROLES = ['guest', 'owner', 'other', 'suspended', 'removed', 'moderator'] as const;
+export type Role = (typeof ALL_ROLES)[number];
+
+export const NON_OWNER_ROLES = without(ALL_ROLES, 'owner');
+/** The roles that cannot read hidden content. */
+export const UNPRIVILEGED_ROLES = without(NON_OWNER_ROLES, 'moderator');
 
 let environment: RulesTestEnvironment;
 
