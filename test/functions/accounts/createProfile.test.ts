@@ -1,14 +1,15 @@
-import { accountFunctions } from '@reefcall/functions/accounts/accountFunctions';
-
+import { invokeCallable } from '../../support/invokeCallable';
 import { readDocument, seedUser } from '../../support/seedDocuments';
 import { getTestAuth } from '../../support/testFirebase';
 import { createTestServices } from '../../support/testServices';
 
-const [createProfile] = accountFunctions.callables;
-
 function callCreateProfile(userId: string | null, input: object = { displayName: 'Sofia' }) {
-  const caller = userId === null ? null : { id: userId, authenticatedAt: Date.now() };
-  return createProfile.handleRequest(createTestServices(), caller, input);
+  return invokeCallable(
+    createTestServices(),
+    'createProfile',
+    userId === null ? null : { id: userId },
+    input,
+  );
 }
 
 it('creates a profile with the trimmed displayName', async () => {

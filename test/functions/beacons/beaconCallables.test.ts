@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { getGeohash } from '@reefcall/core/geo/position';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@reefcall/core/time/durations';
-import { beaconFunctions } from '@reefcall/functions/beacons/beaconFunctions';
 import { createBeacon } from '@reefcall/functions/beacons/createBeacon';
 import { expireBeacons } from '@reefcall/functions/beacons/expireBeacons';
 import { removeBeaconJoiner } from '@reefcall/functions/beacons/removeBeaconJoiner';
 import { range } from 'es-toolkit';
 
+import { invokeCallable } from '../../support/invokeCallable';
 import {
   readCollection,
   readDocument,
@@ -29,12 +29,6 @@ beforeEach(async () => {
   user = await seedUser();
 });
 
-function callFunction(name, caller, input) {
-  return beaconFunctions.callables
-    .find((callable) => callable.name === name)
-    .handleRequest(services, caller, input);
-}
-
 function buildInput(overrides = {}) {
   return {
     requestId: randomUUID(),
@@ -46,7 +40,7 @@ function buildInput(overrides = {}) {
 }
 
 function dropBeacon(overrides?) {
-  return callFunction('createBeacon', user, buildInput(overrides));
+  return invokeCallable(services, 'createBeacon', user, buildInput(overrides));
 }
 
 describe('createBeacon', () => {
@@ -135,7 +129,7 @@ describe('createBeacon', () => {
   it('counts cancelled Beacons against the limit of 5 a day', async () => {
     for (let dropCount = 0; dropCount < 5; dropCount += 1) {
       const beacon = await dropBeacon();
-      await callFunction('cancelBeacon', user, { beaconId: beacon.id });
+      await invokeCallable(services, 'cancelBeacon', user, { beaconId: beacon.id });
     }
 
     await expect(dropBeacon()).rejects.toMatchObject({ code: 'rate_limit_beacons' });
@@ -148,7 +142,9 @@ it.each(['createBeacon', 'joinBeacon'])(
     const caller = await seedUser({ safetyAcknowledgedAt: null });
     const input = name === 'createBeacon' ? buildInput() : { beaconId: (await seedBeacon()).id };
 
-    await expect(callFunction(name, caller, input)).rejects.toMatchObject({ code: 'safety_notice_required' });
+    await expect(invokeCallable(services, name, caller, input)).rejects.toMatchObject({
+      code: 'safety_notice_required',
+    });
   },
 );
 
@@ -156,8 +152,8 @@ describe('cancelBeacon', () => {
   it('accepts a repeated request', async () => {
     const { id: beaconId } = await seedBeacon({ userId: user.id });
 
-    await callFunction('cancelBeacon', user, { beaconId });
-    await callFunction('cancelBeacon', user, { beaconId });
+    await invokeCallable(services, 'cancelBeacon', user, { beaconId });
+    await invokeCallable(services, 'cancelBeacon', user, { beaconId });
 
     expect(await readDocument('beacons', beaconId)).toMatchObject({ status: 'cancelled' });
   });
@@ -165,7 +161,7 @@ describe('cancelBeacon', () => {
   it("rejects another user's Beacon", async () => {
     const { id: beaconId } = await seedBeacon();
 
-    await expect(callFunction('cancelBeacon', user, { beaconId })).rejects.toMatchObject({
+    await expect(invokeCallable(services, 'cancelBeacon', user, { beaconId })).rejects.toMatchObject({
       code: 'permission_denied',
     });
   });
@@ -177,7 +173,7 @@ describe('joinBeacon and leaveBeacon', () => {
     const otherUser = await seedUser();
 
     await Promise.all(
-      [user, otherUser, user].map((caller) => callFunction('joinBeacon', caller, { beaconId })),
+      [user, otherUser, user].map((caller) => invokeCallable(services, 'joinBeacon', caller, { beaconId })),
     );
 
     const { joinerIds } = await readDocument('beacons', beaconId);
@@ -187,7 +183,7 @@ describe('joinBeacon and leaveBeacon', () => {
   it('removes only the caller', async () => {
     const { id: beaconId } = await seedBeacon({ joinerIds: ['other', user.id] });
 
-    await callFunction('leaveBeacon', user, { beaconId });
+    await invokeCallable(services, 'leaveBeacon', user, { beaconId });
 
     expect(await readDocument('beacons', beaconId)).toMatchObject({ joinerIds: ['other'] });
   });
@@ -199,13 +195,13 @@ describe('joinBeacon and leaveBeacon', () => {
   ])('rejects joining a Beacon that is %s', async (_description, overrides, code) => {
     const { id: beaconId } = await seedBeacon(overrides);
 
-    await expect(callFunction('joinBeacon', user, { beaconId })).rejects.toMatchObject({ code });
+    await expect(invokeCallable(services, 'joinBeacon', user, { beaconId })).rejects.toMatchObject({ code });
   });
 
   it('rejects the author as a joiner', async () => {
     const { id: beaconId } = await seedBeacon({ userId: user.id });
 
-    await expect(callFunction('joinBeacon', user, { beaconId })).rejects.toMatchObject({
+    await expect(invokeCallable(services, 'joinBeacon', user, { beaconId })).rejects.toMatchObject({
       code: 'permission_denied',
     });
   });
@@ -214,7 +210,9 @@ describe('joinBeacon and leaveBeacon', () => {
     const { id: beaconId, userId: authorId } = await seedBeacon();
     await (blocker === 'author' ? seedBlock(authorId, user.id) : seedBlock(user.id, authorId));
 
-    await expect(callFunction('joinBeacon', user, { beaconId })).rejects.toMatchObject({ code: 'not_found' });
+    await expect(invokeCallable(services, 'joinBeacon', user, { beaconId })).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 });
 

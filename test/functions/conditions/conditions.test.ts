@@ -1,6 +1,5 @@
 import { RATE_LIMITS } from '@reefcall/core/limits';
 import { MINUTE_MS } from '@reefcall/core/time/durations';
-import { conditionsFunctions } from '@reefcall/functions/conditions/conditionsFunctions';
 import { getConditions } from '@reefcall/functions/conditions/getConditions';
 import { getCurrentConditions } from '@reefcall/functions/conditions/getCurrentConditions';
 import { getTides } from '@reefcall/functions/conditions/getTides';
@@ -8,6 +7,7 @@ import { consumeRateLimit } from '@reefcall/functions/platform/rateLimit';
 import { range } from 'es-toolkit';
 
 import { createFakeConditionsSource } from '../../../dev/fakes/fakeConditionsSource';
+import { invokeCallable } from '../../support/invokeCallable';
 import { seedSite } from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
 
@@ -23,8 +23,7 @@ function createContext() {
 }
 
 function callAsGuest(name: string, data: unknown) {
-  const callable = conditionsFunctions.callables.find((candidate) => candidate.name === name);
-  return callable.handleRequest(createContext().services, null, data);
+  return invokeCallable(createContext().services, name, null, data);
 }
 
 function exhaustSourceLimit({ services }: ReturnType<typeof createContext>) {

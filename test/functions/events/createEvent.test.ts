@@ -1,6 +1,6 @@
 import { createEvent } from '@reefcall/functions/events/createEvent';
-import { eventFunctions } from '@reefcall/functions/events/eventFunctions';
 
+import { invokeCallable } from '../../support/invokeCallable';
 import { seedGroup, seedSite, seedUser, type TestUser } from '../../support/seedDocuments';
 import {
   buildDetails,
@@ -140,10 +140,10 @@ describe('createEvent', () => {
     ],
     ['a client-supplied boostedUntil', { details: { ...buildDetails(), boostedUntil: NOW } }, 'boostedUntil'],
   ])('rejects %s', async (_name, overrides, expectedText) => {
-    const callable = eventFunctions.callables?.find(({ name }) => name === 'createEvent');
-    const caller = { id: organiser.id, authenticatedAt: NOW };
-
-    const result = callable?.handleRequest(createServicesAt(NOW), caller, { ...VALID_INPUT, ...overrides });
+    const result = invokeCallable(createServicesAt(NOW), 'createEvent', organiser, {
+      ...VALID_INPUT,
+      ...overrides,
+    });
 
     await expect(result).rejects.toMatchObject({
       code: 'invalid_input',

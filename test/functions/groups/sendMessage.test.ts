@@ -1,18 +1,15 @@
-import { groupFunctions } from '@reefcall/functions/groups/groupFunctions';
 import { removeMember } from '@reefcall/functions/groups/removeMember';
 import { consumeRateLimit } from '@reefcall/functions/platform/rateLimit';
 
 import { readMessageTexts, seedClub } from '../../support/groups';
+import { invokeCallable } from '../../support/invokeCallable';
 import { readCollection, seedMembership, seedUser } from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
 
 const services = createTestServices();
-const callable = groupFunctions.callables.find(({ name }) => name === 'sendMessage');
 
-/** Calls the handler through its authorization, schema and rate limit. */
 function sendMessageAs(user, input) {
-  const caller = { id: user.id, authenticatedAt: Date.now() };
-  return callable.handleRequest(services, caller, { requestId: 'request-1', text: 'Hello', ...input });
+  return invokeCallable(services, 'sendMessage', user, { requestId: 'request-1', text: 'Hello', ...input });
 }
 
 describe('sendMessage', () => {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { RATE_LIMITS } from '@reefcall/core/limits';
 import { consumeRateLimit } from '@reefcall/functions/platform/rateLimit';
-import { siteFunctions } from '@reefcall/functions/sites/siteFunctions';
 import { range } from 'es-toolkit';
 
+import { invokeCallable } from '../../support/invokeCallable';
 import {
   readCollection,
   readDocument,
@@ -23,19 +23,16 @@ const services = createTestServices();
 
 const MALTA = { lat: 35.9, lng: 14.4 };
 
-function callFunction(name, user, input) {
-  const caller = user && { id: user.id, authenticatedAt: Date.now() };
-  return siteFunctions.callables
-    .find((callable) => callable.name === name)
-    .handleRequest(services, caller, input);
-}
-
 function addSite(user, changes = {}, requestId = randomUUID()) {
-  return callFunction('saveSite', user, { siteId: null, requestId, fields: { ...SITE_FIELDS, ...changes } });
+  return invokeCallable(services, 'saveSite', user, {
+    siteId: null,
+    requestId,
+    fields: { ...SITE_FIELDS, ...changes },
+  });
 }
 
 function editSite(user, site, changes = {}) {
-  return callFunction('saveSite', user, {
+  return invokeCallable(services, 'saveSite', user, {
     siteId: site.id,
     previousGeohash: site.geohash,
     requestId: randomUUID(),
@@ -44,7 +41,7 @@ function editSite(user, site, changes = {}) {
 }
 
 function deleteSite(user, site) {
-  return callFunction('deleteSite', user, { siteId: site.id, previousGeohash: site.geohash });
+  return invokeCallable(services, 'deleteSite', user, { siteId: site.id, previousGeohash: site.geohash });
 }
 
 let user;
