@@ -1,12 +1,12 @@
 import { ERROR_MESSAGES } from '@reefcall/app/src/format/errorMessages';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { listFilePaths, seedFiles } from '../support/bucket';
 import { devicePhotos } from '../support/device/photos';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import { readDocument, seedReview, seedSite, seedUser } from '../support/seedDocuments';
 import { getTestFirestore } from '../support/testFirebase';
-import { createTestServices } from '../support/testServices';
 
 const OLD_AVATAR = 'users/sofia/avatars/old.jpg';
 
@@ -26,11 +26,6 @@ async function saveProfile() {
   await pressButton('Save profile');
   await screen.findByText('Profile saved');
   return readDocument('profiles', 'sofia');
-}
-
-async function listStoredFiles() {
-  const [files] = await createTestServices().bucket.getFiles({ prefix: 'users/sofia/' });
-  return files.map((file) => file.name);
 }
 
 describe('the Profile tab', () => {
@@ -106,7 +101,7 @@ describe('editing the profile', () => {
 
 describe('the avatar', () => {
   it('leaves only the new file after a replacement', async () => {
-    await createTestServices().bucket.file(OLD_AVATAR).save('jpeg', { resumable: false, validation: false });
+    await seedFiles(OLD_AVATAR);
     await openProfileForm({ profile: { avatarUrl: OLD_AVATAR } });
     await pressButton('Change photo');
     await pressButton('Choose from library');
@@ -115,7 +110,7 @@ describe('the avatar', () => {
     const { avatarUrl } = await saveProfile();
 
     expect(avatarUrl).not.toBe(OLD_AVATAR);
-    await waitFor(async () => expect(await listStoredFiles()).toEqual([avatarUrl]));
+    await waitFor(async () => expect(await listFilePaths()).toEqual([avatarUrl]));
   });
 
   it('leaves no file after a refused save', async () => {
@@ -128,7 +123,7 @@ describe('the avatar', () => {
     await pressButton('Save profile');
 
     await screen.findByText(ERROR_MESSAGES.permission_denied);
-    await waitFor(async () => expect(await listStoredFiles()).toEqual([]));
+    await waitFor(async () => expect(await listFilePaths()).toEqual([]));
   });
 
   it.each([

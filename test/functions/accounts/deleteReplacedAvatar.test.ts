@@ -1,18 +1,14 @@
 import { createDefaultProfile } from '@reefcall/core/users/user';
 import { deleteReplacedAvatar } from '@reefcall/functions/accounts/deleteReplacedAvatar';
 
+import { listFilePaths, seedFiles } from '../../support/bucket';
 import { createTestServices } from '../../support/testServices';
 
 const NEW_AVATAR = 'users/sofia/avatars/new.jpg';
 const OLD_AVATAR = 'users/sofia/avatars/old.jpg';
 const SIGHTING_PHOTO = 'users/sofia/sightings/octopus.jpg';
 
-beforeEach(async () => {
-  const { bucket } = createTestServices();
-  for (const path of [NEW_AVATAR, OLD_AVATAR, SIGHTING_PHOTO]) {
-    await bucket.file(path).save('jpeg', { resumable: false, validation: false });
-  }
-});
+beforeEach(() => seedFiles(NEW_AVATAR, OLD_AVATAR, SIGHTING_PHOTO));
 
 /** Runs the handler for a change of `avatarUrl`, and returns the paths that remain in the bucket. */
 async function changeAvatar(before: string | null, after: string | null) {
@@ -22,8 +18,7 @@ async function changeAvatar(before: string | null, after: string | null) {
     before: { ...profile, avatarUrl: before },
     after: { ...profile, avatarUrl: after },
   });
-  const [files] = await services.bucket.getFiles({ prefix: 'users/sofia/' });
-  return files.map((file) => file.name).sort();
+  return listFilePaths();
 }
 
 it('deletes the file of a replaced avatar', async () => {
