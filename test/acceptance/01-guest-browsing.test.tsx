@@ -1,6 +1,7 @@
 import { rebuildSiteTiles } from '@reefcall/functions/siteTiles/rebuildSiteTiles';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { submitSignIn } from '../support/authForm';
 import { DEFAULT_POSITION } from '../support/buildDocuments';
 import { findButton } from '../support/events';
 import { moveMapCamera, waitForPins } from '../support/map';
@@ -38,9 +39,7 @@ describe('Acceptance check 1: guest browsing', () => {
     await renderApp({ url: `reefcall://event/${event.id}` });
 
     await pressButton('Join');
-    fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);
-    fireEvent.changeText(screen.getByLabelText('Password'), user.password);
-    await pressButton('Sign in');
+    await submitSignIn(user);
     await pressButton('I understand');
 
     expect(await findButton('Leave')).toBeOnTheScreen();

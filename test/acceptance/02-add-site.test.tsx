@@ -1,22 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { submitNewAccount } from '../support/authForm';
 import { confirmDialog } from '../support/confirmDialog';
 import { pressPin, waitForPins } from '../support/map';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import { readCollection, seedUser } from '../support/seedDocuments';
 import { fillSiteForm, startAddingSite } from '../support/sites';
-
-async function createAccount(displayName) {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Create account' }));
-  fireEvent.changeText(await screen.findByLabelText('Display name'), displayName);
-  fireEvent.changeText(screen.getByLabelText('E-mail'), `${randomUUID()}@example.test`);
-  fireEvent.changeText(screen.getByLabelText('Password'), randomUUID());
-  fireEvent.press(screen.getByText('I accept the guidelines'));
-  await pressButton('Create account');
-}
 
 describe('2. Add a site', () => {
   it('adds a pin, updates its depth and removes it', async () => {
@@ -47,7 +37,8 @@ describe('2. Add a site', () => {
     await renderApp();
 
     await startAddingSite(position);
-    await createAccount('Amira');
+    fireEvent.press(await screen.findByRole('tab', { name: 'Create account' }));
+    await submitNewAccount();
     expect(await screen.findByText('Hold pin to drag · 27.9612, 34.4401')).toBeOnTheScreen();
 
     await fillSiteForm({ name: 'Coral Steps' });
@@ -56,7 +47,7 @@ describe('2. Add a site', () => {
     await pressPin('site', { label: 'Coral Steps' });
 
     expect(await screen.findByText('Community site')).toBeOnTheScreen();
-    expect(await screen.findByText('Added by Amira')).toBeOnTheScreen();
+    expect(await screen.findByText('Added by Nadia')).toBeOnTheScreen();
     expect(await readCollection('sites')).toMatchObject([position]);
   });
 });

@@ -1,6 +1,7 @@
 import { deleteAccount } from '@reefcall/functions/accountData/deleteAccount';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { submitSignIn } from '../support/authForm';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import { readCollection, seedSighting, seedUser, type TestUser } from '../support/seedDocuments';
@@ -31,9 +32,7 @@ it('creates a fresh, empty profile when the user signs in again', async () => {
   const user = await seedUser({ profile: { bio: 'Wreck lover' } });
   await removeAccount(user);
   await pressButton('Sign in');
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), user.password);
-  await pressButton('Sign in');
+  await submitSignIn(user);
 
   await pressButton('Create a new account');
   fireEvent.changeText(await screen.findByLabelText('Display name'), 'Fresh Start');

@@ -6,6 +6,7 @@ import { DEFAULT_POSITION } from '../support/buildDocuments';
 import { confirmDialog } from '../support/confirmDialog';
 import { deviceLocation, setDevicePosition } from '../support/device/location';
 import { failRequests } from '../support/device/network';
+import { pickDateTime } from '../support/pickDateTime';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import {
@@ -33,11 +34,6 @@ describe('Drop Beacon', () => {
     return app;
   }
 
-  async function pickTime(time) {
-    await pressButton(/^Planned time/);
-    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', time);
-  }
-
   it('saves a nearby site, a picked time and a note', async () => {
     const site = await seedSite({ name: 'Jackson Reef' });
     const plannedAt = Date.now() + 20 * HOUR_MS;
@@ -46,7 +42,7 @@ describe('Drop Beacon', () => {
 
     await pressButton('Drop Beacon');
     fireEvent.press(await screen.findByRole('radio', { name: 'Jackson Reef' }));
-    await pickTime(plannedAt);
+    await pickDateTime(/^Planned time/, plannedAt);
     fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Dawn dive');
     await pressButton('Send Beacon');
 
@@ -89,7 +85,7 @@ describe('Drop Beacon', () => {
   it('rejects a time more than 24 hours ahead', async () => {
     await openFormAtSite();
 
-    await pickTime(Date.now() + DAY_MS + HOUR_MS);
+    await pickDateTime(/^Planned time/, Date.now() + DAY_MS + HOUR_MS);
     await pressButton('Send Beacon');
 
     expect(await screen.findByText('Choose a time in the next 24 hours')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { removeMember } from '@reefcall/functions/groups/removeMember';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { submitSignIn } from '../support/authForm';
 import { buildGroup } from '../support/buildDocuments';
 import { confirmDialog } from '../support/confirmDialog';
 import { seedClub } from '../support/groups';
@@ -141,9 +142,7 @@ describe('group detail', () => {
     await renderGroup(groupId);
 
     await pressButton('Join');
-    fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);
-    fireEvent.changeText(screen.getByLabelText('Password'), user.password);
-    await pressButton('Sign in');
+    await submitSignIn(user);
 
     expect(await screen.findByRole('button', { name: 'Open chat' })).toBeOnTheScreen();
     expect(await screen.findByText('3 members')).toBeOnTheScreen();

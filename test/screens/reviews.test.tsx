@@ -6,6 +6,7 @@ import { range } from 'es-toolkit';
 
 import { buildReview } from '../support/buildDocuments';
 import { confirmDialog } from '../support/confirmDialog';
+import { pickDateTime } from '../support/pickDateTime';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import {
@@ -48,8 +49,7 @@ describe('review form', () => {
     await openSite();
     await fillInReview();
     fireEvent.changeText(screen.getByLabelText('Visibility seen'), '18,5');
-    fireEvent.press(screen.getByLabelText(/^Dive date/));
-    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', diveDate);
+    await pickDateTime(/^Dive date/, diveDate);
 
     await pressButton('Post review');
 

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getEmulatorPorts } from '../../dev/emulatorPorts';
 import { LOOPBACK_HOST } from '../../dev/launcher/ports';
+import { enterCredentials, NEW_CREDENTIALS, submitNewAccount, submitSignIn } from '../support/authForm';
 import { failRequests } from '../support/device/network';
 import { openLink } from '../support/device/systemEvents';
 import { pressButton } from '../support/pressButton';
@@ -10,25 +11,6 @@ import { renderApp } from '../support/renderApp';
 import { readCollection, seedEvent, seedUser } from '../support/seedDocuments';
 import { getTestAuth, getTestFirestore, getTestProjectId } from '../support/testFirebase';
 import { getWorkerPortOffset } from '../support/workerPortOffset';
-
-const NEW_CREDENTIALS = { email: 'nadia@example.test', password: 'long enough' };
-
-async function enterCredentials({ email, password }: typeof NEW_CREDENTIALS) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-}
-
-async function submitSignIn(credentials: typeof NEW_CREDENTIALS) {
-  await enterCredentials(credentials);
-  await pressButton('Sign in');
-}
-
-async function submitNewAccount(credentials = NEW_CREDENTIALS) {
-  fireEvent.changeText(await screen.findByLabelText('Display name'), 'Nadia');
-  await enterCredentials(credentials);
-  fireEvent.press(screen.getByRole('checkbox', { name: 'I accept the guidelines' }));
-  await pressButton('Create account');
-}
 
 async function openFromProfile(buttonName: 'Sign in' | 'Create account') {
   const app = await renderApp({ url: 'reefcall://profile' });
@@ -152,7 +134,7 @@ describe('resetting a password', () => {
     );
   });
 
-  it('gives the same answer for an unknown address', async () => {
+  it('shows the same message for an unknown address', async () => {
     expect(await requestResetLink('nobody@example.test')).toBeOnTheScreen();
   });
 });
