@@ -8,7 +8,7 @@ import { renderApp } from '../support/renderApp';
 import { readCollection, seedUser } from '../support/seedDocuments';
 import { fillSiteForm, startAddingSite } from '../support/sites';
 
-describe('2. Add a site', () => {
+describe('Acceptance check 2: add a site', () => {
   it('adds a pin, updates its depth and removes it', async () => {
     await renderApp({ user: await seedUser() });
 

@@ -7,7 +7,7 @@ import { readDocument, seedBeacon } from '../support/seedDocuments';
 
 const NEARBY_POSITION = { ...DEFAULT_POSITION, lat: DEFAULT_POSITION.lat + 0.02 };
 
-describe('4. Beacon expiry', () => {
+describe('Acceptance check 4: Beacon expiry', () => {
   it('omits a Beacon that was created 24 hours ago after a reload', async () => {
     const [oldBeacon, newBeacon] = await Promise.all([seedBeacon(), seedBeacon(NEARBY_POSITION)]);
     const app = await renderApp();

@@ -20,7 +20,7 @@ async function openSiteInAirplaneMode() {
   return app;
 }
 
-describe('12. Conditions offline', () => {
+describe('Acceptance check 12: conditions offline', () => {
   it('shows the unavailable card for a site with no cached conditions', async () => {
     await openSiteInAirplaneMode();
 

@@ -185,16 +185,22 @@ describe('a sighting', () => {
 });
 
 describe('Discover', () => {
-  it('labels paid content, and shows only the active Featured destination', async () => {
+  it('shows only the active Featured destination', async () => {
     await seedFeatured();
     await seedFeatured({ partnerName: 'Ended', activeTo: Date.now() - HOUR_MS });
     await seedFeatured({ partnerName: 'Upcoming', activeFrom: Date.now() + HOUR_MS });
-    await seedEvent({ boostedUntil: Date.now() + DAY_MS });
 
     await renderApp({ url: 'reefcall://discover' });
 
     expect(await screen.findByText('Featured')).toBeOnTheScreen();
     expect(screen.getByText(/^With /)).toHaveTextContent('With Lanternfin');
+  });
+
+  it('labels a Boosted event', async () => {
+    await seedEvent({ boostedUntil: Date.now() + DAY_MS });
+
+    await renderApp({ url: 'reefcall://discover' });
+
     expect(await screen.findByText('Boosted')).toBeOnTheScreen();
   });
 

@@ -44,12 +44,18 @@ function dropBeacon(overrides?) {
 }
 
 describe('createBeacon', () => {
-  it('stores a Beacon that lasts 24 hours, with a trimmed note', async () => {
-    await dropBeacon({ note: '  Two easy dives\n' });
+  it('stores an active Beacon that lasts 24 hours', async () => {
+    await dropBeacon();
 
     expect(await readCollection('beacons')).toMatchObject([
-      { userId: user.id, status: 'active', note: 'Two easy dives', expiresAt: NOW + DAY_MS, joinerIds: [] },
+      { userId: user.id, status: 'active', expiresAt: NOW + DAY_MS, joinerIds: [] },
     ]);
+  });
+
+  it('trims the note', async () => {
+    await dropBeacon({ note: '  Two easy dives\n' });
+
+    expect(await readCollection('beacons')).toMatchObject([{ note: 'Two easy dives' }]);
   });
 
   it('copies the exact position and the name of a site', async () => {

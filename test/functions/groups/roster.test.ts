@@ -69,7 +69,7 @@ describe('leaveGroup', () => {
   });
 });
 
-it('keeps memberCount right after concurrent joins and leaves', async () => {
+it('keeps memberCount correct after concurrent joins and leaves', async () => {
   const { group, groupId, member } = await seedClub();
   const [secondMember, ...newUsers] = await Promise.all([seedUser(), seedUser(), seedUser(), seedUser()]);
   await seedMembership(group, secondMember.id);

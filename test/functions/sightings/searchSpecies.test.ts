@@ -29,14 +29,14 @@ function exhaustLimit(limitName: 'speciesSearches' | 'speciesSource', userId: st
   });
 }
 
-it('answers from the cache whatever the case and spacing', async () => {
+it('returns a cached result regardless of case and spacing', async () => {
   await runSearch('Day  Octopus');
 
   expect(await runSearch('day octopus')).toEqual(TAXA);
   expect(searchTaxa.mock.calls).toEqual([['day octopus']]);
 });
 
-it('asks the source again at expiresAt', async () => {
+it('calls the source again at expiresAt', async () => {
   await runSearch('octopus');
 
   await runSearch('octopus', NOW + SPECIES_CACHE_TTL_MS);
@@ -63,14 +63,14 @@ describe.each([
   ['speciesSearches', 'sofia'],
   ['speciesSource', null],
 ] as const)('at the %s limit', (limitName, userId) => {
-  it('rejects an uncached search without asking the source', async () => {
+  it('rejects an uncached search without calling the source', async () => {
     await exhaustLimit(limitName, userId);
 
     await expect(runSearch('octopus')).rejects.toMatchObject({ code: `rate_limit_${limitName}` });
     expect(searchTaxa).not.toHaveBeenCalled();
   });
 
-  it('answers a cached search', async () => {
+  it('returns a cached result', async () => {
     await runSearch('octopus', NOW - DAY_MS);
     await exhaustLimit(limitName, userId);
 
@@ -90,7 +90,7 @@ describe('after the last request of the daily quota', () => {
     await expect(runSearch('octopus')).rejects.toMatchObject({ code: 'species_unavailable' });
   });
 
-  it('asks the source again on the next day', async () => {
+  it('calls the source again on the next day', async () => {
     expect(await runSearch('octopus', NOW + DAY_MS)).toEqual(TAXA);
   });
 });
