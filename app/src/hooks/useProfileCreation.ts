@@ -9,6 +9,7 @@ import { callFunction } from '../api/callFunction';
 import { useServices } from '../services/appServices';
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
 import { usePendingSignUpStore } from '../stores/pendingSignUpStore';
+import { useFeedback } from './useFeedback';
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
 
@@ -33,6 +34,7 @@ async function createOwnProfile(firebase: FirebaseClient): Promise<void> {
 export function useProfileCreation(): void {
   const { firebase } = useServices();
   const { userId, account } = useSession();
+  const { showMessage } = useFeedback();
   const isOnline = useIsOnline();
   const isProfileMissing = userId !== null && account === null;
 
@@ -45,8 +47,10 @@ export function useProfileCreation(): void {
       delay: (attemptIndex) => Math.min(2 ** attemptIndex * SECOND_MS, MINUTE_MS),
       shouldRetry: (error) => !hasErrorCode(error, 'unauthenticated'),
     }).catch(() => {
-      if (!controller.signal.aborted) void signOutUser(firebase);
+      if (controller.signal.aborted) return;
+      showMessage('Your account has been removed');
+      void signOutUser(firebase);
     });
     return () => controller.abort();
-  }, [firebase, isOnline, isProfileMissing]);
+  }, [firebase, isOnline, isProfileMissing, showMessage]);
 }

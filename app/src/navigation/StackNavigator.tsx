@@ -41,6 +41,7 @@ import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SiteDetailScreen } from '../screens/siteDetail/SiteDetailScreen';
 import { MySitesScreen } from '../screens/sites/MySitesScreen';
 import { SiteFormScreen } from '../screens/sites/SiteFormScreen';
+import { useSessionStore } from '../stores/sessionStore';
 import type { StackParamList } from './routeTypes';
 import { TabNavigator } from './TabNavigator';
 
@@ -54,46 +55,60 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 /** Every screen is a card: sheets, dialogs and snackbars would appear behind an iOS native modal. */
 export function StackNavigator(): ReactElement {
+  const userId = useSessionStore((state) => state.userId);
+
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="SiteForm" component={SiteFormScreen} />
-      <Stack.Screen name="MySites" component={MySitesScreen} />
       <Stack.Screen name="SiteDetail" component={SiteDetailScreen} />
       <Stack.Screen name="SiteReviews" component={SiteReviewsScreen} />
-      <Stack.Screen name="ReviewForm" component={ReviewFormScreen} />
-      <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
       <Stack.Screen name="BeaconDetail" component={BeaconDetailScreen} />
-      <Stack.Screen name="DropBeacon" component={DropBeaconScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="EventAttendees" component={EventAttendeesScreen} />
-      <Stack.Screen name="EventForm" component={EventFormScreen} />
-      <Stack.Screen name="MyEvents" component={MyEventsScreen} />
       <Stack.Screen name="GroupDetail" component={GroupDetailScreen} />
       <Stack.Screen name="GroupRoster" component={GroupRosterScreen} />
-      <Stack.Screen name="GroupForm" component={GroupFormScreen} />
-      <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="PopularSites" component={PopularSitesScreen} />
       <Stack.Screen name="SightingDetail" component={SightingDetailScreen} />
-      <Stack.Screen name="SightingForm" component={SightingFormScreen} />
       <Stack.Screen name="SightingFeed" component={SightingFeedScreen} />
-      <Stack.Screen name="Logbook" component={LogbookScreen} />
-      <Stack.Screen name="LogbookSpecies" component={LogbookSpeciesScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="PublicProfile" component={PublicProfileScreen} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
       <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
-      <Stack.Screen name="ExportData" component={ExportDataScreen} />
-      <Stack.Screen name="RemoveAccount" component={RemoveAccountScreen} />
-      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-      <Stack.Screen name="Moderation" component={ModerationScreen} initialParams={{ ignoresBlocks: true }} />
-      <Stack.Screen name="ReportCase" component={ReportCaseScreen} initialParams={{ ignoresBlocks: true }} />
+
+      {/* These screens hold one user's data or input. A new `navigationKey` closes them. */}
+      <Stack.Group navigationKey={userId ?? 'guest'}>
+        <Stack.Screen name="SiteForm" component={SiteFormScreen} />
+        <Stack.Screen name="MySites" component={MySitesScreen} />
+        <Stack.Screen name="ReviewForm" component={ReviewFormScreen} />
+        <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
+        <Stack.Screen name="DropBeacon" component={DropBeaconScreen} />
+        <Stack.Screen name="EventForm" component={EventFormScreen} />
+        <Stack.Screen name="MyEvents" component={MyEventsScreen} />
+        <Stack.Screen name="GroupForm" component={GroupFormScreen} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="SightingForm" component={SightingFormScreen} />
+        <Stack.Screen name="Logbook" component={LogbookScreen} />
+        <Stack.Screen name="LogbookSpecies" component={LogbookSpeciesScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="ExportData" component={ExportDataScreen} />
+        <Stack.Screen name="RemoveAccount" component={RemoveAccountScreen} />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen
+          name="Moderation"
+          component={ModerationScreen}
+          initialParams={{ ignoresBlocks: true }}
+        />
+        <Stack.Screen
+          name="ReportCase"
+          component={ReportCaseScreen}
+          initialParams={{ ignoresBlocks: true }}
+        />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { createContext, useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
 
+import { useSession } from '../../hooks/useSession';
 import { ReportSheet, type ReportableContent } from './ReportSheet';
 
 export const OpenReportSheetContext = createContext<(content: ReportableContent) => void>(noop);
@@ -14,6 +15,9 @@ interface SheetState {
 /** Hosts the app's one Report sheet. */
 export function ReportSheetProvider({ children }: PropsWithChildren): ReactElement {
   const [sheet, setSheet] = useState<SheetState | null>(null);
+  const { userId } = useSession();
+  // An unsent report must not pass to the next user who signs in.
+  if (userId === null && sheet !== null) setSheet(null);
 
   const openReportSheet = useCallback((content: ReportableContent) => {
     setSheet((previousSheet) => ({ content, key: (previousSheet?.key ?? 0) + 1 }));
