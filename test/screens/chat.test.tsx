@@ -66,6 +66,15 @@ describe('reading', () => {
     expect(await screen.findByText('Removed user')).toBeOnTheScreen();
   });
 
+  it('replaces the composer with a banner when the reader is suspended', async () => {
+    const { member } = await renderChatWithMessage('organiser');
+
+    await createTestServices().collections.users.doc(member.id).update({ suspended: true });
+
+    await screen.findByText('Your account is suspended');
+    expect(screen.queryByRole('button', { name: 'Send' })).not.toBeOnTheScreen();
+  });
+
   it('joins an older page and a new message to the history without a gap', async () => {
     const { groupId, organiser, member } = await seedClub();
     await seedNumberedMessages(45, { groupId, userId: organiser.id });

@@ -2,10 +2,11 @@ import { createChatHistory } from '@reefcall/core/groups/chatHistory';
 import type { Message } from '@reefcall/core/groups/message';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SuspendedBanner } from '../../components/SuspendedBanner';
 import { BottomActionBar } from '../../components/ui/BottomActionBar';
 import { AppText } from '../../components/ui/AppText';
 import { RoundIconButton } from '../../components/ui/RoundIconButton';
@@ -30,7 +31,7 @@ const EMPTY_HISTORY = createChatHistory([]);
 export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactElement {
   const { groupId } = route.params;
   const insets = useSafeAreaInsets();
-  const { userId } = useSession();
+  const { userId, account } = useSession();
   const openGroup = useOpenGroupScreen('GroupDetail', groupId);
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
@@ -53,18 +54,31 @@ export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactElement {
     setSelectedMessage(message);
   }, []);
 
-  const footer = hasAccess ? (
-    <Composer
-      groupId={groupId}
-      onSend={() => requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }))}
-    />
-  ) : (
-    <BottomActionBar>
-      <AppText variant="secondary" align="center" style={styles.fill}>
-        You can’t send messages to this group.
-      </AppText>
-    </BottomActionBar>
-  );
+  function scrollToEnd(): void {
+    listRef.current?.scrollToEnd({ animated: true });
+  }
+
+  function renderFooter(): ReactElement {
+    if (!hasAccess) {
+      return (
+        <BottomActionBar>
+          <AppText variant="secondary" align="center" style={styles.fill}>
+            You can’t send messages to this group.
+          </AppText>
+        </BottomActionBar>
+      );
+    }
+    if (account?.suspended) {
+      return (
+        <BottomActionBar>
+          <View style={styles.fill}>
+            <SuspendedBanner />
+          </View>
+        </BottomActionBar>
+      );
+    }
+    return <Composer groupId={groupId} onSend={() => requestAnimationFrame(scrollToEnd)} />;
+  }
 
   return (
     // The keyboard covers the bottom inset, which the footer includes.
@@ -80,7 +94,7 @@ export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactElement {
             />
           )
         }
-        footer={footer}
+        footer={renderFooter()}
       >
         {history.messages.length + outboxEntries.length === 0 ? (
           <EmptyChat group={group} history={chat.history} hasAccess={hasAccess} onOpenGroup={openGroup} />

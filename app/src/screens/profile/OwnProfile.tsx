@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { NextUpSection } from '../../components/events/NextUpSection';
+import { SuspendedBanner } from '../../components/SuspendedBanner';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { ResourceView } from '../../components/ui/ResourceView';
@@ -9,7 +10,6 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { ScreenScroll } from '../../components/ui/ScreenScroll';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { StatRow, StatTile } from '../../components/ui/StatTile';
-import { useContactSupport } from '../../hooks/useContactSupport';
 import { useContributionCount } from '../../hooks/useContributionCount';
 import { useLogbook } from '../../hooks/useLogbook';
 import { useOwnProfile } from '../../hooks/useProfiles';
@@ -23,7 +23,6 @@ interface OwnProfileProps {
 export function OwnProfile({ userId }: OwnProfileProps): ReactElement {
   const { navigate } = useNavigation();
   const { account } = useSession();
-  const contactSupport = useContactSupport();
   const profile = useOwnProfile();
   const logbook = useLogbook();
   const reviewCount = useContributionCount('reviews', userId);
@@ -35,15 +34,7 @@ export function OwnProfile({ userId }: OwnProfileProps): ReactElement {
 
   return (
     <ScreenScroll onRefresh={refreshCounts}>
-      {account?.suspended && (
-        <Notice
-          variant="error"
-          icon="account-lock-outline"
-          title="Your account is suspended"
-          message="You can browse, but you can’t post or join."
-          action={{ label: 'Appeal', onPress: contactSupport }}
-        />
-      )}
+      {account?.suspended && <SuspendedBanner />}
       {profile.data === null ? (
         <Notice
           icon="account-clock-outline"
