@@ -1,8 +1,7 @@
-import { getContentUrl, type ContentLink } from '@reefcall/core/contentLink';
+import type { ContentLink } from '@reefcall/core/contentLink';
 import type { ReactElement } from 'react';
-import { Share } from 'react-native';
 
-import { useFeedback } from '../hooks/useFeedback';
+import { useShareContent } from '../hooks/useShareContent';
 import { RoundIconButton } from './ui/RoundIconButton';
 
 interface ShareButtonProps {
@@ -11,11 +10,12 @@ interface ShareButtonProps {
 }
 
 export function ShareButton({ title, link }: ShareButtonProps): ReactElement {
-  const { showError } = useFeedback();
-
-  function shareLink(): void {
-    Share.share({ title, message: `${title} on Reefcall\n${getContentUrl(link)}` }).catch(showError);
-  }
-
-  return <RoundIconButton icon="share-variant-outline" accessibilityLabel="Share" onPress={shareLink} />;
+  const shareContent = useShareContent();
+  return (
+    <RoundIconButton
+      icon="share-variant-outline"
+      accessibilityLabel="Share"
+      onPress={() => shareContent(title, link)}
+    />
+  );
 }

@@ -5,6 +5,7 @@ import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
 const CLUB_PATH = `/group/${GROUP_IDS.sinaiShoreDivers}`;
+const LONG_PRESS_MS = 800;
 
 async function sendOfflineMessage(page: Page) {
   await pressButtons('Open chat')(page);
@@ -14,15 +15,27 @@ async function sendOfflineMessage(page: Page) {
   await pressButtons('Send')(page);
 }
 
+async function openMessageOptions(page: Page) {
+  await pressButtons('Open chat')(page);
+  await page.getByText('Count me in!').click({ delay: LONG_PRESS_MS });
+}
+
+async function openRemovedMembers(page: Page) {
+  await pressButtons('Manage')(page);
+  await page.getByRole('tab', { name: 'Removed' }).click();
+}
+
 export const scenes: Scene[] = [
   { name: 'groups-guest', path: '/groups' },
   { name: 'groups', path: '/groups', login: 'diver' },
   { name: 'group', path: CLUB_PATH, login: 'diver' },
   { name: 'chat', path: CLUB_PATH, login: 'organiser', steps: pressButtons('Open chat') },
   { name: 'chat-offline', path: CLUB_PATH, login: 'diver', steps: sendOfflineMessage },
+  { name: 'chat-message-options', path: CLUB_PATH, login: 'organiser', steps: openMessageOptions },
   { name: 'group-guest', path: `/group/${GROUP_IDS.scapaFlowExpedition}` },
   { name: 'group-roster', path: CLUB_PATH, login: 'organiser', steps: pressButtons('Manage') },
   { name: 'group-member', path: CLUB_PATH, login: 'organiser', steps: pressButtons(/Amira/) },
+  { name: 'group-removed-members', path: CLUB_PATH, login: 'organiser', steps: openRemovedMembers },
   { name: 'group-form', path: '/groups', login: 'diver', steps: pressButtons('Create') },
   { name: 'group-menu', path: CLUB_PATH, login: 'organiser', steps: pressButtons('More options') },
   {

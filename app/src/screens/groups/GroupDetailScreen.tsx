@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ExpandableText } from '../../components/ExpandableText';
 import { GROUP_KIND_LABELS } from '../../components/groups/groupLabels';
+import { HeroTitle } from '../../components/HeroTitle';
 import { RemovedBanner } from '../../components/RemovedBanner';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
@@ -22,11 +23,9 @@ function GroupHero({ group }: { group: Group }): ReactElement {
   return (
     <>
       <Badge label={GROUP_KIND_LABELS[group.kind].label} />
-      <AppText variant="title" role="heading">
-        {group.name}
-      </AppText>
+      <HeroTitle title={group.name} />
       <AppText color="onSurfaceVariant">
-        {joinDetails([group.homeArea?.name, formatCount(group.memberCount, 'member')])}
+        {joinDetails([group.homeArea?.name ?? 'Worldwide', formatCount(group.memberCount, 'member')])}
       </AppText>
     </>
   );

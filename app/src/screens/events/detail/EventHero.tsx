@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EventBadges } from '../../../components/events/EventBadges';
 import { EventStatusBadge } from '../../../components/events/EventStatusBadge';
-import { AppText } from '../../../components/ui/AppText';
+import { HeroTitle } from '../../../components/HeroTitle';
 import { useIsGoing } from '../../../hooks/useMyEvents';
 import { SPACING } from '../../../theme/spacing';
 
@@ -14,9 +14,6 @@ interface EventHeroProps {
   now: number;
 }
 
-/** A longer title takes the smaller heading, so that the cover leaves room for the dates. */
-const MAX_LARGE_TITLE_LENGTH = 40;
-
 export function EventHero({ event, now }: EventHeroProps): ReactElement {
   const isGoing = useIsGoing(event.id);
   return (
@@ -24,9 +21,7 @@ export function EventHero({ event, now }: EventHeroProps): ReactElement {
       <EventBadges event={event} now={now}>
         {isGoing && isActive(event, now) && <EventStatusBadge event={event} now={now} />}
       </EventBadges>
-      <AppText role="heading" variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
-        {event.title}
-      </AppText>
+      <HeroTitle title={event.title} />
     </View>
   );
 }
