@@ -2,7 +2,7 @@ import { getCalendarDate } from '@reefcall/core/time/calendarDate';
 import { DAY_MS, HOUR_MS } from '@reefcall/core/time/durations';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { buildEvent, DEFAULT_POSITION } from '../support/buildDocuments';
 import { deviceLocation, setDevicePosition } from '../support/device/location';
@@ -209,8 +209,19 @@ describe('the event screen', () => {
     fireEvent.press(await screen.findByTestId(`event-card-${event.id}`));
 
     fireEvent.press(await screen.findByText(event.locationName));
+    await pressButton('Show on the map');
 
     expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
+  });
+
+  it('opens directions to the location in the maps app', async () => {
+    const event = await seedEvent(GOZO);
+    await renderApp({ url: getEventUrl(event) });
+    fireEvent.press(await screen.findByText(event.locationName));
+
+    await pressButton('Get directions');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://maps.apple.com/?daddr=36.05,14.19');
   });
 
   it('shares a link to the event', async () => {

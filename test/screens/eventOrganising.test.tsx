@@ -210,7 +210,7 @@ describe('changing an event', () => {
 
     await pressButton('Cancel event');
     await pressButton('This date');
-    await confirmDialog('Cancel event');
+    await confirmDialog('Cancel this date');
 
     await screen.findByText('This date will not take place.');
     const events = sortSoonestFirst(await readCollection('events'));

@@ -50,6 +50,14 @@ export const scenes: Scene[] = [
   { name: 'events-empty', path: '/events', steps: filterToNothing },
   { name: 'event', path: TRIP_PATH },
   { name: 'event-itinerary', path: TRIP_PATH, steps: (page) => scrollToText(page, 'Itinerary') },
+  { name: 'event-location', path: TRIP_PATH, steps: pressButtons(/SS Thistlegorm/) },
+  { name: 'event-unavailable', path: '/event/missing' },
+  {
+    name: 'event-offline',
+    path: TRIP_PATH,
+    login: 'moderator',
+    steps: (page) => page.context().setOffline(true),
+  },
   { name: 'event-attendees', path: TRIP_PATH, steps: pressButtons('See all attendees') },
   {
     name: 'event-series',
@@ -63,6 +71,12 @@ export const scenes: Scene[] = [
   { name: 'event-organiser', path: SERIES_PATH, login: 'organiser' },
   { name: 'event-boost', path: SERIES_PATH, login: 'organiser', steps: pressButtons('Boost') },
   { name: 'event-cancel-scope', path: SERIES_PATH, login: 'organiser', steps: pressButtons('Cancel event') },
+  {
+    name: 'event-cancel-confirmation',
+    path: SERIES_PATH,
+    login: 'organiser',
+    steps: pressButtons('Cancel event', 'This and following dates'),
+  },
   { name: 'event-form', path: '/events', login: 'organiser', steps: pressButtons('Create', 'Create event') },
   { name: 'event-form-weekly', path: '/events', login: 'organiser', steps: fillWeeklyVenue },
   { name: 'event-form-scope', path: SERIES_PATH, login: 'organiser', steps: pressButtons('Edit') },

@@ -12,16 +12,18 @@ import { AppText } from '../ui/AppText';
 
 interface EventDateTileProps {
   event: DiveEvent;
+  /** Takes the width of an `IconTile`, so that the text of mixed rows lines up. */
+  compact?: boolean;
 }
 
 /** The month and day of the start, in the event's time zone. */
-export function EventDateTile({ event }: EventDateTileProps): ReactElement {
+export function EventDateTile({ event, compact = false }: EventDateTileProps): ReactElement {
   const { accents } = useAppTheme();
   const { formatDate } = useFormatters();
   const accent = event.status === 'cancelled' ? 'neutral' : 'event';
   const color = getAccentToken(accent);
   return (
-    <View style={[styles.tile, { backgroundColor: accents[accent].tint }]}>
+    <View style={[styles.tile, compact && styles.compactTile, { backgroundColor: accents[accent].tint }]}>
       <AppText variant="label" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.month}>
         {formatDate(event.startAt, 'shortMonth', event.timeZone)}
       </AppText>
@@ -40,6 +42,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.field,
   },
+  compactTile: { minWidth: 46, paddingVertical: SPACING.xs },
   month: { fontWeight: '700' },
   day: { fontSize: 22, lineHeight: 26 },
 });

@@ -10,6 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { BoostedBadge } from './EventBadges';
 import { EventDateTile } from './EventDateTile';
@@ -36,7 +37,7 @@ export function EventRow({ event, origin }: EventRowProps): ReactElement {
       onPress={() => openContent({ type: 'event', id: event.id })}
       style={styles.row}
     >
-      <EventDateTile event={event} />
+      <EventDateTile compact event={event} />
       <View style={styles.text}>
         <AppText variant="rowTitle" numberOfLines={2}>
           {event.title}
@@ -48,7 +49,11 @@ export function EventRow({ event, origin }: EventRowProps): ReactElement {
           </AppText>
         </View>
       </View>
-      <EventStatusBadge event={event} now={now} />
+      <EventStatusBadge
+        event={event}
+        now={now}
+        fallback={<Icon name="chevron-right" color="onSurfaceVariant" />}
+      />
     </Touchable>
   );
 }

@@ -7,6 +7,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ResourceList } from '../../components/ui/ResourceList';
+import { RoundIconButton } from '../../components/ui/RoundIconButton';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { mapResource } from '../../hooks/query/resource';
@@ -15,13 +16,16 @@ import { useFilteredEvents } from '../../hooks/useEvents';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenEventForm } from '../../hooks/useOpenEventForm';
 import { useSearchArea } from '../../hooks/useSearchArea';
+import { useSession } from '../../hooks/useSession';
+import type { TabScreenProps } from '../../navigation/routeTypes';
 import { INITIAL_EVENT_FILTERS, useEventFiltersStore } from '../../stores/eventFiltersStore';
 import { SPACING } from '../../theme/spacing';
 import { resolveDateFilter } from './list/dateFilter';
 import { addDateHeadings } from './list/dateHeadings';
 import { EventFilterBar } from './list/EventFilterBar';
 
-export function EventsScreen(): ReactElement {
+export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactElement {
+  const { userId } = useSession();
   const filters = useEventFiltersStore();
   const formatters = useFormatters();
   const openEventForm = useOpenEventForm();
@@ -32,6 +36,19 @@ export function EventsScreen(): ReactElement {
     types: filters.types,
     dateRange: resolveDateFilter(filters.dates, now),
   });
+
+  const actions = (
+    <>
+      {userId !== null && (
+        <RoundIconButton
+          icon="calendar-check-outline"
+          accessibilityLabel="My events"
+          onPress={() => navigation.navigate('MyEvents')}
+        />
+      )}
+      <Button size="small" icon="plus" label="Create" onPress={openEventForm} />
+    </>
+  );
 
   const emptyState = (
     <>
@@ -53,10 +70,7 @@ export function EventsScreen(): ReactElement {
   );
 
   return (
-    <TabScreen
-      title="Events"
-      actions={<Button size="small" icon="plus" label="Create" onPress={openEventForm} />}
-    >
+    <TabScreen title="Events" actions={actions}>
       <EventFilterBar />
       <ResourceList
         // A new key returns the list to its top when the filters change.

@@ -48,6 +48,11 @@ export function EventForm({ event, groupId }: EventFormProps): ReactElement {
       {event && event.seriesId !== null && <ScopeField form={form} />}
       <TypeField form={form} />
       <FormTextField control={control} name="title" label="Title" maxLength={TEXT_LIMITS.eventTitle.max} />
+      <LocationFields form={form} />
+      <AppText variant="label">When</AppText>
+      <ScheduleFields form={form} />
+      {event === null && <RecurrenceFields form={form} />}
+      <AppText variant="label">Details</AppText>
       <FormTextField
         control={control}
         name="description"
@@ -62,10 +67,6 @@ export function EventForm({ event, groupId }: EventFormProps): ReactElement {
         label="Capacity (optional)"
         hint="Leave it empty for no limit."
       />
-      <LocationFields form={form} />
-      <AppText variant="label">When</AppText>
-      <ScheduleFields form={form} />
-      {event === null && <RecurrenceFields form={form} />}
       <ItineraryFields form={form} />
       <GroupField form={form} />
     </FormScreen>

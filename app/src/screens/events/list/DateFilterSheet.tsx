@@ -13,6 +13,7 @@ import { PillGroup } from '../../../components/ui/PillGroup';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import type { DateFilter } from '../../../stores/eventFiltersStore';
 import { SPACING } from '../../../theme/spacing';
 import { formatDateFilter, resolveDateFilter } from './dateFilter';
@@ -32,6 +33,7 @@ interface CustomRangeFormProps {
 /** Its form values are midnight UTC of each date. */
 function CustomRangeForm({ value, onSubmit }: CustomRangeFormProps): ReactElement {
   const { formatDate } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const now = useCurrentTime();
   const today = getCalendarDate(now);
   const initialRange = resolveDateFilter(value, now) ?? getPresetDateRange('next_week', today);
@@ -43,7 +45,7 @@ function CustomRangeForm({ value, onSubmit }: CustomRangeFormProps): ReactElemen
     mode: 'date',
     timeZone: 'UTC',
     min: Date.parse(today),
-    style: styles.field,
+    style: !isNarrow && styles.rowField,
     formatValue: (time: number) => formatDate(time, 'withYear', 'UTC'),
   } as const;
 
@@ -64,7 +66,7 @@ function CustomRangeForm({ value, onSubmit }: CustomRangeFormProps): ReactElemen
   return (
     <>
       <FieldGroup label="Or choose dates">
-        <View style={styles.fields}>
+        <View style={[styles.fields, !isNarrow && styles.row]}>
           <FormDateTimeField {...fieldProps} name="first" label="From" onChange={handleFirstChange} />
           <FormDateTimeField {...fieldProps} name="last" label="To" onChange={handleLastChange} />
         </View>
@@ -100,6 +102,7 @@ export function DateFilterSheet({ visible, value, onChange, onDismiss }: DateFil
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: SPACING.md },
-  field: { flex: 1 },
+  fields: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  rowField: { flex: 1 },
 });
