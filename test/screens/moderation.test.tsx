@@ -107,6 +107,16 @@ describe('Moderation', () => {
     });
   });
 
+  it('names the author before a suspension', async () => {
+    const { author, moderator } = await seedReportCase('event');
+    await openModeration(moderator);
+    await screen.findByText(`By ${author.displayName}`);
+
+    await pressButton('Suspend');
+
+    expect(await screen.findByText(`Suspend ${author.displayName}?`)).toBeOnTheScreen();
+  });
+
   it('restores removed content with Undo in the history', async () => {
     const { caseId, moderator } = await seedReportCase('event');
     await resolveReport(createTestServices(), moderator, { caseId, action: 'remove' });

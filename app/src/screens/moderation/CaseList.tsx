@@ -9,6 +9,7 @@ import { SkeletonList } from '../../components/ui/SkeletonList';
 import { Touchable } from '../../components/ui/Touchable';
 import type { PagedResource } from '../../hooks/query/resource';
 import { SPACING } from '../../theme/spacing';
+import { CaseAuthor } from './CaseAuthor';
 import { CaseBadges } from './CaseBadges';
 import { CaseButtons } from './CaseButtons';
 import { CaseStatusLine } from './CaseStatusLine';
@@ -31,6 +32,9 @@ function CaseCard({ reportCase }: { reportCase: ReportCase }): ReactElement {
       >
         <CaseBadges reportCase={reportCase} />
         <SnapshotView snapshot={reportCase.snapshot} isCompact />
+        {reportCase.authorId !== null && reportCase.targetType !== 'profile' && (
+          <CaseAuthor authorId={reportCase.authorId} />
+        )}
         <CaseStatusLine reportCase={reportCase} />
       </Touchable>
       <CaseButtons reportCase={reportCase} />

@@ -6,11 +6,13 @@ import {
   type ReportCase,
 } from '@reefcall/core/moderation/report';
 import { useQueryClient } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
 
 import { OUTCOME_LABELS } from '../../format/moderationLabels';
 import { removePagedItem } from '../../hooks/query/cachedLists';
 import { useCallable } from '../../hooks/query/useCallable';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useUserDisplays } from '../../hooks/useProfiles';
 import { useWriteGate } from '../../hooks/useWriteGate';
 
 interface CaseActions {
@@ -20,13 +22,14 @@ interface CaseActions {
 }
 
 /** The case leaves its list at once, so a moderator never waits between cases. A failure restores it. */
-export function useCaseActions({ id: caseId, targetType }: ReportCase): CaseActions {
+export function useCaseActions({ id: caseId, authorId, targetType }: ReportCase): CaseActions {
   const queryClient = useQueryClient();
   const { runGatedAction } = useWriteGate();
   const { requestConfirmation, showError, showMessage, showSuccess } = useFeedback();
   const affectedCollections = ['reportCases', TARGET_COLLECTIONS[targetType]];
   const resolveMutation = useCallable(resolveReportContract, affectedCollections);
   const undoMutation = useCallable(undoResolutionContract, affectedCollections);
+  const [author] = useUserDisplays(compact([authorId]));
   const noun = TARGET_TYPE_NOUNS[targetType];
 
   function confirmAction(action: ModerationAction): Promise<boolean> {
@@ -39,8 +42,8 @@ export function useCaseActions({ id: caseId, targetType }: ReportCase): CaseActi
             confirmLabel: 'Remove',
           }
         : {
-            title: 'Suspend the author?',
-            message: `This also removes the ${noun}. The author can browse, but can’t post or join.`,
+            title: `Suspend ${author?.hasProfile ? author.displayName : 'the author'}?`,
+            message: `This also removes the ${noun}. They can browse, but can’t post or join.`,
             confirmLabel: 'Suspend',
           };
     return requestConfirmation({ ...prompt, isDestructive: true });
