@@ -2,6 +2,7 @@ import type { DiveEvent } from '@reefcall/core/events/event';
 import { sortSoonestFirst } from '@reefcall/core/events/eventFilters';
 import { DAY_MS } from '@reefcall/core/time/durations';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { confirmDialog } from '../support/confirmDialog';
 import { failRequests } from '../support/device/network';
@@ -75,13 +76,22 @@ describe('creating an event', () => {
     await fillNewEventForm();
     await pickWallClock('Starts', `${NEXT_YEAR}-05-10T08:00`);
     await selectOption('Weekly');
-    await enterText('Number of dates', '2');
+    fireEvent(await screen.findByLabelText('Number of dates'), 'valueChange', '2');
     expect(screen.getByText(/ 17 May$/)).toBeOnTheScreen();
 
     const events = await submitNewEvent();
 
     const expectedTimes = [`${NEXT_YEAR}-05-10T05:00Z`, `${NEXT_YEAR}-05-17T05:00Z`].map(Date.parse);
     expect(events.map((event) => event.startAt)).toEqual(expectedTimes);
+  });
+
+  it('offers from 2 to 12 weekly dates', async () => {
+    await fillNewEventForm();
+
+    await selectOption('Weekly');
+
+    const { items } = (await screen.findByLabelText('Number of dates')).props;
+    expect(items.map(({ value }) => Number(value))).toEqual(range(2, 13));
   });
 
   it('stores the chosen site and group', async () => {
@@ -128,10 +138,7 @@ describe('creating an event', () => {
       'That start time has already passed. Choose a later one.',
       () => pickWallClock('Starts', '2020-01-01T10:00'),
     ],
-    [
-      'A weekly series can have up to 12 dates',
-      () => selectOption('Weekly').then(() => enterText('Number of dates', '13')),
-    ],
+
     ['Choose a dive site', () => selectOption('Dive site')],
   ])('keeps the form and says "%s"', async (expectedMessage, enterInvalidValue) => {
     await fillNewEventForm();

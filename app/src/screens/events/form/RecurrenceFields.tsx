@@ -1,28 +1,33 @@
-import { occurrenceCountSchema } from '@reefcall/core/events/eventSchemas';
 import { expandWeeklySeries } from '@reefcall/core/events/schedule';
 import { parseAsUtc } from '@reefcall/core/events/wallClock';
 import { NUMBER_LIMITS } from '@reefcall/core/limits';
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FormSegmentedField } from '../../../components/form/FormSegmentedField';
-import { FormTextField } from '../../../components/form/FormTextField';
+import { FormSelectField } from '../../../components/form/FormSelectField';
 import { Badge } from '../../../components/ui/Badge';
+import { formatCount } from '../../../format/text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { SPACING } from '../../../theme/spacing';
-import { convertScheduleValues, parseCount, type EventFieldProps } from './eventFormValues';
+import { convertScheduleValues, type EventFieldProps } from './eventFormValues';
 
 const RECURRENCE_OPTIONS = [
   { value: false, label: 'Just once' },
   { value: true, label: 'Weekly', icon: 'repeat' },
 ] as const;
 
-function SeriesPreview({ form: { control } }: EventFieldProps): ReactElement | null {
+const COUNT_OPTIONS = range(2, NUMBER_LIMITS.occurrenceCount.max + 1).map((count) => ({
+  value: String(count),
+  label: formatCount(count, 'date'),
+}));
+
+function SeriesPreview({ form: { control } }: EventFieldProps): ReactElement {
   const { formatDate } = useFormatters();
   const [schedule, countText] = useWatch({ control, name: ['schedule', 'occurrenceCount'] });
-  const { data: occurrenceCount } = occurrenceCountSchema.safeParse(parseCount(countText));
-  if (occurrenceCount === undefined) return null;
+  const occurrenceCount = Number(countText);
   return (
     <View style={styles.dates}>
       {expandWeeklySeries(convertScheduleValues(schedule), occurrenceCount).map(({ start }) => (
@@ -45,12 +50,12 @@ export function RecurrenceFields({ form }: EventFieldProps): ReactElement {
       />
       {repeatsWeekly && (
         <>
-          <FormTextField
+          <FormSelectField
             control={control}
             name="occurrenceCount"
-            type="integer"
+            options={COUNT_OPTIONS}
             label="Number of dates"
-            hint={`Up to ${NUMBER_LIMITS.occurrenceCount.max}. Divers join each date separately.`}
+            hint="Divers join each date separately."
           />
           <SeriesPreview form={form} />
         </>
