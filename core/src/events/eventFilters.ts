@@ -5,7 +5,7 @@ import { NUMBER_LIMITS } from '../limits';
 import { getCalendarDate, type CalendarDate } from '../time/calendarDate';
 import { DAY_MS, HOUR_MS } from '../time/durations';
 import type { DiveEvent, EventType } from './event';
-import { isActive } from './eventState';
+import { isEventActive } from './eventState';
 
 /** Local dates begin from 14 hours before UTC to 12 hours after it. */
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
@@ -65,6 +65,6 @@ export function sortSoonestFirst(events: DiveEvent[]): DiveEvent[] {
 
 /** Returns the active events that match `filters`, soonest first, with a series once at its next matching date. */
 export function selectListedEvents(events: DiveEvent[], filters: EventFilters, now: number): DiveEvent[] {
-  const matches = events.filter((event) => isActive(event, now) && matchesFilters(event, filters));
+  const matches = events.filter((event) => isEventActive(event, now) && matchesFilters(event, filters));
   return uniqBy(sortSoonestFirst(matches), (event) => event.seriesId ?? event.id);
 }

@@ -15,12 +15,12 @@ export function hasEnded(event: DiveEvent, now: number): boolean {
 }
 
 /** Returns true when `event` is neither cancelled nor ended. An event in progress is active. */
-export function isActive(event: DiveEvent, now: number): boolean {
+export function isEventActive(event: DiveEvent, now: number): boolean {
   return event.status === 'scheduled' && !hasEnded(event, now);
 }
 
 export function isInProgress(event: DiveEvent, now: number): boolean {
-  return isActive(event, now) && event.startAt <= now;
+  return isEventActive(event, now) && event.startAt <= now;
 }
 
 export function isBoosted(event: DiveEvent, now: number): boolean {

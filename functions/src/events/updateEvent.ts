@@ -2,7 +2,7 @@ import { AppError } from '@reefcall/core/errors';
 import { getBoostEnd, type Boost } from '@reefcall/core/events/boost';
 import type { UpdateEventInput } from '@reefcall/core/events/contracts';
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { assertActive, isActive, isBoosted } from '@reefcall/core/events/eventState';
+import { assertActive, isEventActive, isBoosted } from '@reefcall/core/events/eventState';
 import type { Rsvp } from '@reefcall/core/events/rsvp';
 import type { UserAccount } from '@reefcall/core/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -96,7 +96,7 @@ export function updateEvent(
     const occurrences = await readScope(services, transaction, original, scope);
     const pendingUpdates = await Promise.all(
       occurrences
-        .filter((occurrence) => isActive(occurrence, now))
+        .filter((occurrence) => isEventActive(occurrence, now))
         .map((before) =>
           prepareUpdate(services, transaction, before, applyEdit(before, { original, details, location })),
         ),

@@ -1,5 +1,5 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { isActive } from '@reefcall/core/events/eventState';
+import { isEventActive } from '@reefcall/core/events/eventState';
 import type { ReportCase } from '@reefcall/core/moderation/report';
 import type { Site } from '@reefcall/core/sites/site';
 import { sortBy } from 'es-toolkit';
@@ -42,7 +42,7 @@ export async function handleCaseWrite(
   }
   if (reportCase.targetType === 'event') {
     const upcomingEvents = sortBy(documents as DiveEvent[], ['startAt']).filter(
-      (event) => event.hidden === !isUndone && isActive(event, services.getCurrentTime()),
+      (event) => event.hidden === !isUndone && isEventActive(event, services.getCurrentTime()),
     );
     await notifyAttendees(services, upcomingEvents, (event) => ({
       ...cause,

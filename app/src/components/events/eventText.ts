@@ -1,5 +1,10 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { getRemainingCapacity, hasEnded, isActive, isInProgress } from '@reefcall/core/events/eventState';
+import {
+  getRemainingCapacity,
+  hasEnded,
+  isEventActive,
+  isInProgress,
+} from '@reefcall/core/events/eventState';
 import { DAYS_PER_WEEK, getDayCount, getSchedule } from '@reefcall/core/events/schedule';
 import { DAY_MS } from '@reefcall/core/time/durations';
 
@@ -32,7 +37,9 @@ export function formatRelativeStart(event: DiveEvent, now: number, formatters: D
 /** "4 places left", or null when `event` is unlimited, full, cancelled or ended. */
 export function formatRemainingCapacity(event: DiveEvent, now: number): string | null {
   const remainingCapacity = getRemainingCapacity(event);
-  return remainingCapacity && isActive(event, now) ? `${formatCount(remainingCapacity, 'place')} left` : null;
+  return remainingCapacity && isEventActive(event, now)
+    ? `${formatCount(remainingCapacity, 'place')} left`
+    : null;
 }
 
 /** "21 going", "21 went" or "21 had joined". */
@@ -43,6 +50,6 @@ export function formatAttendeeCount(event: DiveEvent, now: number): string {
 
 /** "8 of 12 going" while a capacity applies, and otherwise the attendee count. */
 export function formatAttendance(event: DiveEvent, now: number): string {
-  if (event.capacity === null || !isActive(event, now)) return formatAttendeeCount(event, now);
+  if (event.capacity === null || !isEventActive(event, now)) return formatAttendeeCount(event, now);
   return `${event.attendeeCount} of ${event.capacity} going`;
 }

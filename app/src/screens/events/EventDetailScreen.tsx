@@ -1,4 +1,4 @@
-import { isActive } from '@reefcall/core/events/eventState';
+import { isEventActive } from '@reefcall/core/events/eventState';
 import { getAuthorId } from '@reefcall/core/moderation/authorship';
 import type { ReactElement } from 'react';
 
@@ -29,7 +29,7 @@ export function EventDetailScreen({ route, navigation }: StackScreenProps<'Event
   const { data: firstAttendees = [] } = useAttendeePreview(eventId);
   const event = resource.data;
   const now = useCurrentTime([event?.boostedUntil, event?.endAt]);
-  const isOpen = event && !event.hidden && isActive(event, now);
+  const isOpen = event && !event.hidden && isEventActive(event, now);
 
   const actions = event && !event.hidden && (
     <>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { isActive } from '@reefcall/core/events/eventState';
+import { isEventActive } from '@reefcall/core/events/eventState';
 import type { Rsvp } from '@reefcall/core/events/rsvp';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -46,7 +46,7 @@ export function AttendanceCard({ event, firstAttendees, now }: AttendanceCardPro
           />
         )}
       </View>
-      {event.capacity !== null && isActive(event, now) && (
+      {event.capacity !== null && isEventActive(event, now) && (
         <ProgressBar
           accent="event"
           accessibilityLabel="Places taken"

@@ -1,5 +1,5 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { isActive } from '@reefcall/core/events/eventState';
+import { isEventActive } from '@reefcall/core/events/eventState';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,7 @@ export function EventHero({ event, now }: EventHeroProps): ReactElement {
   return (
     <View style={styles.hero}>
       <EventBadges event={event} now={now}>
-        {isGoing && isActive(event, now) && <EventStatusBadge event={event} now={now} />}
+        {isGoing && isEventActive(event, now) && <EventStatusBadge event={event} now={now} />}
       </EventBadges>
       <HeroTitle title={event.title} />
     </View>

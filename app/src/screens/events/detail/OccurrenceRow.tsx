@@ -1,5 +1,5 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { isActive, isBoosted, isFull } from '@reefcall/core/events/eventState';
+import { isEventActive, isBoosted, isFull } from '@reefcall/core/events/eventState';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,7 +41,7 @@ export function OccurrenceRow({ event, now, isSelected, onSelect }: OccurrenceRo
           {joinDetails([formatTime(event.startAt, event.timeZone), formatAttendance(event, now)])}
         </AppText>
       </Touchable>
-      {isActive(event, now) && (isGoing || !isFull(event)) && (
+      {isEventActive(event, now) && (isGoing || !isFull(event)) && (
         <Button
           size="small"
           variant={isGoing ? 'text' : 'outline'}
