@@ -13,15 +13,17 @@ export interface OutboxEntry extends SendMessageInput {
   delivery: Delivery;
 }
 
-/** Returns true when an earlier refused entry of the same group holds `entry` back, which keeps the order. */
-export function isBehindRefusedEntry(entries: OutboxEntry[], entry: OutboxEntry): boolean {
+/** Returns true when an earlier refused entry of the same group blocks `entry`, which preserves the order. */
+export function isBlockedByRefusedEntry(entries: OutboxEntry[], entry: OutboxEntry): boolean {
   return entries
     .slice(0, entries.indexOf(entry))
     .some(({ groupId, delivery }) => groupId === entry.groupId && delivery.status === 'refused');
 }
 
 export function findNextEntry(entries: OutboxEntry[]): OutboxEntry | undefined {
-  return entries.find((entry) => entry.delivery.status === 'queued' && !isBehindRefusedEntry(entries, entry));
+  return entries.find(
+    (entry) => entry.delivery.status === 'queued' && !isBlockedByRefusedEntry(entries, entry),
+  );
 }
 
 /** Returns true when `messages` contains the message of `entry`, or one that was stored after it. */

@@ -54,7 +54,7 @@ export function MessageList({
       case 'day':
         return <DaySeparator time={row.time} />;
       case 'outbox':
-        return <OutboxRow entry={row.entry} isHeldBack={row.isHeldBack} />;
+        return <OutboxRow entry={row.entry} isBlockedByRefusal={row.isBlockedByRefusal} />;
       case 'message':
         return (
           <MessageRow

@@ -15,10 +15,13 @@ import { useCopyText } from './useCopyText';
 interface OutboxRowProps {
   entry: OutboxEntry;
   /** True while an earlier refused message stops this one from being sent. */
-  isHeldBack: boolean;
+  isBlockedByRefusal: boolean;
 }
 
-export const OutboxRow = memo(function OutboxRow({ entry, isHeldBack }: OutboxRowProps): ReactElement {
+export const OutboxRow = memo(function OutboxRow({
+  entry,
+  isBlockedByRefusal,
+}: OutboxRowProps): ReactElement {
   const { requestId, text, delivery } = entry;
   const { formatTime } = useFormatters();
   const { requestConfirmation } = useFeedback();
@@ -27,7 +30,7 @@ export const OutboxRow = memo(function OutboxRow({ entry, isHeldBack }: OutboxRo
   function getStatusText(): string {
     if (delivery.status === 'sent') return formatTime(delivery.sentAt);
     if (delivery.status === 'refused') return 'not sent';
-    return isHeldBack ? 'waiting' : 'sending';
+    return isBlockedByRefusal ? 'waiting' : 'sending';
   }
 
   async function discardEntry(): Promise<void> {

@@ -1,13 +1,13 @@
 import type { ChatHistory } from '@reefcall/core/groups/chatHistory';
 import type { Message } from '@reefcall/core/groups/message';
-import { isBehindRefusedEntry, type OutboxEntry } from '@reefcall/core/groups/outbox';
+import { isBlockedByRefusedEntry, type OutboxEntry } from '@reefcall/core/groups/outbox';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
 export type ChatRow = { key: string } & (
   | { type: 'day'; time: number }
   | { type: 'message'; message: Message; isLastOfRun: boolean }
-  | { type: 'outbox'; entry: OutboxEntry; isHeldBack: boolean }
+  | { type: 'outbox'; entry: OutboxEntry; isBlockedByRefusal: boolean }
 );
 
 /**
@@ -40,7 +40,7 @@ export function createChatRows(history: ChatHistory, outboxEntries: OutboxEntry[
       type: 'outbox',
       key: entry.requestId,
       entry,
-      isHeldBack: isBehindRefusedEntry(outboxEntries, entry),
+      isBlockedByRefusal: isBlockedByRefusedEntry(outboxEntries, entry),
     });
   }
   return rows;
