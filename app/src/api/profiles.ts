@@ -1,3 +1,4 @@
+import { AUTHOR_FIELDS } from '@reefcall/core/moderation/authorship';
 import type { Profile } from '@reefcall/core/users/user';
 import type { ProfileDetails } from '@reefcall/core/users/userSchemas';
 import { query, updateDoc, where } from 'firebase/firestore';
@@ -8,9 +9,7 @@ import { runRequest } from './request';
 
 export type ProfileChanges = ProfileDetails & Partial<Pick<Profile, 'avatarUrl'>>;
 
-const AUTHOR_FIELDS = { reviews: 'userId', sightings: 'userId', sites: 'createdBy' } as const;
-
-export type ContributionType = keyof typeof AUTHOR_FIELDS;
+export type ContributionType = 'reviews' | 'sightings' | 'sites';
 
 export function updateProfile(
   firebase: FirebaseClient,

@@ -3,7 +3,7 @@ import type { CollectionName, CollectionTypes } from '../documents/collectionTyp
 
 type AuthorFields = { [Name in CollectionName]?: keyof CollectionTypes[Name] };
 
-const AUTHOR_FIELDS: AuthorFields = {
+export const AUTHOR_FIELDS = {
   beacons: 'userId',
   events: 'organiserId',
   groups: 'ownerId',
@@ -15,14 +15,15 @@ const AUTHOR_FIELDS: AuthorFields = {
   rsvps: 'userId',
   sightings: 'userId',
   sites: 'createdBy',
-};
+} as const satisfies AuthorFields;
 
 /** Returns the user whose content `document` is, or null when it has no author or a removed one. */
 export function getAuthorId<Name extends CollectionName>(
   collectionName: Name,
   document: CollectionTypes[Name],
 ): string | null {
-  const field = AUTHOR_FIELDS[collectionName];
+  const authorFields: AuthorFields = AUTHOR_FIELDS;
+  const field = authorFields[collectionName];
   const authorId = field === undefined ? null : (document[field] as string | null);
   return authorId === REMOVED_USER_ID ? null : authorId;
 }
