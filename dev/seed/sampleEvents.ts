@@ -1,6 +1,6 @@
 import type { EventType } from '@reefcall/core/events/event';
 
-import { GROUP_IDS } from './seedGroups';
+import { GROUP_IDS } from './sampleGroups';
 import type { SeedUserId } from './seedUsers';
 
 export interface SampleEvent {

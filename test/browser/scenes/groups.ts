@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { GROUP_IDS } from '../../../dev/seed/seedGroups';
+import { GROUP_IDS } from '../../../dev/seed/sampleGroups';
 import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
