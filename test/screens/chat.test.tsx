@@ -227,7 +227,7 @@ describe('a refused message', () => {
     await waitFor(() => expect(screen.queryByText('Still on?')).not.toBeOnTheScreen());
   });
 
-  it('does not hold up a later message to another group', async () => {
+  it('does not block a later message to another group', async () => {
     const { groupId, organiser, member } = await seedClub();
     const otherGroup = await seedGroup({ name: 'Tiran Weekend', ownerId: member.id });
     const app = await renderChat(member, groupId);

@@ -125,7 +125,7 @@ describe('the Events tab', () => {
     await waitForEventCards([trip]);
   });
 
-  it('remembers a type filter after a restart', async () => {
+  it('persists a type filter across a restart', async () => {
     const [course] = await Promise.all([seedEvent({ type: 'course' }), seedEvent({ type: 'trip' })]);
     const app = await renderApp({ url: EVENTS_URL });
     await pressButton('All types');
@@ -187,7 +187,7 @@ describe('the event screen', () => {
     expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
   });
 
-  it.each(['hidden', 'missing'])('says that a %s event is no longer available', async (id) => {
+  it.each(['hidden', 'missing'])('shows the not_found message for a %s event', async (id) => {
     await seedEvent({ id: 'hidden', hidden: true });
 
     await renderApp({ url: getEventUrl({ id }) });

@@ -140,7 +140,7 @@ describe('creating an event', () => {
     ],
 
     ['Choose a dive site', () => selectOption('Dive site')],
-  ])('keeps the form and says "%s"', async (expectedMessage, enterInvalidValue) => {
+  ])('keeps the form and shows "%s"', async (expectedMessage, enterInvalidValue) => {
     await fillNewEventForm();
     await enterInvalidValue();
 
@@ -338,7 +338,7 @@ describe('Boost', () => {
     expect(screen.queryByRole('button', { name: 'Buy Boost' })).toBeNull();
   });
 
-  it('says that Boosts are not on sale when there is no store', async () => {
+  it('shows the boost_unavailable message when there is no store', async () => {
     await renderApp({
       user,
       url: getEventUrl(await seedEvent({ organiserId: user.id })),

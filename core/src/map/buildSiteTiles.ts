@@ -75,8 +75,8 @@ export function buildParentTile(cell: string, childTiles: SiteTile[]): SiteTile 
 }
 
 /**
- * Returns `parent` with `child` in place of its entries for that cell. Returns null when the result has so few
- * sites that it must list them, and the clusters of the other children do not say which they are.
+ * Returns `parent` with the entries of `child.cell` replaced. Returns null when the result has so few
+ * sites that it must list them, and the clusters of the other children do not identify them.
  */
 export function replaceChildTile(parent: SiteTile, child: SiteTile): SiteTile | null {
   const otherSites = parent.sites.filter((site) => !getGeohash(site).startsWith(child.cell));

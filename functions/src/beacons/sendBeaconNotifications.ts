@@ -11,7 +11,7 @@ import {
 } from './beaconNotifications';
 import { sendBeaconAlerts } from './sendBeaconAlerts';
 
-/** Tells nearby divers of a new Beacon, its author of each joiner, and its joiners of a cancellation. */
+/** Notifies nearby divers of a new Beacon, its author of each joiner, and its joiners of a cancellation. */
 export async function sendBeaconNotifications(
   services: ServerServices,
   { before, after }: DocumentChange<Beacon>,

@@ -3,7 +3,7 @@ import { TARGET_TYPE_NOUNS, type ReportCase } from '@reefcall/core/moderation/re
 
 import type { PushPayload } from '../notifications/pushSender';
 
-/** Returns what the author is told when the action of `reportCase` is taken. */
+/** Returns the author's notification for the action of `reportCase`. */
 export function createActionNotification({ action, link, snapshot, targetType }: ReportCase): PushPayload {
   const noun = TARGET_TYPE_NOUNS[targetType];
   if (action === 'suspend') {
@@ -23,7 +23,7 @@ export function createActionNotification({ action, link, snapshot, targetType }:
 }
 
 /**
- * Returns what the author is told after an undo, or null when it restored nothing. Another case can keep the
+ * Returns the author's notification for an undo, or null when it restored nothing. Another case can keep the
  * author suspended or the content hidden, and the content can have been deleted.
  */
 export function createUndoNotification(

@@ -121,8 +121,11 @@ describe('what remains', () => {
     await removeUser(activity.user);
   });
 
-  it('cancels upcoming events and keeps past ones', async () => {
+  it('cancels an upcoming event', async () => {
     expect(await readDocument('events', activity.organisedEvent.id)).toMatchObject({ status: 'cancelled' });
+  });
+
+  it('keeps the status of a past event', async () => {
     expect(await readDocument('events', activity.pastEvent.id)).toMatchObject({ status: 'scheduled' });
   });
 
@@ -132,10 +135,13 @@ describe('what remains', () => {
     ]);
   });
 
-  it('passes a group to another member and deletes an empty one', async () => {
+  it('transfers a group to another member', async () => {
     expect(await readDocument('groups', activity.sharedGroup.id)).toMatchObject({
       ownerId: activity.otherUser.id,
     });
+  });
+
+  it('deletes a group that has no other member', async () => {
     expect(await readDocument('groups', activity.emptyGroup.id)).toBeUndefined();
   });
 

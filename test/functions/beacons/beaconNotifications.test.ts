@@ -110,7 +110,7 @@ describe('a new Beacon', () => {
 });
 
 describe('a changed Beacon', () => {
-  it('tells the author of a joiner once, also after an undo', async () => {
+  it('notifies the author of a joiner once, also after an undo', async () => {
     const [author, joiner] = await Promise.all([seedUser(), seedUser({ displayName: 'Jonas' })]);
     const beacon = buildBeacon({ userId: author.id });
     const joinedBeacon = { ...beacon, joinerIds: [joiner.id] };
@@ -128,7 +128,7 @@ describe('a changed Beacon', () => {
     ['cancelled', { status: 'cancelled' }, 'author'],
     ['hidden', { hidden: true }, null],
     ['deleted', null, null],
-  ])('tells the joiners when it is %s', async (_description, changes, actorId) => {
+  ])('notifies the joiners when it is %s', async (_description, changes, actorId) => {
     const joiner = await seedUser();
     const beacon = buildBeacon({ userId: 'author', joinerIds: [joiner.id] });
 
@@ -139,7 +139,7 @@ describe('a changed Beacon', () => {
     ]);
   });
 
-  it('tells nobody when it expires', async () => {
+  it('notifies nobody when it expires', async () => {
     const beacon = buildBeacon({ joinerIds: [(await seedUser()).id] });
 
     await runTrigger(beacon, { ...beacon, status: 'expired' });

@@ -41,7 +41,7 @@ describe('rebuildSiteTiles', () => {
     });
   });
 
-  it('leaves out a hidden site', async () => {
+  it('omits a hidden site', async () => {
     await addSite({ hidden: true });
 
     expect(await readCollection('siteTiles')).toEqual([]);

@@ -35,7 +35,7 @@ function createPersistOptions(): PersistQueryClientOptions {
   };
 }
 
-/** Provides the persisted query cache, and keeps it informed of the connection and the foreground state. */
+/** Provides the persisted query cache, and synchronises it with the connection and the foreground state. */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const [persistOptions] = useState(createPersistOptions);
   const [isRestoring, setIsRestoring] = useState(true);
