@@ -15,11 +15,16 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { createRulesContext, getFirestoreAs, type Role } from '../support/rules';
+import {
+  createRulesContext,
+  getFirestoreAs,
+  NON_OWNER_ROLES,
+  UNPRIVILEGED_ROLES,
+  type Role,
+} from '../support/rules';
 import { seedUser } from '../support/seedDocuments';
 
 const OWNER_ID = 'sofia';
-const NON_OWNER_ROLES: Role[] = ['guest', 'other', 'suspended', 'removed', 'moderator'];
 
 /** Seeds the owner, and returns the owner's profile as `role` accesses it. */
 async function getProfileAs(role: Role, ownerOverrides: Parameters<typeof seedUser>[0] = {}) {
@@ -37,12 +42,9 @@ describe('reading', () => {
     await assertSucceeds(getDoc(await getProfileAs(role, { profile: { hidden: true } })));
   });
 
-  it.each<Role>(['guest', 'other', 'suspended', 'removed'])(
-    'denies role %s a hidden profile',
-    async (role) => {
-      await assertFails(getDoc(await getProfileAs(role, { profile: { hidden: true } })));
-    },
-  );
+  it.each(UNPRIVILEGED_ROLES)('denies role %s a hidden profile', async (role) => {
+    await assertFails(getDoc(await getProfileAs(role, { profile: { hidden: true } })));
+  });
 
   it('allows reading a missing profile', async () => {
     await assertSucceeds(getDoc(doc(getFirestoreAs(null), 'profiles', 'missing')));

@@ -17,15 +17,13 @@ import {
 } from 'firebase/firestore';
 
 import { buildReview } from '../support/buildDocuments';
-import { createRulesContext, getFirestoreAs } from '../support/rules';
+import { createRulesContext, getFirestoreAs, NON_OWNER_ROLES } from '../support/rules';
 import { readCollection, seedReview, seedSite } from '../support/seedDocuments';
 
 const SITE_ID = 'coral-garden';
 const AUTHOR_ID = 'author';
 const REVIEW = buildReview({ siteId: SITE_ID, userId: AUTHOR_ID });
 const REVIEW_FIELDS = { ...encodeDocument(REVIEW), updatedAt: serverTimestamp() };
-
-const ROLES_WITHOUT_WRITE_ACCESS = ['guest', 'other', 'moderator', 'suspended', 'removed'];
 
 const INVALID_CHANGES = [
   ['rating 0', { rating: 0 }],
@@ -70,7 +68,7 @@ describe('create', () => {
     await assertSucceeds(setDoc(await getReviewAs('owner'), { ...REVIEW_FIELDS, ...changes }));
   });
 
-  it.each(ROLES_WITHOUT_WRITE_ACCESS)('denies role %s', async (role) => {
+  it.each(NON_OWNER_ROLES)('denies role %s', async (role) => {
     await assertFails(setDoc(await getReviewAs(role), REVIEW_FIELDS));
   });
 
@@ -131,7 +129,7 @@ describe('update', () => {
     );
   });
 
-  it.each(ROLES_WITHOUT_WRITE_ACCESS)('denies role %s', async (role) => {
+  it.each(NON_OWNER_ROLES)('denies role %s', async (role) => {
     await assertFails(setDoc(await getReviewAs(role), REVIEW_FIELDS));
   });
 
@@ -153,7 +151,7 @@ describe('delete', () => {
     await assertSucceeds(deleteDoc(await getReviewAs('owner')));
   });
 
-  it.each(ROLES_WITHOUT_WRITE_ACCESS)('denies role %s', async (role) => {
+  it.each(NON_OWNER_ROLES)('denies role %s', async (role) => {
     await assertFails(deleteDoc(await getReviewAs(role)));
   });
 

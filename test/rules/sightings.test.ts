@@ -16,7 +16,7 @@ import {
 } from 'firebase/firestore';
 
 import { buildSighting } from '../support/buildDocuments';
-import { createRulesContext, type Role } from '../support/rules';
+import { createRulesContext, NON_OWNER_ROLES, type Role } from '../support/rules';
 import { seedSighting, seedSite } from '../support/seedDocuments';
 
 const AUTHOR_ID = 'author';
@@ -24,7 +24,6 @@ const SIGHTING = buildSighting({ userId: AUTHOR_ID });
 const FIELDS = { ...encodeDocument(SIGHTING), createdAt: serverTimestamp() };
 const SITE = { id: 'temple', name: 'Temple', lat: 27.8473, lng: 34.3091 };
 const SITE_FIELDS = { siteId: SITE.id, siteName: SITE.name, lat: SITE.lat, lng: SITE.lng };
-const READ_ONLY_ROLES: Role[] = ['guest', 'other', 'moderator', 'suspended', 'removed'];
 
 const VALID_CHANGES: [string, object][] = [
   ['a free-text name', { taxonId: 0, taxonName: 'a'.repeat(120), commonName: null }],
@@ -90,7 +89,7 @@ describe('create', () => {
     await assertFails(setDoc(await getSightingAs('owner'), omit(FIELDS, [field])));
   });
 
-  it.each(READ_ONLY_ROLES)('denies role %s', async (role) => {
+  it.each(NON_OWNER_ROLES)('denies role %s', async (role) => {
     await assertFails(setDoc(await getSightingAs(role), FIELDS));
   });
 
@@ -112,7 +111,7 @@ describe('create', () => {
 describe('a visible sighting', () => {
   beforeEach(() => seedSighting(SIGHTING));
 
-  it.each(READ_ONLY_ROLES)('can be read by role %s', async (role) => {
+  it.each(NON_OWNER_ROLES)('can be read by role %s', async (role) => {
     await assertSucceeds(getDoc(await getSightingAs(role)));
   });
 
@@ -137,7 +136,7 @@ describe('a visible sighting', () => {
     await assertSucceeds(deleteDoc(reference));
   });
 
-  it.each(READ_ONLY_ROLES)('cannot be updated or deleted by role %s', async (role) => {
+  it.each(NON_OWNER_ROLES)('cannot be updated or deleted by role %s', async (role) => {
     const reference = await getSightingAs(role);
 
     await assertFails(updateDoc(reference, { note: 'Edited' }));

@@ -12,7 +12,7 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
-import { createRulesContext, type Role } from '../support/rules';
+import { createRulesContext, NON_OWNER_ROLES, type Role } from '../support/rules';
 import { seedUser } from '../support/seedDocuments';
 
 const ALERT_SETTINGS = { beaconAlerts: true, lastLat: 27.86, lastLng: 34.3, geohash: 'sspfmvq5xz' };
@@ -22,7 +22,7 @@ async function getOwnAccountReference(role: Role = 'owner') {
   return doc(firestore, 'users', userId);
 }
 
-describe.each<Role>(['guest', 'other', 'suspended', 'removed', 'moderator'])('with role %s', (role) => {
+describe.each(NON_OWNER_ROLES)('with role %s', (role) => {
   async function getOtherAccountReference() {
     const owner = await seedUser();
     return doc((await createRulesContext(role)).firestore, 'users', owner.id);

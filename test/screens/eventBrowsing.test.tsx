@@ -7,6 +7,7 @@ import { Linking, Share } from 'react-native';
 import { buildEvent, DEFAULT_POSITION } from '../support/buildDocuments';
 import { deviceLocation, setDevicePosition } from '../support/device/location';
 import { findButton, getEventUrl, seedSeries, waitForEventCards } from '../support/events';
+import { pickDateTime } from '../support/pickDateTime';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import { seedBlock, seedDocuments, seedEvent, seedRsvp, seedUser } from '../support/seedDocuments';
@@ -21,8 +22,7 @@ function getTimeInDays(dayCount: number) {
 }
 
 async function pickDate(label: string, time: number) {
-  await pressButton(label);
-  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', Date.parse(getCalendarDate(time)));
+  await pickDateTime(label, Date.parse(getCalendarDate(time)));
 }
 
 describe('the Events tab', () => {

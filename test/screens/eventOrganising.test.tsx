@@ -7,6 +7,7 @@ import { range } from 'es-toolkit';
 import { confirmDialog } from '../support/confirmDialog';
 import { failRequests } from '../support/device/network';
 import { findButton, getEventUrl, seedSeries, waitForEventCards } from '../support/events';
+import { pickDateTime } from '../support/pickDateTime';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import {
@@ -38,8 +39,7 @@ async function selectOption(name: string) {
 }
 
 async function pickWallClock(label: string, wallClock: string) {
-  await pressButton(label);
-  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', Date.parse(`${wallClock}Z`));
+  await pickDateTime(label, Date.parse(`${wallClock}Z`));
 }
 
 async function selectSearchResult(placeholder: string, name: string) {

@@ -5,6 +5,7 @@ import { deleteUserData, finishAccountRemovals } from '@reefcall/functions/accou
 import { REMOVAL_STEPS } from '@reefcall/functions/accountData/removalSteps';
 import { range } from 'es-toolkit';
 
+import { seedFiles } from '../../support/bucket';
 import { buildSighting } from '../../support/buildDocuments';
 import { dumpProject } from '../../support/dumpProject';
 import { deliverEventChanges } from '../../support/eventChanges';
@@ -17,7 +18,7 @@ import {
   type TestUser,
 } from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
-import { seedActiveUser, seedPhoto } from './seedActiveUser';
+import { seedActiveUser } from './seedActiveUser';
 
 const services = createTestServices();
 const servicesAnHourLater = createTestServices({ getCurrentTime: () => Date.now() + HOUR_MS });
@@ -90,7 +91,7 @@ it('deletes 2,000 sightings and more than one page of photos', async () => {
     'sightings',
     range(2000).map(() => buildSighting({ userId: user.id })),
   );
-  for (const { photoUrl } of sightings.slice(0, 120)) await seedPhoto(photoUrl);
+  for (const { photoUrl } of sightings.slice(0, 120)) await seedFiles(photoUrl);
 
   await removeUser(user);
 

@@ -21,10 +21,6 @@ import {
 } from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
 
-export function seedPhoto(path: string) {
-  return createTestServices().bucket.file(path).save('jpeg', { resumable: false, validation: false });
-}
-
 async function seedEventActivity({ id: userId }: TestUser, otherUser: TestUser) {
   const organisedEvent = await seedEvent({ organiserId: userId });
   const pastEvent = await seedEvent({ organiserId: userId, startAt: Date.now() - DAY_MS });

@@ -2,6 +2,7 @@ import { REMOVED_USER_ID } from '@reefcall/core/accountData/accountRemoval';
 import { REPORT_TARGET_TYPES } from '@reefcall/core/moderation/report';
 import { range } from 'es-toolkit';
 
+import { seedFiles } from '../../support/bucket';
 import { fileReport, seedReportTarget } from '../../support/reportTargets';
 import { readCollection, seedEvent, seedSighting, seedSite, seedUser } from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
@@ -73,7 +74,7 @@ it('keeps the snapshot after the content is deleted', async () => {
 it('keeps a copy of a reported photo after the original is deleted', async () => {
   const { bucket } = createTestServices();
   const sighting = await seedSighting();
-  await bucket.file(sighting.photoUrl).save('jpeg', { resumable: false, validation: false });
+  await seedFiles(sighting.photoUrl);
   const { snapshot } = await fileReport(await seedUser(), { targetType: 'sighting', targetId: sighting.id });
 
   await bucket.file(sighting.photoUrl).delete();
