@@ -2,6 +2,7 @@ import { DAY_MS } from '@reefcall/core/time/durations';
 import { resolveReport } from '@reefcall/functions/moderation/resolveReport';
 import { consumeRateLimit } from '@reefcall/functions/platform/rateLimit';
 
+import { seedFiles } from '../../support/bucket';
 import { fileReport } from '../../support/reportTargets';
 import {
   seedBeacon,
@@ -80,9 +81,7 @@ export async function seedActiveUser() {
     seedBlock('blocking-user', userId),
     consumeRateLimit(services, { limitName: 'beacons', userId }),
   ]);
-  await Promise.all(
-    [sighting.photoUrl, sighting.thumbnailUrl, `users/${userId}/avatars/photo.jpg`].map(seedPhoto),
-  );
+  await seedFiles(sighting.photoUrl, sighting.thumbnailUrl, `users/${userId}/avatars/photo.jpg`);
 
   await fileReport(otherUser, { targetType: 'profile', targetId: userId });
   await fileReport(otherUser, { targetType: 'sighting', targetId: sighting.id });
