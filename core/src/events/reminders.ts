@@ -3,7 +3,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { DAY_MS } from '../time/durations';
 import type { DiveEvent } from './event';
-import { getLocalDate, getTimeOfDay, getWallClock } from './wallClock';
+import { getDayCount, getSchedule } from './schedule';
+import { getLocalDate, getTimeOfDay, getWallClock, type WallClock } from './wallClock';
 
 export const REMINDER_LEAD_TIME_MS = DAY_MS;
 export const REMINDER_KEY_PREFIX = 'event_reminder_';
@@ -19,10 +20,19 @@ export function getReminderTime(event: Pick<DiveEvent, 'startAt'>): number {
   return event.startAt - REMINDER_LEAD_TIME_MS;
 }
 
+function describeWallClock(wallClock: WallClock): string {
+  return `${format(parseISO(getLocalDate(wallClock)), 'EEE d MMM')}, ${getTimeOfDay(wallClock)}`;
+}
+
 /** Returns the start for a notification, such as "Tue 9 Mar, 19:00", in the time zone of `event`. */
 export function describeStart(event: DiveEvent): string {
-  const start = getWallClock(event.startAt, event.timeZone);
-  return `${format(parseISO(getLocalDate(start)), 'EEE d MMM')}, ${getTimeOfDay(start)}`;
+  return describeWallClock(getWallClock(event.startAt, event.timeZone));
+}
+
+/** Like `describeStart`, but without the date when `event` ends on the day that it starts. */
+export function describeEnd(event: DiveEvent): string {
+  const schedule = getSchedule(event);
+  return getDayCount(schedule) === 1 ? getTimeOfDay(schedule.end) : describeWallClock(schedule.end);
 }
 
 export function createReminder(event: DiveEvent): Reminder {

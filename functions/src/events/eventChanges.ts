@@ -1,6 +1,6 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
 import type { EventChange } from '@reefcall/core/events/eventChange';
-import { describeStart } from '@reefcall/core/events/reminders';
+import { describeEnd, describeStart } from '@reefcall/core/events/reminders';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { PushPayload } from '../notifications/pushSender';
@@ -20,7 +20,7 @@ function describeCancellation(event: DiveEvent, laterEventCount: number): Notifi
 }
 
 function describeEdit(event: DiveEvent, laterEventCount: number): NotificationText {
-  const summary = `It starts ${describeStart(event)} local time at ${event.locationName}.`;
+  const summary = `It runs from ${describeStart(event)} to ${describeEnd(event)} local time at ${event.locationName}.`;
   return {
     title: `New time or place: ${event.title}`,
     body: laterEventCount === 0 ? summary : `${summary} Later dates have changed too.`,

@@ -124,8 +124,21 @@ describe('updateEvent on one event', () => {
   });
 
   it.each([
-    ['time', { schedule: WEDNESDAY_EVENING }, 'It starts Wed 24 Mar, 20:00 local time at Lambeth pool.'],
-    ['location', { location: HURGHADA_MARINA }, 'It starts Tue 23 Mar, 19:00 local time at Hurghada marina.'],
+    [
+      'time',
+      { schedule: WEDNESDAY_EVENING },
+      'It runs from Wed 24 Mar, 20:00 to 22:00 local time at Lambeth pool.',
+    ],
+    [
+      'location',
+      { location: HURGHADA_MARINA },
+      'It runs from Tue 23 Mar, 19:00 to 21:00 local time at Hurghada marina.',
+    ],
+    [
+      'end date',
+      { schedule: { start: '2027-03-23T19:00', end: '2027-03-24T09:00' } },
+      'It runs from Tue 23 Mar, 19:00 to Wed 24 Mar, 09:00 local time at Lambeth pool.',
+    ],
   ])('notifies attendees of a change of %s', async (_name, changes, body) => {
     const [event] = await createOccurrences(organiser);
     await seedRsvp(event, attendee.id);
