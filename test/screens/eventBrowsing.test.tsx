@@ -6,11 +6,12 @@ import { Linking, Share } from 'react-native';
 
 import { buildEvent, DEFAULT_POSITION } from '../support/buildDocuments';
 import { deviceLocation, setDevicePosition } from '../support/device/location';
-import { findButton, getEventUrl, seedSeries, waitForEventCards } from '../support/events';
+import { findButton, getEventUrl, seedSeries } from '../support/events';
 import { pickDateTime } from '../support/pickDateTime';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import { seedBlock, seedDocuments, seedEvent, seedRsvp, seedUser } from '../support/seedDocuments';
+import { waitForCards } from '../support/waitForCards';
 
 const EVENTS_URL = 'reefcall://events';
 const GOZO = { lat: 36.05, lng: 14.19 };
@@ -38,7 +39,7 @@ describe('the Events tab', () => {
 
     await renderApp({ url: EVENTS_URL });
 
-    await waitForEventCards([underWay, sooner, later]);
+    await waitForCards('event', [underWay, sooner, later]);
   });
 
   it('lists a series once, at its next date', async () => {
@@ -46,7 +47,7 @@ describe('the Events tab', () => {
 
     await renderApp({ url: EVENTS_URL });
 
-    await waitForEventCards([firstDate]);
+    await waitForCards('event', [firstDate]);
   });
 
   it('labels each card as Boosted, Full, Weekly or Going', async () => {
@@ -72,7 +73,7 @@ describe('the Events tab', () => {
 
     await renderApp({ url: EVENTS_URL });
 
-    await waitForEventCards([event]);
+    await waitForCards('event', [event]);
     expect(screen.queryByText('Boosted')).toBeNull();
   });
 
@@ -94,7 +95,7 @@ describe('the Events tab', () => {
     fireEvent.press(await screen.findByText('Gozo'));
     await pressButton('Done');
 
-    await waitForEventCards([gozoEvent]);
+    await waitForCards('event', [gozoEvent]);
   });
 
   it('filters by distance from the phone', async () => {
@@ -107,7 +108,7 @@ describe('the Events tab', () => {
     await pressButton('25 km');
     await pressButton('Done');
 
-    await waitForEventCards([nearEvent]);
+    await waitForCards('event', [nearEvent]);
   });
 
   it('matches a trip that overlaps a custom date range', async () => {
@@ -122,7 +123,7 @@ describe('the Events tab', () => {
     await pickDate('To', getTimeInDays(36));
     await pressButton('Show these dates');
 
-    await waitForEventCards([trip]);
+    await waitForCards('event', [trip]);
   });
 
   it('persists a type filter across a restart', async () => {
@@ -133,7 +134,7 @@ describe('the Events tab', () => {
 
     await app.restartApp({ url: EVENTS_URL });
 
-    await waitForEventCards([course]);
+    await waitForCards('event', [course]);
   });
 
   it('offers to clear the filters when nothing matches', async () => {
@@ -145,7 +146,7 @@ describe('the Events tab', () => {
 
     await pressButton('Clear filters');
 
-    await waitForEventCards([event]);
+    await waitForCards('event', [event]);
   });
 
   it('shows no empty state while it pages past the events of a blocked organiser', async () => {
@@ -159,7 +160,7 @@ describe('the Events tab', () => {
     await renderApp({ user, url: EVENTS_URL });
 
     expect(await screen.findByText(/^No events here yet|^Tiran day trip$/)).toHaveTextContent(match.title);
-    await waitForEventCards([match]);
+    await waitForCards('event', [match]);
   });
 });
 

@@ -6,7 +6,7 @@ import { range } from 'es-toolkit';
 
 import { confirmDialog } from '../support/confirmDialog';
 import { failRequests } from '../support/device/network';
-import { findButton, getEventUrl, seedSeries, waitForEventCards } from '../support/events';
+import { findButton, getEventUrl, seedSeries } from '../support/events';
 import { pickDateTime } from '../support/pickDateTime';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
@@ -21,6 +21,7 @@ import {
   seedUser,
   type TestUser,
 } from '../support/seedDocuments';
+import { waitForCards } from '../support/waitForCards';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
 
@@ -257,7 +258,7 @@ describe('My events', () => {
 
     for (const [name, event] of Object.entries(eventsByTab)) {
       fireEvent.press(await screen.findByRole('tab', { name }));
-      await waitForEventCards([event]);
+      await waitForCards('event', [event]);
     }
   });
 });

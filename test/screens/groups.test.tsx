@@ -21,18 +21,12 @@ import {
   seedUser,
 } from '../support/seedDocuments';
 import { createTestServices } from '../support/testServices';
+import { waitForCards } from '../support/waitForCards';
 
 const GROUPS_URL = 'reefcall://groups';
 
 function renderGroup(groupId: string, user?: { id: string }) {
   return renderApp({ user, url: `reefcall://group/${groupId}` });
-}
-
-function waitForCards(expectedGroups: { id: string }[]) {
-  const expectedIds = expectedGroups.map(({ id }) => `group-card-${id}`);
-  return waitFor(() =>
-    expect(screen.queryAllByTestId(/^group-card-/).map((card) => card.props.testID)).toEqual(expectedIds),
-  );
 }
 
 describe('the Groups tab', () => {
@@ -42,7 +36,7 @@ describe('the Groups tab', () => {
 
     fireEvent.changeText(await screen.findByLabelText('Search groups'), 'COTE plon');
 
-    await waitForCards([match]);
+    await waitForCards('group', [match]);
   });
 
   it('finds a match that is several pages behind groups that share one word', async () => {
@@ -55,7 +49,7 @@ describe('the Groups tab', () => {
 
     fireEvent.changeText(await screen.findByLabelText('Search groups'), 'gozo divers');
 
-    await waitForCards([match]);
+    await waitForCards('group', [match]);
   });
 
   it('filters by kind', async () => {
@@ -64,7 +58,7 @@ describe('the Groups tab', () => {
 
     await pressButton('Expeditions');
 
-    await waitForCards([expedition]);
+    await waitForCards('group', [expedition]);
   });
 
   it('lists only the groups near a searched location', async () => {
@@ -78,7 +72,7 @@ describe('the Groups tab', () => {
     await pressButton(/^Dahab/);
     await pressButton('Done');
 
-    await waitForCards([nearbyGroup]);
+    await waitForCards('group', [nearbyGroup]);
   });
 
   it("omits a blocked organiser's group, unless the user belongs to it", async () => {
@@ -88,7 +82,7 @@ describe('the Groups tab', () => {
 
     await renderApp({ user: member, url: GROUPS_URL });
 
-    await waitForCards([sharedGroup]);
+    await waitForCards('group', [sharedGroup]);
   });
 });
 

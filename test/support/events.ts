@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { DiveEvent } from '@reefcall/core/events/event';
 import { DAY_MS } from '@reefcall/core/time/durations';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { seedEvent } from './seedDocuments';
 
@@ -20,12 +20,4 @@ export function seedSeries(overrides: Partial<DiveEvent> = {}) {
 
 export function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
-}
-
-/** Waits until the cards on screen are exactly those of `events`, in order. */
-export function waitForEventCards(events: DiveEvent[]) {
-  const expectedTestIds = events.map((event) => `event-card-${event.id}`);
-  return waitFor(() =>
-    expect(screen.queryAllByTestId(/^event-card-/).map((card) => card.props.testID)).toEqual(expectedTestIds),
-  );
 }
