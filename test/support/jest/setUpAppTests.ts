@@ -18,6 +18,8 @@ setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 // Firestore logs a warning for each request that an offline test fails on purpose.
 setLogLevel('silent');
+// React's development build captures a stack trace for each element. Jest raises V8's limit to 100 frames.
+Error.stackTraceLimit = 10;
 
 beforeEach(async () => {
   // Snapshots arrive from the emulators at any time, so state updates outside act() are expected.
