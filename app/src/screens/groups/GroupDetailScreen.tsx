@@ -25,7 +25,7 @@ function GroupHero({ group }: { group: Group }): ReactElement {
       <Badge label={GROUP_KIND_LABELS[group.kind].label} />
       <HeroTitle title={group.name} />
       <AppText color="onSurfaceVariant">
-        {joinDetails([group.homeArea?.name ?? 'Worldwide', formatCount(group.memberCount, 'member')])}
+        {joinDetails([group.homeArea?.name, formatCount(group.memberCount, 'member')])}
       </AppText>
     </>
   );
