@@ -5,8 +5,8 @@ import { useServices } from '../services/appServices';
 import { useGatedWrite } from './useGatedWrite';
 
 interface BlockActions {
-  /** Asks for confirmation first. */
-  blockUser: (blockedId: string) => void;
+  /** Asks for confirmation first, with `displayName` when it is known. */
+  blockUser: (blockedId: string, displayName: string | null) => void;
   unblockUser: (blockedId: string) => void;
 }
 
@@ -18,12 +18,12 @@ export function useBlockActions(): BlockActions {
   const deletion = useMutation({ mutationFn: (pair: BlockPair) => deleteBlock(firebase, pair) });
 
   return {
-    blockUser: (blockedId) =>
+    blockUser: (blockedId, displayName) =>
       runGatedWrite({
         reason: 'block this diver',
         allowsSuspended: true,
         confirmation: {
-          title: 'Block this diver?',
+          title: `Block ${displayName ?? 'this diver'}?`,
           message:
             'You won’t see each other’s content, and you’ll each leave the other’s Beacon and upcoming events. They won’t be told.',
           confirmLabel: 'Block',

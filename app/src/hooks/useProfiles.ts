@@ -56,3 +56,8 @@ export function useUserDisplays(userIds: string[]): UserDisplay[] {
 export function useUserDisplay(userId: string): UserDisplay {
   return useUserDisplays([userId])[0] as UserDisplay;
 }
+
+/** Returns null for a null `userId`, while the profile loads, and for a removed or blocked user. */
+export function useDisplayName(userId: string | null): string | null {
+  return useProfile(userId).data?.displayName ?? null;
+}

@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from '@reefcall/core/limits';
 import type { ReportFormValues } from '@reefcall/core/moderation/contracts';
-import { REPORT_REASONS } from '@reefcall/core/moderation/report';
+import { REPORT_REASONS, type ReportReason } from '@reefcall/core/moderation/report';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 
@@ -11,12 +11,21 @@ import { FormTextField } from '../form/FormTextField';
 import { SubmissionNotice } from '../form/SubmissionNotice';
 import { Button } from '../ui/Button';
 import { CheckRow } from '../ui/CheckRow';
+import type { IconName } from '../ui/Icon';
 import { RowGroup } from '../ui/RowGroup';
 
 interface ReportFormProps {
   form: UseFormReturn<ReportFormValues>;
   onSubmit: (values: ReportFormValues) => Promise<void>;
 }
+
+const REASON_ICONS: Record<ReportReason, IconName> = {
+  spam: 'bullhorn-outline',
+  unsafe: 'alert-outline',
+  harassment: 'account-alert-outline',
+  false_info: 'text-box-remove-outline',
+  other: 'dots-horizontal-circle-outline',
+};
 
 export function ReportForm({ form, onSubmit }: ReportFormProps): ReactElement {
   const submission = useFormSubmission(form, onSubmit);
@@ -31,6 +40,7 @@ export function ReportForm({ form, onSubmit }: ReportFormProps): ReactElement {
               key={reason}
               type="radio"
               title={REASON_LABELS[reason]}
+              icon={REASON_ICONS[reason]}
               checked={field.value === reason}
               onPress={() => field.onChange(reason)}
             />

@@ -10,6 +10,7 @@ import { useForm } from 'react-hook-form';
 
 import { useCallable } from '../../hooks/query/useCallable';
 import { useBlockActions } from '../../hooks/useBlockActions';
+import { useDisplayName } from '../../hooks/useProfiles';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -31,6 +32,7 @@ export function ReportSheet({ content: { authorId, targetType, targetId } }: Rep
   });
   const { mutateAsync: createReport, isSuccess: isSent } = useCallable(createReportContract, ['reportCases']);
   const { blockUser } = useBlockActions();
+  const authorName = useDisplayName(authorId);
 
   function closeSheet(): void {
     setIsVisible(false);
@@ -38,7 +40,7 @@ export function ReportSheet({ content: { authorId, targetType, targetId } }: Rep
 
   function blockAuthor(userId: string): void {
     closeSheet();
-    blockUser(userId);
+    blockUser(userId, authorName);
   }
 
   return (

@@ -2,6 +2,7 @@ import { TARGET_TYPE_NOUNS } from '@reefcall/core/moderation/report';
 import { useContext } from 'react';
 
 import { useBlockActions } from '../../hooks/useBlockActions';
+import { useDisplayName } from '../../hooks/useProfiles';
 import { useSession } from '../../hooks/useSession';
 import { useWriteGate } from '../../hooks/useWriteGate';
 import type { SheetAction } from '../ui/ActionSheet';
@@ -13,6 +14,7 @@ export function useModerationActions(content: ReportableContent | null): SheetAc
   const { userId } = useSession();
   const { runGatedAction } = useWriteGate();
   const { blockUser } = useBlockActions();
+  const authorName = useDisplayName(content?.authorId ?? null);
   const openReportSheet = useContext(OpenReportSheetContext);
   if (content === null) return [];
 
@@ -29,6 +31,11 @@ export function useModerationActions(content: ReportableContent | null): SheetAc
 
   return [
     reportAction,
-    { label: 'Block this diver', icon: 'cancel', isDestructive: true, onPress: () => blockUser(authorId) },
+    {
+      label: 'Block this diver',
+      icon: 'cancel',
+      isDestructive: true,
+      onPress: () => blockUser(authorId, authorName),
+    },
   ];
 }

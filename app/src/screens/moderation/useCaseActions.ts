@@ -6,13 +6,12 @@ import {
   type ReportCase,
 } from '@reefcall/core/moderation/report';
 import { useQueryClient } from '@tanstack/react-query';
-import { compact } from 'es-toolkit';
 
 import { OUTCOME_LABELS } from '../../format/moderationLabels';
 import { removePagedItem } from '../../hooks/query/cachedLists';
 import { useCallable } from '../../hooks/query/useCallable';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useUserDisplays } from '../../hooks/useProfiles';
+import { useDisplayName } from '../../hooks/useProfiles';
 import { useWriteGate } from '../../hooks/useWriteGate';
 
 interface CaseActions {
@@ -29,7 +28,7 @@ export function useCaseActions({ id: caseId, authorId, targetType }: ReportCase)
   const affectedCollections = ['reportCases', TARGET_COLLECTIONS[targetType]];
   const resolveMutation = useCallable(resolveReportContract, affectedCollections);
   const undoMutation = useCallable(undoResolutionContract, affectedCollections);
-  const [author] = useUserDisplays(compact([authorId]));
+  const authorName = useDisplayName(authorId);
   const noun = TARGET_TYPE_NOUNS[targetType];
 
   function confirmAction(action: ModerationAction): Promise<boolean> {
@@ -42,7 +41,7 @@ export function useCaseActions({ id: caseId, authorId, targetType }: ReportCase)
             confirmLabel: 'Remove',
           }
         : {
-            title: `Suspend ${author?.hasProfile ? author.displayName : 'the author'}?`,
+            title: `Suspend ${authorName ?? 'the author'}?`,
             message: `This also removes the ${noun}. They can browse, but can’t post or join.`,
             confirmLabel: 'Suspend',
           };
