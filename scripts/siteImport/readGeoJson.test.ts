@@ -26,7 +26,7 @@ it('reads OpenStreetMap tags', () => {
   ]);
 });
 
-it('gives the same site as the CSV twin', () => {
+it('gives the same site as the equivalent CSV', () => {
   const csv = 'id,name,lat,lon,max_depth_m,entry_type\nosm:n42,Test Reef,28.5,34.5,17.0,pier';
 
   expect(parseOsmFeature({ max_depth_m: 17, entry_type: 'pier' })).toEqual(parseSites(readCsv(csv)));

@@ -8,7 +8,7 @@ import { useSpeciesSearch } from './useSpeciesSearch';
 jest.mock('../api/callFunction', () => ({ callFunction: jest.fn() }));
 jest.mock('../services/appServices', () => ({ useServices: () => ({}) }));
 
-it('keeps the newer answer when an earlier one arrives after it', async () => {
+it('keeps the newer response when an earlier one arrives after it', async () => {
   let resolveSlowAnswer: (taxa: object[]) => void = noop;
   const slowAnswer = new Promise((resolve) => {
     resolveSlowAnswer = resolve;

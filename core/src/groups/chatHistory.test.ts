@@ -8,7 +8,7 @@ function createMessages(first, last) {
 }
 
 describe('mergeLatestPage', () => {
-  it('keeps a message that a new one pushes out of the latest page', () => {
+  it('keeps a message that a new one evicts from the latest page', () => {
     const history = createChatHistory(createMessages(1, 30));
 
     expect(mergeLatestPage(history, createMessages(2, 31)).messages).toEqual(createMessages(1, 31));

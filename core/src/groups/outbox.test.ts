@@ -14,7 +14,7 @@ describe('findNextEntry', () => {
     expect(findNextEntry(entries).requestId).toBe('b');
   });
 
-  it('holds back the entries after a refused entry of the same group', () => {
+  it('blocks the entries after a refused entry of the same group', () => {
     expect(findNextEntry([createEntry('a', 'club', REFUSED), createEntry('b', 'club')])).toBeUndefined();
   });
 

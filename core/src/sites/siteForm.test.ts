@@ -48,6 +48,6 @@ it.each([
   expect(parseForm({ [field]: value }).error.issues).toMatchObject([{ path: [field], message }]);
 });
 
-it('reports a minimum depth below the maximum on minDepth', () => {
+it('reports a minimum depth that exceeds the maximum on minDepth', () => {
   expect(parseForm({ minDepth: '30', maxDepth: '18' }).error.issues).toMatchObject([{ path: ['minDepth'] }]);
 });

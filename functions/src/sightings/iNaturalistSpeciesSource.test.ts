@@ -74,7 +74,7 @@ it.each([
   await expect(searchTaxa()).rejects.toMatchObject({ code: 'species_unavailable' });
 });
 
-it('rejects with species_unavailable when the server does not answer within timeoutMs', async () => {
+it('rejects with species_unavailable when the server does not respond within timeoutMs', async () => {
   await expect(searchTaxa('octopus', 50)).rejects.toMatchObject({
     code: 'species_unavailable',
     message: expect.stringContaining('TimeoutError'),
