@@ -40,6 +40,13 @@ export const scenes: Scene[] = [
     login: 'diver',
     steps: pressButtons('Logbook', /^Day Octopus/),
   },
+  {
+    name: 'sighting-edit',
+    path: `/sighting/${getSeededSightingId('sofia', 0)}`,
+    login: 'diver',
+    steps: pressButtons('More options', /^Edit/),
+  },
+  { name: 'sighting-unavailable', path: '/sighting/deleted' },
   { name: 'sighting-form-empty', path: '/profile', login: 'diver', steps: openForm },
   { name: 'species-search', path: '/profile', login: 'diver', steps: searchSpecies },
   { name: 'sighting-form', path: '/profile', login: 'diver', steps: fillForm },

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ERROR_MESSAGES } from '../../format/errorMessages';
 import type { Resource } from '../../hooks/query/resource';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { SkeletonList } from './SkeletonList';
+import { UnavailableState } from './UnavailableState';
 
 interface ResourceFallbackProps {
   resource: Resource<unknown>;
@@ -18,17 +18,7 @@ export function ResourceFallback({
   skeleton,
   compact = false,
 }: ResourceFallbackProps): ReactElement {
-  if (resource.data === null) {
-    return (
-      <EmptyState
-        icon="waves"
-        accent="neutral"
-        title={ERROR_MESSAGES.not_found}
-        message="It may have ended or been removed."
-        compact={compact}
-      />
-    );
-  }
+  if (resource.data === null) return <UnavailableState compact={compact} />;
   if (resource.status === 'error') {
     return <ErrorState error={resource.error} onRetry={() => void resource.refetch()} compact={compact} />;
   }

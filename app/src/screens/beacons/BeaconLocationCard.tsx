@@ -10,8 +10,7 @@ import { joinDetails } from '../../format/text';
 import { useConditionsSummaries } from '../../hooks/useConditions';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOpenContent } from '../../hooks/useOpenContent';
-import { useShowOnMap } from '../../hooks/useShowOnMap';
+import { useOpenLocation } from '../../hooks/useOpenLocation';
 
 interface BeaconLocationCardProps {
   beacon: Beacon;
@@ -21,8 +20,7 @@ interface BeaconLocationCardProps {
 export function BeaconLocationCard({
   beacon: { siteId, locationName, lat, lng },
 }: BeaconLocationCardProps): ReactElement {
-  const showOnMap = useShowOnMap();
-  const openContent = useOpenContent();
+  const openLocation = useOpenLocation({ siteId, lat, lng });
   const { formatDistance } = useFormatters();
   const { position } = useDevicePosition();
   const conditions = useConditionsSummaries(siteId === null ? [] : [siteId]);
@@ -35,14 +33,14 @@ export function BeaconLocationCard({
           title="Approximate area"
           subtitle={joinDetails([locationName, distance])}
           leading={<IconTile icon="map-marker-radius-outline" />}
-          onPress={() => showOnMap({ lat, lng })}
+          onPress={openLocation}
         />
       ) : (
         <ListRow
           title={locationName}
           subtitle={joinDetails([distance, conditions[siteId]])}
           leading={<IconTile icon="diving-scuba-flag" />}
-          onPress={() => openContent({ type: 'site', id: siteId })}
+          onPress={openLocation}
         />
       )}
     </Card>

@@ -7,8 +7,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { UserRow } from '../../components/UserRow';
 import { formatSightingLocation } from '../../format/sightingLabels';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOpenContent } from '../../hooks/useOpenContent';
-import { useShowOnMap } from '../../hooks/useShowOnMap';
+import { useOpenLocation } from '../../hooks/useOpenLocation';
 
 interface SightingFactsProps {
   sighting: Sighting;
@@ -16,14 +15,8 @@ interface SightingFactsProps {
 
 export function SightingFacts({ sighting }: SightingFactsProps): ReactElement {
   const { siteId, seenAt, depthM, userId } = sighting;
-  const showOnMap = useShowOnMap();
-  const openContent = useOpenContent();
+  const openLocation = useOpenLocation(sighting);
   const { formatDate, formatLength } = useFormatters();
-
-  function openLocation(): void {
-    if (siteId !== null) openContent({ type: 'site', id: siteId });
-    else showOnMap(sighting);
-  }
 
   return (
     <RowGroup>
