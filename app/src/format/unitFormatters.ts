@@ -12,7 +12,7 @@ export interface UnitFormatters {
   units: UnitSystem;
   /** "18 m" or "59 ft". */
   formatLength: (metres: number) => string;
-  /** "8 km" or "5 mi". */
+  /** "8 km", "5 mi" or "<0.1 km". */
   formatDistance: (kilometres: number) => string;
   /** "24 °C" or "75 °F". */
   formatTemperature: (celsius: number) => string;
@@ -23,11 +23,16 @@ export function formatMeasurement({ value, unit }: Measurement): string {
   return `${formatNumber(value + 0)} ${unit}`;
 }
 
+function formatDistance(kilometres: number, units: UnitSystem): string {
+  const distance = convertDistance(kilometres, units);
+  return distance.value === 0 ? `<0.1 ${distance.unit}` : formatMeasurement(distance);
+}
+
 export function createUnitFormatters(units: UnitSystem): UnitFormatters {
   return {
     units,
     formatLength: (metres) => formatMeasurement(convertLength(metres, units)),
-    formatDistance: (kilometres) => formatMeasurement(convertDistance(kilometres, units)),
+    formatDistance: (kilometres) => formatDistance(kilometres, units),
     formatTemperature: (celsius) => formatMeasurement(convertTemperature(celsius, units)),
   };
 }

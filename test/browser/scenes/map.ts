@@ -39,6 +39,15 @@ export const scenes: Scene[] = [
       await pressButtons(/In this area/)(page);
     },
   },
+  {
+    name: 'map-location-denied',
+    path: '/',
+    steps: async (page) => {
+      await page.context().clearPermissions();
+      await page.context().grantPermissions([]);
+      await pressButtons('Locate me')(page);
+    },
+  },
   { name: 'map-filters', path: '/', steps: pressButtons('Filters') },
   { name: 'map-search-suggestions', path: '/', steps: (page) => getSearchField(page).focus() },
   { name: 'map-search', path: '/', steps: (page) => typeSearch(page, 'dahab') },

@@ -31,7 +31,6 @@ export function DropBeaconButton(): ReactElement {
   return (
     <Button
       variant="beacon"
-      icon={isNarrow ? undefined : 'access-point-check'}
       label={isNarrow ? 'Your Beacon' : `Your Beacon · ${detail}`}
       onPress={() => openContent({ type: 'beacon', id: beacon.id })}
     />

@@ -51,9 +51,15 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   }
 
   const focus = route.params?.focus;
-  const revealFocus = useEffectEvent(jumpToPosition);
+  const [previousFocus, setPreviousFocus] = useState(focus);
+  if (focus !== previousFocus) {
+    setPreviousFocus(focus);
+    setSheetIndex(RESTING_SHEET_INDEX);
+  }
+
+  const showFocus = useEffectEvent(showPosition);
   useEffect(() => {
-    if (focus) revealFocus(focus, focus.zoom);
+    if (focus) showFocus(focus, focus.zoom, { isAnimated: false });
   }, [focus]);
 
   return (

@@ -15,6 +15,9 @@ interface OwnProfileSummaryProps {
   profile: Profile;
 }
 
+/** A longer name would take more than two lines beside the avatar in the heading size. */
+const MAX_HEADING_NAME_LENGTH = 22;
+
 export function OwnProfileSummary({ profile }: OwnProfileSummaryProps): ReactElement {
   const navigation = useNavigation();
   const { runGatedAction } = useWriteGate();
@@ -29,7 +32,9 @@ export function OwnProfileSummary({ profile }: OwnProfileSummaryProps): ReactEle
       <View style={styles.identity}>
         <UserAvatar userId={profile.id} size={76} />
         <View style={styles.details}>
-          <AppText variant="heading">{profile.displayName}</AppText>
+          <AppText variant={profile.displayName.length > MAX_HEADING_NAME_LENGTH ? 'section' : 'heading'}>
+            {profile.displayName}
+          </AppText>
           {profile.certification !== '' && (
             <AppText variant="secondary">{formatCertification(profile.certification)}</AppText>
           )}

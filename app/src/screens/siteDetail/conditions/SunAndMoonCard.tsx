@@ -9,6 +9,7 @@ import { Card } from '../../../components/ui/Card';
 import { Divider } from '../../../components/ui/Divider';
 import type { IconName } from '../../../components/ui/Icon';
 import { IconTile } from '../../../components/ui/IconTile';
+import { joinDetails } from '../../../format/text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { SPACING } from '../../../theme/spacing';
 import { MOON_DISC_SIZE, MoonDisc } from './MoonDisc';
@@ -62,6 +63,7 @@ export const SunAndMoonCard = memo(function SunAndMoonCard({ site, day }: SunAnd
   const { sunriseTime, sunsetTime, isPolarNight } = getDaylight(site, day);
   const isMidnightSun = sunriseTime === null && sunsetTime === null && !isPolarNight;
   const moon = getMoon(day);
+  const illuminatedPercent = Math.round(moon.illuminatedFraction * 100);
 
   return (
     <Card style={styles.card}>
@@ -77,7 +79,10 @@ export const SunAndMoonCard = memo(function SunAndMoonCard({ site, day }: SunAnd
       <SkyFact
         picture={<MoonDisc moon={moon} lat={site.lat} />}
         label="Moon"
-        text={`${MOON_PHASE_LABELS[moon.phase]} · ${Math.round(moon.illuminatedFraction * 100)}% lit`}
+        text={joinDetails([
+          MOON_PHASE_LABELS[moon.phase],
+          illuminatedPercent > 0 && `${illuminatedPercent}% lit`,
+        ])}
       />
     </Card>
   );
