@@ -25,11 +25,11 @@ function describeWallClock(wallClock: WallClock): string {
 }
 
 /** Returns the start for a notification, such as "Tue 9 Mar, 19:00", in the time zone of `event`. */
-export function describeStart(event: DiveEvent): string {
+export function formatEventStart(event: DiveEvent): string {
   return describeWallClock(getWallClock(event.startAt, event.timeZone));
 }
 
-/** Like `describeStart`, but without the date when `event` ends on the day that it starts. */
+/** Like `formatEventStart`, but without the date when `event` ends on the day that it starts. */
 export function describeEnd(event: DiveEvent): string {
   const schedule = getSchedule(event);
   return getDayCount(schedule) === 1 ? getTimeOfDay(schedule.end) : describeWallClock(schedule.end);
@@ -39,6 +39,6 @@ export function createReminder(event: DiveEvent): Reminder {
   return {
     key: `${REMINDER_KEY_PREFIX}${event.id}_${event.startAt}`,
     title: `Coming up: ${event.title}`,
-    body: `Starts ${describeStart(event)} local time at ${event.locationName}.`,
+    body: `Starts ${formatEventStart(event)} local time at ${event.locationName}.`,
   };
 }

@@ -1,6 +1,6 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
 import type { EventChange } from '@reefcall/core/events/eventChange';
-import { describeEnd, describeStart } from '@reefcall/core/events/reminders';
+import { describeEnd, formatEventStart } from '@reefcall/core/events/reminders';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { PushPayload } from '../notifications/pushSender';
@@ -14,13 +14,13 @@ function describeCancellation(event: DiveEvent, laterEventCount: number): Notifi
     title: `Cancelled: ${event.title}`,
     body:
       laterEventCount === 0
-        ? `The event on ${describeStart(event)} will not take place.`
-        : `Every date from ${describeStart(event)} is cancelled.`,
+        ? `The event on ${formatEventStart(event)} will not take place.`
+        : `Every date from ${formatEventStart(event)} is cancelled.`,
   };
 }
 
 function describeEdit(event: DiveEvent, laterEventCount: number): NotificationText {
-  const summary = `It runs from ${describeStart(event)} to ${describeEnd(event)} local time at ${event.locationName}.`;
+  const summary = `It runs from ${formatEventStart(event)} to ${describeEnd(event)} local time at ${event.locationName}.`;
   return {
     title: `New time or place: ${event.title}`,
     body: laterEventCount === 0 ? summary : `${summary} Later dates have changed too.`,
