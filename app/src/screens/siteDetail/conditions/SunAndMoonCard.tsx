@@ -20,7 +20,7 @@ interface SunAndMoonCardProps {
 }
 
 interface SkyFactProps {
-  picture: ReactElement;
+  leading: ReactElement;
   label: string;
   text: string;
 }
@@ -36,10 +36,10 @@ const MOON_PHASE_LABELS: Record<MoonPhase, string> = {
   waning_crescent: 'Waning crescent',
 };
 
-function SkyFact({ picture, label, text }: SkyFactProps): ReactElement {
+function SkyFact({ leading, label, text }: SkyFactProps): ReactElement {
   return (
     <View accessible style={styles.fact}>
-      {picture}
+      {leading}
       <View style={styles.factText}>
         <AppText variant="label">{label}</AppText>
         <AppText variant="rowTitle">{text}</AppText>
@@ -51,7 +51,7 @@ function SkyFact({ picture, label, text }: SkyFactProps): ReactElement {
 function renderSunFact(icon: IconName, label: string, text: string): ReactElement {
   return (
     <SkyFact
-      picture={<IconTile icon={icon} accent="warning" size={MOON_DISC_SIZE} />}
+      leading={<IconTile icon={icon} accent="warning" size={MOON_DISC_SIZE} />}
       label={label}
       text={text}
     />
@@ -77,7 +77,7 @@ export const SunAndMoonCard = memo(function SunAndMoonCard({ site, day }: SunAnd
       </View>
       <Divider />
       <SkyFact
-        picture={<MoonDisc moon={moon} lat={site.lat} />}
+        leading={<MoonDisc moon={moon} lat={site.lat} />}
         label="Moon"
         text={joinDetails([
           MOON_PHASE_LABELS[moon.phase],
