@@ -3,7 +3,7 @@ import type { Position } from '@reefcall/core/geo/position';
 import type { ReactElement } from 'react';
 
 import { ActionSheet } from '../../components/ui/ActionSheet';
-import { useAddSite } from './useAddSite';
+import { useOpenSiteForm } from '../../hooks/useOpenSiteForm';
 
 interface AddSiteSheetProps {
   position: Position;
@@ -11,7 +11,7 @@ interface AddSiteSheetProps {
 }
 
 export function AddSiteSheet({ position, onDismiss }: AddSiteSheetProps): ReactElement {
-  const addSite = useAddSite();
+  const openSiteForm = useOpenSiteForm();
   return (
     <ActionSheet
       visible
@@ -22,7 +22,7 @@ export function AddSiteSheet({ position, onDismiss }: AddSiteSheetProps): ReactE
           label: 'Add site here',
           description: formatPosition(position),
           icon: 'map-marker-plus-outline',
-          onPress: () => addSite(position),
+          onPress: () => openSiteForm(position),
         },
       ]}
     />

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { useDevicePosition } from '../../hooks/useDevicePosition';
+import { useOpenSiteForm } from '../../hooks/useOpenSiteForm';
 import type { TabScreenProps } from '../../navigation/routeTypes';
 import type { CameraOptions, MapViewHandle } from '../../services/map/mapView';
 import { useMapStore } from '../../stores/mapStore';
@@ -17,7 +18,6 @@ import { DiveMap } from './DiveMap';
 import { MapButtons } from './MapButtons';
 import { MapHeader } from './MapHeader';
 import { MapStatus } from './MapStatus';
-import { useAddSite } from './useAddSite';
 import { useMapCamera } from './useMapCamera';
 import { useMapContents } from './useMapContents';
 import { RESTING_SHEET_INDEX, useMapLayout } from './useMapLayout';
@@ -31,7 +31,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const mapRef = useRef<MapViewHandle>(null);
   const { showPosition, zoomInto } = useMapCamera(mapRef, layout);
   const { position: devicePosition } = useDevicePosition();
-  const addSite = useAddSite();
+  const openSiteForm = useOpenSiteForm();
   const [sheetIndex, setSheetIndex] = useState(RESTING_SHEET_INDEX);
   const [collapsedHeight, restingHeight] = layout.sheetHeights;
   const sheetTop = useSharedValue(0);
@@ -91,7 +91,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
           onZoomOut={() => revealPosition(center, camera.zoom - ZOOM_STEP)}
         />
       </AreaSheet>
-      <MapHeader onSelectPosition={jumpToPosition} onAddSite={() => addSite(center)}>
+      <MapHeader onSelectPosition={jumpToPosition} onAddSite={() => openSiteForm(center)}>
         <MapStatus
           resource={resource}
           isTruncated={isTruncated}

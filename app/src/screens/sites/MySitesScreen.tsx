@@ -5,19 +5,19 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ResourceList } from '../../components/ui/ResourceList';
 import { StackScreen } from '../../components/ui/StackScreen';
+import { useOpenSiteForm } from '../../hooks/useOpenSiteForm';
 import { useMySites } from '../../hooks/useSites';
 import { useMapStore } from '../../stores/mapStore';
-import { useAddSite } from '../map/useAddSite';
 import { MySiteRow } from './MySiteRow';
 
 export function MySitesScreen(): ReactElement {
   const sites = useMySites();
-  const addSite = useAddSite();
+  const openSiteForm = useOpenSiteForm();
   const lastViewedPosition = useMapStore((state) => state.camera.center);
 
   const footer = (
     <BottomActionBar>
-      <Button grow icon="plus" label="Add a site" onPress={() => addSite(lastViewedPosition)} />
+      <Button grow icon="plus" label="Add a site" onPress={() => openSiteForm(lastViewedPosition)} />
     </BottomActionBar>
   );
 
