@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { watch } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { watch } from 'chokidar';
 import { debounce } from 'es-toolkit';
 import { onExit } from 'signal-exit';
 
@@ -52,11 +52,12 @@ async function main(): Promise<void> {
 
 function watchFunctionsSource(portOffset: number): void {
   const scheduleReload = debounce(() => {
-    reloadFunctions(portOffset).catch((error: unknown) => console.error(String(error)));
+    reloadFunctions(portOffset).catch((error: unknown) =>
+      console.error(`Reloading the functions failed: ${String(error)}`),
+    );
   }, RELOAD_DEBOUNCE_MS);
-  for (const directory of FUNCTIONS_SOURCE_DIRECTORIES) {
-    watch(getRepositoryPath(directory), { recursive: true }, () => scheduleReload());
-  }
+  const directories = FUNCTIONS_SOURCE_DIRECTORIES.map((directory) => getRepositoryPath(directory));
+  watch(directories, { ignoreInitial: true }).on('all', () => scheduleReload());
 }
 
 function printInstructions(portOffset: number, isLan: boolean): void {
