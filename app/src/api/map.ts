@@ -1,4 +1,5 @@
 import type { CollectionTypes } from '@reefcall/core/documents/collectionTypes';
+import type { ActivityRange } from '@reefcall/core/map/activityRanges';
 import { createTile } from '@reefcall/core/map/buildSiteTiles';
 import { ROOT_CELL } from '@reefcall/core/map/cells';
 import type { GeohashRange } from '@reefcall/core/map/geohashRanges';
@@ -17,8 +18,6 @@ const ACTIVITY_FILTERS = {
 
 /** The short-lived documents that the map queries directly. */
 export type ActivityCollectionName = keyof typeof ACTIVITY_FILTERS;
-
-export const ACTIVITY_RANGE_LIMIT = 100;
 
 /** Delivers an empty tile for a cell that has no document. */
 export function subscribeToSiteTile(
@@ -39,11 +38,11 @@ function createRangeConstraints({ start, end }: GeohashRange): QueryConstraint[]
     : [where('geohash', '>=', start), where('geohash', '<', end), orderBy('geohash')];
 }
 
-/** Delivers at most `ACTIVITY_RANGE_LIMIT` Beacons or events in `range`. Some may have just ended. */
+/** Delivers at most `range.limit` Beacons or events in `range`. Some may have just ended. */
 export function subscribeToActivity<Name extends ActivityCollectionName>(
   firebase: FirebaseClient,
   collectionName: Name,
-  range: GeohashRange,
+  range: ActivityRange,
   observer: Observer<CollectionTypes[Name][]>,
 ): Unsubscribe {
   const { status, endField } = ACTIVITY_FILTERS[collectionName];
@@ -54,7 +53,7 @@ export function subscribeToActivity<Name extends ActivityCollectionName>(
     where(endField, '>', getQueryTime()),
     ...createRangeConstraints(range),
     orderBy(endField),
-    limit(ACTIVITY_RANGE_LIMIT),
+    limit(range.limit),
   );
   return subscribeToDocuments(rangeQuery, observer);
 }

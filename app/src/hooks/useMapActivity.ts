@@ -1,15 +1,11 @@
 import type { CollectionTypes } from '@reefcall/core/documents/collectionTypes';
-import {
-  type GeohashRange,
-  mergeRangeResults,
-  type RangeResult,
-  selectGeohashRanges,
-} from '@reefcall/core/map/geohashRanges';
+import { type ActivityRange, selectActivityRanges } from '@reefcall/core/map/activityRanges';
+import { type GeohashRange, mergeRangeResults, type RangeResult } from '@reefcall/core/map/geohashRanges';
 import { type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { differenceWith, isEqual, orderBy, zip } from 'es-toolkit';
 import { useState } from 'react';
 
-import { ACTIVITY_RANGE_LIMIT, type ActivityCollectionName, subscribeToActivity } from '../api/map';
+import { type ActivityCollectionName, subscribeToActivity } from '../api/map';
 import { useServices } from '../services/appServices';
 import { getListKey } from './query/queryKeys';
 import { createReadyResource, type Resource } from './query/resource';
@@ -50,8 +46,8 @@ export function useMapActivity<Name extends ActivityCollectionName>(
   const queryClient = useQueryClient();
   const isFocused = useIsScreenFocused();
   const { filterList } = useBlockFilter({ collectionName });
-  const [reusableRanges, setReusableRanges] = useState<GeohashRange[]>([]);
-  const ranges = selectGeohashRanges(cells, reusableRanges);
+  const [reusableRanges, setReusableRanges] = useState<ActivityRange[]>([]);
+  const ranges = selectActivityRanges(cells, reusableRanges);
   const keyPrefix = getListKey(collectionName, ['map']);
 
   function selectActivity(resources: Resource<Document[]>[]): MapActivity<Document> {
@@ -66,7 +62,7 @@ export function useMapActivity<Name extends ActivityCollectionName>(
     return {
       documents: filterList(createReadyResource(documents)).data ?? [],
       truncatedRanges: liveResults
-        .filter((result) => result.documents.length === ACTIVITY_RANGE_LIMIT)
+        .filter((result) => result.documents.length === result.range.limit)
         .map(({ range }) => range),
       resources,
     };
