@@ -1,4 +1,4 @@
-import { minBy, partition, range, sumBy } from 'es-toolkit';
+import { partition, range, sumBy } from 'es-toolkit';
 
 import { RADIANS_PER_DEGREE } from './bounds';
 import { mergeClusters } from './cluster';
@@ -53,11 +53,14 @@ function findFreePoint(origin: MapPoint, fixedPins: ProjectedPin[]): MapPoint {
   const neighbours = fixedPins.filter(
     ({ point }) => getPointDistance(origin, point) < MAX_OFFSET + SITE_CLUSTER_DIAMETER,
   );
-  const candidates = CANDIDATE_OFFSETS.map(({ x, y }) => ({ x: origin.x + x, y: origin.y + y }));
-  return (
-    minBy(candidates, (candidate) => sumBy(neighbours, (neighbour) => getOverlap(candidate, neighbour))) ??
-    origin
-  );
+  let best = { point: origin, overlap: Infinity };
+  for (const { x, y } of CANDIDATE_OFFSETS) {
+    const point = { x: origin.x + x, y: origin.y + y };
+    const overlap = sumBy(neighbours, (neighbour) => getOverlap(point, neighbour));
+    if (overlap === 0) return point;
+    if (overlap < best.overlap) best = { point, overlap };
+  }
+  return best.point;
 }
 
 /** Moves each Beacon and event off the other pins, so that all stay visible and can be pressed. */
