@@ -8,6 +8,7 @@ import { limit, orderBy, query, type QueryConstraint, type Unsubscribe, where } 
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
 import { getCollection, getDocumentReference } from './firestore';
+import { createGeohashConstraints } from './geohashQueries';
 import { type Observer, subscribeToDocument, subscribeToDocuments } from './listeners';
 import { getQueryTime } from './queryTime';
 
@@ -32,10 +33,8 @@ export function subscribeToSiteTile(
 }
 
 /** The whole world has none: in geohash order, the limit would return only the Pacific and the Americas. */
-function createRangeConstraints({ start, end }: GeohashRange): QueryConstraint[] {
-  return start === ROOT_CELL
-    ? []
-    : [where('geohash', '>=', start), where('geohash', '<', end), orderBy('geohash')];
+function createRangeConstraints(range: GeohashRange): QueryConstraint[] {
+  return range.start === ROOT_CELL ? [] : [...createGeohashConstraints(range), orderBy('geohash')];
 }
 
 /** Delivers at most `range.limit` Beacons or events in `range`. Some may have just ended. */
