@@ -6,9 +6,13 @@ import { getWorkerPortOffset } from '../workerPortOffset';
 
 let stacks: Promise<Stoppable[]> | undefined;
 
+export function getWorkerPortOffsets(workerCount: number) {
+  return range(1, workerCount + 1).map((workerId) => getWorkerPortOffset(workerId));
+}
+
 /** Gives each of `workerCount` workers a running stack, once per run, and returns their port offsets. */
 export async function ensureWorkerStacks(workerCount: number) {
-  const portOffsets = range(1, workerCount + 1).map((workerId) => getWorkerPortOffset(workerId));
+  const portOffsets = getWorkerPortOffsets(workerCount);
   stacks ??= Promise.all(portOffsets.map(ensureEmulatorStack));
   await stacks;
   return portOffsets;
