@@ -16,7 +16,7 @@ function createTransformer({ platform }) {
     plugins: ['@babel/plugin-transform-dynamic-import'],
     babelrc: false,
     configFile: false,
-    caller: { name: 'metro', bundler: 'jest', platform },
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
   };
   return {
     ...babelJest.createTransformer(options),
