@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 import { RefreshControl } from 'react-native';
 
+import { corruptQueryCache } from '../support/corruptQueryCache';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import { seedDocument, seedEvent, seedRsvp, seedUser } from '../support/seedDocuments';
@@ -60,8 +61,6 @@ it('keeps a cached list through a failed refetch and a restart', async () => {
 });
 
 it('discards a corrupt cache and leaves the other storage entries unchanged', async () => {
-  jest.spyOn(console, 'error').mockImplementation();
-  jest.spyOn(console, 'warn').mockImplementation();
   const { app, event } = await openEventsTab();
   const readOtherEntries = async () =>
     AsyncStorage.multiGet((await AsyncStorage.getAllKeys()).filter((key) => key !== CACHE_STORAGE_KEY));
@@ -69,7 +68,7 @@ it('discards a corrupt cache and leaves the other storage entries unchanged', as
 
   await app.restartApp({
     url: EVENTS_URL,
-    onStopped: () => AsyncStorage.setItem(CACHE_STORAGE_KEY, '{"truncated'),
+    onStopped: corruptQueryCache,
   });
 
   expect(await screen.findByText(event.title)).toBeOnTheScreen();

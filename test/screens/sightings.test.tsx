@@ -6,6 +6,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listFilePaths, seedFiles } from '../support/bucket';
 import { confirmDialog } from '../support/confirmDialog';
+import { corruptQueryCache } from '../support/corruptQueryCache';
 import { failRequests } from '../support/device/network';
 import { devicePhotos } from '../support/device/photos';
 import { openLink } from '../support/device/systemEvents';
@@ -55,7 +56,7 @@ describe('Log sighting', () => {
     await app.restartApp({
       url,
       isOffline: false,
-      onStopped: () => AsyncStorage.setItem(CACHE_STORAGE_KEY, '{"clientSt'),
+      onStopped: corruptQueryCache,
     });
     await pressButton('Log sighting');
     await saveSighting();
