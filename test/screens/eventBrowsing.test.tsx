@@ -1,5 +1,6 @@
 import { getCalendarDate } from '@reefcall/core/time/calendarDate';
 import { DAY_MS, HOUR_MS } from '@reefcall/core/time/durations';
+import { cancelEvent } from '@reefcall/functions/events/cancelEvent';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { Linking, Share } from 'react-native';
@@ -11,6 +12,7 @@ import { pickDateTime } from '../support/pickDateTime';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import { seedBlock, seedDocuments, seedEvent, seedRsvp, seedUser } from '../support/seedDocuments';
+import { createTestServices } from '../support/testServices';
 import { waitForCards } from '../support/waitForCards';
 
 const EVENTS_URL = 'reefcall://events';
@@ -40,6 +42,19 @@ describe('the Events tab', () => {
     await renderApp({ url: EVENTS_URL });
 
     await waitForCards('event', [underWay, sooner, later]);
+  });
+
+  it('removes a joined event when its cancellation is notified', async () => {
+    const [user, organiser] = await Promise.all([seedUser(), seedUser()]);
+    const joinedEvent = await seedEvent({ organiserId: organiser.id, startAt: getTimeInDays(2) });
+    const otherEvent = await seedEvent({ startAt: getTimeInDays(3) });
+    await seedRsvp(joinedEvent, user.id);
+    await renderApp({ user, url: EVENTS_URL });
+    await waitForCards('event', [joinedEvent, otherEvent]);
+
+    await cancelEvent(createTestServices(), organiser, { eventId: joinedEvent.id, scope: 'occurrence' });
+
+    await waitForCards('event', [otherEvent]);
   });
 
   it('lists a series once, at its next date', async () => {

@@ -29,6 +29,8 @@ export function useNotificationPresenter(): void {
       // The phone schedules its own event reminders.
       if (type !== 'event_reminder' && createdAt >= foregroundStartTime.current) {
         void notifications.present({ id, title, body, target });
+        // A list would otherwise contradict the notification, with the old time or a cancelled event.
+        if (target?.type === 'event') void queryClient.invalidateQueries({ queryKey: ['events'] });
       }
     }
     if (newNotifications.length > 0)
