@@ -10,7 +10,7 @@ import type { TileContents } from './tileSelection';
 export type IndexedSite = SiteSummary & Pick<Site, 'geohash'>;
 
 /** A tile with more sites lists its child cells instead, unless it is a leaf. */
-export const MAX_LISTED_SITE_COUNT = 32;
+const MAX_LISTED_SITE_COUNT = 32;
 /** Keeps a leaf tile under Firestore's limit of 1 MiB per document. */
 export const MAX_LEAF_SITE_COUNT = 2000;
 

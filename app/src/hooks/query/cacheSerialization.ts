@@ -4,7 +4,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { CACHE_MAX_AGE_MS } from './queryClient';
 
 /** Android's AsyncStorage cannot read an entry over 2 MB, and the whole cache is one entry. */
-export const MAX_CACHE_BYTES = 1_800_000;
+const MAX_CACHE_BYTES = 1_800_000;
 
 type PersistedQuery = DehydratedState['queries'][number];
 
