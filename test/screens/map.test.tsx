@@ -305,8 +305,8 @@ describe('search suggestions', () => {
 
   async function selectGozo() {
     await focusSearchField();
-    await pressButton('Gozo');
-    await pressButton(/Gozo.*Malta/);
+    fireEvent.press(screen.getByLabelText('Gozo'));
+    await pressButton('Malta');
   }
 
   it('lists a chosen result once, also after a restart', async () => {
@@ -317,7 +317,7 @@ describe('search suggestions', () => {
     await app.restartApp();
     await focusSearchField();
 
-    expect(screen.getAllByRole('button', { name: /Gozo.*Malta/ })).toHaveLength(1);
+    expect(screen.getAllByRole('button', { name: 'Malta' })).toHaveLength(1);
   });
 
   it('clears the recent searches', async () => {
@@ -327,6 +327,6 @@ describe('search suggestions', () => {
 
     await pressButton('Clear recent searches');
 
-    expect(screen.queryByRole('button', { name: /Gozo.*Malta/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Malta' })).toBeNull();
   });
 });
