@@ -17,8 +17,8 @@ import { waitForCards } from '../support/waitForCards';
 
 const EVENTS_URL = 'reefcall://events';
 const GOZO = { lat: 36.05, lng: 14.19 };
-const NEXT_YEAR = new Date().getFullYear() + 1;
-const FIJI_MORNING = { timeZone: 'Pacific/Fiji', startAt: Date.parse(`${NEXT_YEAR}-01-08T08:00+12:00`) };
+const FUTURE_YEAR = new Date().getFullYear() + 2;
+const FIJI_MORNING = { timeZone: 'Pacific/Fiji', startAt: Date.parse(`${FUTURE_YEAR}-01-08T08:00+12:00`) };
 
 function getTimeInDays(dayCount: number) {
   return Date.now() + dayCount * DAY_MS;
@@ -183,7 +183,7 @@ describe('the event screen', () => {
   it('shows the local date and time beside the time on the phone', async () => {
     await renderApp({ url: getEventUrl(await seedEvent(FIJI_MORNING)) });
 
-    expect(await screen.findByText(new RegExp(` 8 January ${NEXT_YEAR}$`))).toBeOnTheScreen();
+    expect(await screen.findByText(new RegExp(` 8 January ${FUTURE_YEAR}$`))).toBeOnTheScreen();
     expect(screen.getByText(/^08:00–10:00 local time · \w{3} 20:00 your time$/)).toBeOnTheScreen();
   });
 
