@@ -71,8 +71,6 @@ function createProject(displayName, config, pattern) {
 const runnerConfig = {
   rootDir: sharedConfig.rootDir,
   testTimeout: 90_000,
-  // The Firebase client SDK leaves timers that delay the exit by 45 s.
-  forceExit: true,
 };
 
 module.exports = {
