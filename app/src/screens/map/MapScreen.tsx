@@ -52,8 +52,11 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
 
   const focus = route.params?.focus;
   const [previousFocus, setPreviousFocus] = useState(focus);
+  // A new focus remounts the sheet, which resets its height and the list's scroll offset.
+  const [sheetKey, setSheetKey] = useState(0);
   if (focus !== previousFocus) {
     setPreviousFocus(focus);
+    setSheetKey(sheetKey + 1);
     setSheetIndex(RESTING_SHEET_INDEX);
   }
 
@@ -77,6 +80,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
         onLocated={(position) => revealPosition(position, LOCATE_ZOOM)}
       />
       <AreaSheet
+        key={sheetKey}
         counts={countAreaPins(contents, bounds)}
         heights={layout.sheetHeights}
         index={sheetIndex}
