@@ -39,7 +39,9 @@ export function collectPageErrors(page: Page) {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error') errors.push(message.text());
+    // An offline scene fails its requests on purpose.
+    const isOfflineRequest = message.text().includes('ERR_INTERNET_DISCONNECTED');
+    if (message.type() === 'error' && !isOfflineRequest) errors.push(message.text());
   });
   return errors;
 }

@@ -18,6 +18,7 @@ export function DropBeaconButton(): ReactElement {
   if (beacon === null) {
     return (
       <Button
+        requiresConnection
         variant="beacon"
         icon={isNarrow ? undefined : 'access-point'}
         label="Drop Beacon"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ColorToken } from '../../theme/colors';
 import { RADIUS } from '../../theme/radius';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme/spacing';
@@ -20,6 +21,8 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
   disabled?: boolean;
+  /** While offline it looks disabled but still takes a press, so the write gate can give the reason. */
+  requiresConnection?: boolean;
   /** Takes the remaining width of a row. */
   grow?: boolean;
   accessibilityLabel?: string;
@@ -40,6 +43,12 @@ const VARIANT_STYLES: Record<ButtonVariant, VariantStyle> = {
   text: { mode: 'text', foreground: 'primary' },
 };
 
+const OFFLINE_STYLE: VariantStyle = {
+  mode: 'contained',
+  background: 'surfaceVariant',
+  foreground: 'onSurfaceVariant',
+};
+
 export function Button({
   label,
   onPress,
@@ -48,12 +57,14 @@ export function Button({
   icon,
   loading = false,
   disabled = false,
+  requiresConnection = false,
   grow = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
-  const { mode, background, foreground } = VARIANT_STYLES[variant];
+  const isUnavailable = !useIsOnline() && requiresConnection;
+  const { mode, background, foreground } = isUnavailable ? OFFLINE_STYLE : VARIANT_STYLES[variant];
 
   return (
     <PaperButton

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { MIN_TARGET_SIZE } from '../../theme/spacing';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
@@ -12,11 +13,20 @@ interface IconActionProps {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  /** As on `Button`. */
+  requiresConnection?: boolean;
 }
 
 /** A secondary action in a `BottomActionBar`: an icon over a small label. */
-export function IconAction({ icon, label, onPress, disabled = false }: IconActionProps): ReactElement {
-  const color = disabled ? 'onSurfaceVariant' : 'primary';
+export function IconAction({
+  icon,
+  label,
+  onPress,
+  disabled = false,
+  requiresConnection = false,
+}: IconActionProps): ReactElement {
+  const isUnavailable = !useIsOnline() && requiresConnection;
+  const color = disabled || isUnavailable ? 'onSurfaceVariant' : 'primary';
 
   return (
     <Touchable accessibilityLabel={label} disabled={disabled} onPress={() => onPress()} style={styles.action}>

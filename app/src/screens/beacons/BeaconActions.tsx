@@ -24,6 +24,7 @@ export function BeaconActions({ beacon, isActive }: BeaconActionsProps): ReactEl
       {isActive && !isAuthor && <ReplyButton beacon={beacon} />}
       {!isActive && (
         <Button
+          requiresConnection
           grow
           variant="outline"
           icon="access-point"

@@ -33,6 +33,7 @@ export function CancelBeaconButton({ beacon }: CancelBeaconButtonProps): ReactEl
 
   return (
     <Button
+      requiresConnection
       grow
       variant="outline"
       icon="access-point-off"

@@ -45,6 +45,7 @@ export function ReplyButton({ beacon }: ReplyButtonProps): ReactElement {
   if (!hasJoined) {
     return (
       <Button
+        requiresConnection
         grow
         variant="beacon"
         icon="hand-wave-outline"
@@ -60,7 +61,13 @@ export function ReplyButton({ beacon }: ReplyButtonProps): ReactElement {
       <AppText variant="section" color="success" style={styles.status}>
         You’re in
       </AppText>
-      <Button variant="outline" label="Undo" loading={reply.isPending} onPress={() => requestReply(false)} />
+      <Button
+        requiresConnection
+        variant="outline"
+        label="Undo"
+        loading={reply.isPending}
+        onPress={() => requestReply(false)}
+      />
     </>
   );
 }

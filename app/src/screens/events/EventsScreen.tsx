@@ -46,7 +46,7 @@ export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactEle
           onPress={() => navigation.navigate('MyEvents')}
         />
       )}
-      <Button size="small" icon="plus" label="Create" onPress={openEventForm} />
+      <Button requiresConnection size="small" icon="plus" label="Create" onPress={openEventForm} />
     </>
   );
 

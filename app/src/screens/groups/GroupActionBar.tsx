@@ -48,7 +48,7 @@ export function GroupActionBar({ group }: GroupActionBarProps): ReactElement {
   if (!isMember && !canManage) {
     return (
       <BottomActionBar>
-        <Button grow label="Join" loading={join.isPending} onPress={joinGroup} />
+        <Button requiresConnection grow label="Join" loading={join.isPending} onPress={joinGroup} />
       </BottomActionBar>
     );
   }
@@ -63,7 +63,13 @@ export function GroupActionBar({ group }: GroupActionBarProps): ReactElement {
           onPress={() => navigation.navigate('GroupRoster', { groupId })}
         />
       ) : (
-        <Button label="Leave" variant="outline" loading={leave.isPending} onPress={leaveGroup} />
+        <Button
+          requiresConnection
+          label="Leave"
+          variant="outline"
+          loading={leave.isPending}
+          onPress={leaveGroup}
+        />
       )}
     </BottomActionBar>
   );

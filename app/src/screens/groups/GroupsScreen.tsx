@@ -46,7 +46,7 @@ export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactEle
   return (
     <TabScreen
       title="Groups"
-      actions={<Button size="small" icon="plus" label="Create" onPress={openGroupForm} />}
+      actions={<Button requiresConnection size="small" icon="plus" label="Create" onPress={openGroupForm} />}
     >
       <SearchField
         placeholder="Search groups"

@@ -48,6 +48,7 @@ export function MemberSheet({ group, membership, onDismiss }: MemberSheetProps):
         ))}
       </RowGroup>
       <Button
+        requiresConnection
         label="Save roles"
         disabled={!hasChanges}
         loading={isPending}

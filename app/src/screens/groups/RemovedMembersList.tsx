@@ -36,6 +36,7 @@ function RemovedMemberRow({ groupId, userId, createdAt }: GroupBan): ReactElemen
       leading={<UserAvatar userId={userId} />}
       trailing={
         <Button
+          requiresConnection
           label="Readmit"
           accessibilityLabel={`Readmit ${displayName}`}
           variant="outline"

@@ -27,6 +27,7 @@ function BlockedUserRow({ block }: { block: Block }): ReactElement {
       leading={<Avatar id={block.blockedId} name={name} />}
       trailing={
         <Button
+          requiresConnection
           size="small"
           variant="outline"
           label="Unblock"

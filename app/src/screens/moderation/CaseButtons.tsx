@@ -15,7 +15,7 @@ export function CaseButtons({ reportCase }: CaseButtonsProps): ReactElement {
   const { userId } = useSession();
   const { resolveCase, undoResolution, isPending } = useCaseActions(reportCase);
   const canSuspend = reportCase.authorId !== null && reportCase.authorId !== userId;
-  const buttonProps = { size: 'small', grow: true, disabled: isPending } as const;
+  const buttonProps = { size: 'small', grow: true, requiresConnection: true, disabled: isPending } as const;
 
   return (
     <View style={styles.row}>

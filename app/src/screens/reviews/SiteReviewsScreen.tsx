@@ -34,6 +34,7 @@ export function SiteReviewsScreen({ route }: StackScreenProps<'SiteReviews'>): R
   const footer = site.data && canReviewSite(site.data, userId) && (
     <BottomActionBar>
       <Button
+        requiresConnection
         grow
         icon="star-outline"
         label={ownReview ? 'Edit your review' : 'Write a review'}

@@ -22,6 +22,7 @@ export function SiteActionBar({ siteId, canReview }: SiteActionBarProps): ReactE
   return (
     <BottomActionBar>
       <Button
+        requiresConnection
         grow
         variant="beacon"
         icon={isNarrow ? undefined : 'access-point'}
@@ -29,7 +30,14 @@ export function SiteActionBar({ siteId, canReview }: SiteActionBarProps): ReactE
         accessibilityLabel="Drop Beacon here"
         onPress={() => openDropBeacon(siteId)}
       />
-      {canReview && <IconAction icon="star-outline" label="Review" onPress={() => openReviewForm(siteId)} />}
+      {canReview && (
+        <IconAction
+          requiresConnection
+          icon="star-outline"
+          label="Review"
+          onPress={() => openReviewForm(siteId)}
+        />
+      )}
       <IconAction icon="camera-outline" label="Log sighting" onPress={openLogSighting} />
     </BottomActionBar>
   );

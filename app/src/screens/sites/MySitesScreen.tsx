@@ -17,7 +17,13 @@ export function MySitesScreen(): ReactElement {
 
   const footer = (
     <BottomActionBar>
-      <Button grow icon="plus" label="Add a site" onPress={() => openSiteForm(lastViewedPosition)} />
+      <Button
+        requiresConnection
+        grow
+        icon="plus"
+        label="Add a site"
+        onPress={() => openSiteForm(lastViewedPosition)}
+      />
     </BottomActionBar>
   );
 

@@ -17,11 +17,20 @@ function RsvpButton({ event }: EventActionBarProps): ReactElement {
   const labelSuffix = event.seriesId === null ? '' : ' this date';
   if (isGoing)
     return (
-      <Button grow variant="outline" label={`Leave${labelSuffix}`} loading={isPending} onPress={leaveEvent} />
+      <Button
+        requiresConnection
+        grow
+        variant="outline"
+        label={`Leave${labelSuffix}`}
+        loading={isPending}
+        onPress={leaveEvent}
+      />
     );
   // The user's own join can fill the event before its reply arrives.
   if (isFull(event) && !isPending) return <Button grow disabled label="Full" />;
-  return <Button grow label={`Join${labelSuffix}`} loading={isPending} onPress={joinEvent} />;
+  return (
+    <Button requiresConnection grow label={`Join${labelSuffix}`} loading={isPending} onPress={joinEvent} />
+  );
 }
 
 export function EventActionBar({ event }: EventActionBarProps): ReactElement {

@@ -43,6 +43,7 @@ export function OccurrenceRow({ event, now, isSelected, onSelect }: OccurrenceRo
       </Touchable>
       {isEventActive(event, now) && (isGoing || !isFull(event)) && (
         <Button
+          requiresConnection
           size="small"
           variant={isGoing ? 'text' : 'outline'}
           label={actionLabel}

@@ -82,12 +82,19 @@ export function OrganiserActions({ event, now }: OrganiserActionsProps): ReactEl
     <>
       <Card style={styles.actions}>
         <IconAction
+          requiresConnection
           icon="pencil-outline"
           label="Edit"
           onPress={() => runOrganiserAction(() => navigation.navigate('EventForm', { eventId: event.id }))}
         />
-        <IconAction icon="lightning-bolt-outline" label="Boost" onPress={() => setOpenSheet('boost')} />
         <IconAction
+          requiresConnection
+          icon="lightning-bolt-outline"
+          label="Boost"
+          onPress={() => setOpenSheet('boost')}
+        />
+        <IconAction
+          requiresConnection
           icon="calendar-remove-outline"
           label="Cancel event"
           disabled={cancellation.isPending}
