@@ -190,7 +190,9 @@ service cloud.firestore {
     }
 
     match /beacons/{beaconId} {
-      allow read: if canRead(resource.data, 'userId');
+      allow get: if canRead(resource.data, 'userId');
+      // Nobody can list where another user has been.
+      allow list: if isUser(resource.data.userId) || (resource.data.status == 'active' && resource.data.hidden == false);
     }
 
     // Events

@@ -23,14 +23,26 @@ async function createBeaconContext(role, overrides = {}) {
   return { firestore, userId, reference: doc(firestore, 'beacons', beacon.id) };
 }
 
+function listVisibleBeacons(firestore, status) {
+  return getDocs(
+    query(collection(firestore, 'beacons'), where('hidden', '==', false), where('status', '==', status)),
+  );
+}
+
 describe.each(ALL_ROLES)('role=%s', (role) => {
   const canReadHidden = role === 'owner' || role === 'moderator';
 
-  it('can get and list visible Beacons', async () => {
+  it('can get and list active, visible Beacons', async () => {
     const { firestore, reference } = await createBeaconContext(role);
 
     await assertSucceeds(getDoc(reference));
-    await assertSucceeds(getDocs(query(collection(firestore, 'beacons'), where('hidden', '==', false))));
+    await assertSucceeds(listVisibleBeacons(firestore, 'active'));
+  });
+
+  it("cannot list other users' ended Beacons", async () => {
+    const { firestore } = await createRulesContext(role);
+
+    await assertFails(listVisibleBeacons(firestore, 'expired'));
   });
 
   it(`${canReadHidden ? 'can' : 'cannot'} get a hidden Beacon`, async () => {
