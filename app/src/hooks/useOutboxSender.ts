@@ -3,7 +3,7 @@ import { AppError, hasErrorCode, isTransientError } from '@reefcall/core/errors'
 import { sendMessageContract } from '@reefcall/core/groups/contracts';
 import { findNextEntry, type Delivery, type OutboxEntry } from '@reefcall/core/groups/outbox';
 import { SECOND_MS } from '@reefcall/core/time/durations';
-import { delay, isEqual, retry } from 'es-toolkit';
+import { isEqual, retry } from 'es-toolkit';
 import { useCallback, useEffect } from 'react';
 
 import { callFunction } from '../api/callFunction';
