@@ -37,7 +37,7 @@ export async function runWithoutTriggers<Result>(
 }
 
 /** Enabling the triggers also reloads the bundle, and the hub answers when that is complete. */
-async function setTriggersEnabled(portOffset: number, isEnabled: boolean): Promise<void> {
+export async function setTriggersEnabled(portOffset: number, isEnabled: boolean): Promise<void> {
   const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
   await sendEmulatorRequest(getEmulatorPorts(portOffset).hub, 'PUT', `/functions/${action}`);
 }
