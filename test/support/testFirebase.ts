@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
@@ -6,6 +7,8 @@ import { DEV_PROJECT_ID } from '../../dev/emulatorPorts';
 import { clearEmulatorData } from '../../dev/launcher/clearEmulatorData';
 import { runWithoutTriggers, waitForQueuedFunctions } from '../../dev/launcher/functionsEmulator';
 import { getWorkerPortOffset } from './workerPortOffset';
+
+const MAX_CLEAR_RETRY_COUNT = 5;
 
 let projectId = DEV_PROJECT_ID;
 
@@ -42,4 +45,13 @@ export function seedWithoutTriggers<Result>(seedData: () => Promise<Result>) {
 /** Resolves once the Functions emulator has run the triggers that it has received. */
 export function waitForTriggers() {
   return waitForQueuedFunctions(getWorkerPortOffset());
+}
+
+/** Clearing fires delete triggers, and a trigger's transaction can hold a lock that the clearing needs. */
+export async function clearDataAndTriggers() {
+  await retry(() => waitForTriggers().then(clearTestData), {
+    retries: MAX_CLEAR_RETRY_COUNT,
+    shouldRetry: (error) => String(error).includes('Transaction lock timeout'),
+  });
+  await waitForTriggers();
 }

@@ -10,7 +10,7 @@ import { reloadStores } from '../device/stores';
 import { StreamingXMLHttpRequest } from '../device/StreamingXMLHttpRequest';
 import { resetSystemEvents } from '../device/systemEvents';
 import { closeTestClients } from '../testClient';
-import { clearTestData, waitForTriggers } from '../testFirebase';
+import { clearDataAndTriggers } from '../testFirebase';
 
 Object.assign(globalThis, { fetch: fetchFromDevice, XMLHttpRequest: StreamingXMLHttpRequest });
 
@@ -25,8 +25,7 @@ beforeEach(async () => {
   // Snapshots arrive from the emulators at any time, so state updates outside act() are expected.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   resetSystemEvents();
-  await waitForTriggers();
-  await clearTestData();
+  await clearDataAndTriggers();
 });
 
 afterEach(async () => {
