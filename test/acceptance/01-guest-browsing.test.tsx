@@ -1,5 +1,5 @@
 import { rebuildSiteTiles } from '@reefcall/functions/siteTiles/rebuildSiteTiles';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { submitSignIn } from '../support/authForm';
 import { DEFAULT_POSITION } from '../support/buildDocuments';
@@ -43,8 +43,10 @@ describe('Acceptance check 1: guest browsing', () => {
     await pressButton('I understand');
 
     expect(await findButton('Leave')).toBeOnTheScreen();
-    expect(await readCollection('rsvps')).toMatchObject([
-      { eventId: event.id, userId: user.id, status: 'going' },
-    ]);
+    await waitFor(async () =>
+      expect(await readCollection('rsvps')).toMatchObject([
+        { eventId: event.id, userId: user.id, status: 'going' },
+      ]),
+    );
   });
 });

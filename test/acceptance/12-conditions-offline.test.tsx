@@ -1,5 +1,5 @@
 import { rebuildSiteTiles } from '@reefcall/functions/siteTiles/rebuildSiteTiles';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { failRequests } from '../support/device/network';
 import { moveMapCamera, pressPin, waitForPins } from '../support/map';
@@ -25,7 +25,7 @@ describe('Acceptance check 12: conditions offline', () => {
     await openSiteInAirplaneMode();
 
     expect(await screen.findByText(UNAVAILABLE_TEXT)).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: 'Test Reef' })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByRole('heading', { name: 'Test Reef' })).toBeOnTheScreen());
   });
 
   it('loads the conditions when the connection returns', async () => {

@@ -27,7 +27,7 @@ it('delivers three offline messages once each and in order after a restart and a
 
   await app.restartApp({ url: 'reefcall://groups', isOffline: true });
   await openChat(groupId);
-  expect(listBubbles()).toEqual(TEXTS.map((text) => [text, 'sending']));
+  await waitFor(() => expect(listBubbles()).toEqual(TEXTS.map((text) => [text, 'sending'])));
   expect(await readMessageTexts()).toEqual([]);
 
   await app.goOnline();
@@ -58,7 +58,7 @@ it('keeps a message as "sending" while the phone reports a connection but reques
   await sendChatMessage('One bar of signal');
 
   await waitFor(() => expect(countAttempts()).toBeGreaterThan(1));
-  expect(listBubbles()).toEqual([['One bar of signal', 'sending']]);
+  await waitFor(() => expect(listBubbles()).toEqual([['One bar of signal', 'sending']]));
   await app.goOnline();
   await waitForStoredTexts(['One bar of signal']);
 });
@@ -73,5 +73,5 @@ it('shows the recent chat after a restart offline', async () => {
   await app.restartApp({ url: 'reefcall://groups', isOffline: true });
   await openChat(groupId);
 
-  expect(listBubbles()).toEqual([['Jonas', 'Meet at the jetty', TIME]]);
+  await waitFor(() => expect(listBubbles()).toEqual([['Jonas', 'Meet at the jetty', TIME]]));
 });

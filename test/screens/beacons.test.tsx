@@ -168,7 +168,9 @@ describe('the Beacon screen', () => {
     await pressButton('Undo');
 
     await screen.findByText(/Nobody is in yet/);
-    expect(await readDocument('beacons', beacon.id)).toMatchObject({ joinerIds: [] });
+    await waitFor(async () =>
+      expect(await readDocument('beacons', beacon.id)).toMatchObject({ joinerIds: [] }),
+    );
   });
 
   it('lets the author cancel after a confirmation', async () => {
@@ -178,7 +180,9 @@ describe('the Beacon screen', () => {
     await confirmDialog('Cancel Beacon');
 
     await screen.findByText('Cancelled');
-    expect(await readDocument('beacons', beacon.id)).toMatchObject({ status: 'cancelled' });
+    await waitFor(async () =>
+      expect(await readDocument('beacons', beacon.id)).toMatchObject({ status: 'cancelled' }),
+    );
   });
 
   it('offers no reply to an expired but unswept Beacon', async () => {

@@ -128,7 +128,7 @@ describe('a long press', () => {
     await confirmDialog('Delete');
 
     await screen.findByText('No messages yet');
-    expect(await readMessageTexts()).toEqual([]);
+    await waitFor(async () => expect(await readMessageTexts()).toEqual([]));
   });
 
   it("reports another user's message", async () => {
@@ -201,9 +201,9 @@ describe('a refused message', () => {
     await app.goOnline();
 
     expect(await screen.findByText(ERROR_MESSAGES.not_a_member)).toBeOnTheScreen();
-    expect(listBubbles()).toContainEqual(['Still on?', 'not sent']);
+    await waitFor(() => expect(listBubbles()).toContainEqual(['Still on?', 'not sent']));
     expect(screen.queryByText('A group message wasn’t sent.')).not.toBeOnTheScreen();
-    expect(await readMessageTexts()).toEqual([TEXT]);
+    await waitFor(async () => expect(await readMessageTexts()).toEqual([TEXT]));
   });
 
   it('is sent by Retry once the user is a member again', async () => {

@@ -269,6 +269,6 @@ describe('the organiser', () => {
 
     await screen.findByText('Group deleted');
     await waitFor(async () => expect(await readCollection('messages')).toEqual([]));
-    expect(await readCollection('memberships')).toEqual([]);
+    await waitFor(async () => expect(await readCollection('memberships')).toEqual([]));
   });
 });

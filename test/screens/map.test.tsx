@@ -60,7 +60,7 @@ describe('pins', () => {
     await waitForPins('site', sites);
     await waitForPins('beacon', [beacon]);
     await waitForPins('event', [event]);
-    expect(screen.getByText('1 site · 1 Beacon · 1 event')).toBeVisible();
+    await waitFor(() => expect(screen.getByText('1 site · 1 Beacon · 1 event')).toBeVisible());
   });
 
   it('descends to finer tiles when an import fills the tile that it listens to', async () => {
@@ -203,7 +203,7 @@ describe('presses', () => {
     await pressPin('site', { count: 40 });
 
     await waitFor(() => expect(listPins('site').length).toBeGreaterThan(1));
-    expect(screen.getByText('40 sites')).toBeVisible();
+    await waitFor(() => expect(screen.getByText('40 sites')).toBeVisible());
   });
 
   it('lists the pins of a cluster at one position', async () => {

@@ -76,7 +76,7 @@ describe('review form', () => {
 
     expect(await screen.findByLabelText('Visibility: 20 m, 1 dive, last 30 days')).toBeOnTheScreen();
     expect(await screen.findByLabelText('5 stars: 1 review')).toBeOnTheScreen();
-    expect(screen.getByText(REVIEW_TEXT)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(REVIEW_TEXT)).toBeOnTheScreen());
   });
 
   it('replaces the first review with the second', async () => {
@@ -87,7 +87,9 @@ describe('review form', () => {
     await pressButton('Save changes');
 
     expect(await screen.findByLabelText('Rated 5.0 out of 5')).toBeOnTheScreen();
-    expect(await readCollection('reviews')).toMatchObject([{ rating: 5, text: REVIEW_TEXT }]);
+    await waitFor(async () =>
+      expect(await readCollection('reviews')).toMatchObject([{ rating: 5, text: REVIEW_TEXT }]),
+    );
   });
 
   it('shows an error under each missing field', async () => {
@@ -108,7 +110,7 @@ describe('review form', () => {
     await app.goOffline();
 
     expect(screen.getByLabelText('Your review')).toHaveDisplayValue(REVIEW_TEXT);
-    expect(screen.getByLabelText('Post review')).toBeDisabled();
+    await waitFor(() => expect(screen.getByLabelText('Post review')).toBeDisabled());
   });
 
   it("is not offered to the site's creator", async () => {
@@ -174,7 +176,7 @@ describe('My reviews', () => {
     await confirmDialog('Delete');
 
     expect(await screen.findByText('No reviews yet')).toBeOnTheScreen();
-    expect(await readCollection('reviews')).toEqual([]);
+    await waitFor(async () => expect(await readCollection('reviews')).toEqual([]));
   });
 
   it('edits a review whose site was deleted', async () => {

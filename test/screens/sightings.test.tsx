@@ -39,7 +39,7 @@ describe('Log sighting', () => {
     await typeSpecies('octopus');
 
     expect(await screen.findByText(ERROR_MESSAGES.species_unavailable)).toBeOnTheScreen();
-    expect(screen.getByText('Use “octopus”')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Use “octopus”')).toBeOnTheScreen());
   });
 
   it('saves a draft that was written offline, after a restart with a corrupt query cache', async () => {

@@ -161,7 +161,7 @@ describe('cached forecast', () => {
     await reopenOffline(await seedSiteWithForecast(), Date.now() + 7 * DAY_MS);
 
     await screen.findByText('Sunrise');
-    expect(screen.getByText(UNAVAILABLE_TEXT)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(UNAVAILABLE_TEXT)).toBeOnTheScreen());
     expect(screen.queryByText('Now')).toBeNull();
   });
 });
