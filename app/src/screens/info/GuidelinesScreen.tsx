@@ -43,7 +43,7 @@ export function GuidelinesScreen(): ReactElement {
   const contactSupport = useContactSupport();
 
   return (
-    <StackScreen title="Community guidelines">
+    <StackScreen title="Guidelines">
       <InfoPage heading="Be a good buddy" sections={SECTIONS}>
         <Button variant="outline" icon="email-outline" label="Contact support" onPress={contactSupport} />
       </InfoPage>
