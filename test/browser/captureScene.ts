@@ -47,5 +47,5 @@ export async function captureScene(browser: Browser, scene: Scene, options: Capt
     imagePaths.push(imagePath);
   }
   await page.close();
-  return { imagePaths, errors: uniq(errors) };
+  return { imagePaths, errors: uniq(errors).filter((error) => !scene.expectedError?.test(error)) };
 }

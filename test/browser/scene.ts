@@ -11,6 +11,8 @@ export interface Scene {
   path: string | ((services: ServerServices) => Promise<string>);
   /** Who is signed in. The default is a guest. */
   login?: TestLoginName;
+  /** A console error that `steps` causes on purpose. */
+  expectedError?: RegExp;
   /** Runs between loading `path` and the screenshots. */
   steps?: (page: Page, services: ServerServices) => Promise<unknown>;
 }

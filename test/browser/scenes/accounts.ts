@@ -14,7 +14,7 @@ async function submitWrongPassword(page: Page) {
 export const scenes: Scene[] = [
   { name: 'profile-guest', path: '/profile' },
   { name: 'sign-in', path: '/profile', steps: pressButtons('Sign in') },
-  { name: 'sign-in-refused', path: '/profile', steps: submitWrongPassword },
+  { name: 'sign-in-refused', path: '/profile', steps: submitWrongPassword, expectedError: /status of 400/ },
   { name: 'sign-in-create-account', path: '/profile', steps: pressButtons('Create account') },
   { name: 'sign-in-reset-password', path: '/profile', steps: pressButtons('Sign in', 'Forgot password?') },
   { name: 'profile', path: '/profile', login: 'diver' },
