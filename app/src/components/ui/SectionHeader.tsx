@@ -32,5 +32,5 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
   title: { flexShrink: 1 },
-  detail: { flex: 1 },
+  detail: { flexShrink: 0, maxWidth: '60%' },
 });
