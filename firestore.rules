@@ -181,7 +181,7 @@ service cloud.firestore {
       allow read: if canRead(resource.data, 'createdBy');
     }
 
-    match /siteTiles/{tileId} {
+    match /mapTiles/{tileId} {
       allow get: if true;
     }
 

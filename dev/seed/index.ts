@@ -1,3 +1,4 @@
+import { rebuildAllMapTiles } from '@reefcall/functions/mapTiles/rebuildAllMapTiles';
 import type { ServerServices } from '@reefcall/functions/services';
 
 import { seedBeacons } from './seedBeacons';
@@ -21,4 +22,5 @@ export async function seedDevData(services: ServerServices): Promise<void> {
   await seedSightings(services);
   await seedFeatured(services);
   await seedReports(services);
+  await rebuildAllMapTiles(services);
 }

@@ -7,7 +7,6 @@ import type { RatingDistribution, Site } from '@reefcall/core/sites/site';
 import { DAY_MS } from '@reefcall/core/time/durations';
 import { getDocuments } from '@reefcall/functions/platform/documents';
 import type { ProjectServices } from '@reefcall/functions/services';
-import { rebuildAllSiteTiles } from '@reefcall/functions/siteTiles/rebuildAllSiteTiles';
 
 import { OPINIONS_BY_RATING, SITE_REVIEW_PLANS, TIPS } from './reviewTexts';
 import { SEED_USER_IDS } from './seedUsers';
@@ -83,5 +82,4 @@ export async function seedReviews(services: ProjectServices): Promise<void> {
   }
 
   await batch.commit();
-  await rebuildAllSiteTiles(services);
 }

@@ -6,6 +6,7 @@ import { beaconFunctions } from './beacons/beaconFunctions';
 import { conditionsFunctions } from './conditions/conditionsFunctions';
 import { eventFunctions } from './events/eventFunctions';
 import { groupFunctions } from './groups/groupFunctions';
+import { mapTileFunctions } from './mapTiles/mapTileFunctions';
 import { moderationFunctions } from './moderation/moderationFunctions';
 import { notificationFunctions } from './notifications/notificationFunctions';
 import type { AreaFunctions } from './platform/areaFunctions';
@@ -26,6 +27,7 @@ const AREAS: AreaFunctions[] = [
   conditionsFunctions,
   eventFunctions,
   groupFunctions,
+  mapTileFunctions,
   moderationFunctions,
   notificationFunctions,
   reviewFunctions,

@@ -2,7 +2,7 @@ import type { Site } from '@reefcall/core/sites/site';
 import { iteratePages } from '@reefcall/functions/platform/paging';
 import type { ProjectServices } from '@reefcall/functions/services';
 import { deriveSiteFields, INITIAL_SITE_STATE } from '@reefcall/functions/sites/siteDocument';
-import { rebuildAllSiteTiles } from '@reefcall/functions/siteTiles/rebuildAllSiteTiles';
+import { rebuildAllMapTiles } from '@reefcall/functions/mapTiles/rebuildAllMapTiles';
 import { chunk, isEqual, noop } from 'es-toolkit';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
@@ -75,6 +75,6 @@ export async function writeSites(
     onProgress(completedCount);
   }
 
-  await rebuildAllSiteTiles(services);
+  await rebuildAllMapTiles(services);
   return counts;
 }

@@ -1,4 +1,4 @@
-import { rebuildSiteTiles } from '@reefcall/functions/siteTiles/rebuildSiteTiles';
+import { rebuildMapTiles } from '@reefcall/functions/mapTiles/rebuildMapTiles';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { submitSignIn } from '../support/authForm';
@@ -13,7 +13,7 @@ import { createTestServices } from '../support/testServices';
 describe('Acceptance check 1: guest browsing', () => {
   it('shows a guest the pins of sites, Beacons and events', async () => {
     const [site, beacon, event] = await Promise.all([seedSite(), seedBeacon(), seedEvent()]);
-    await rebuildSiteTiles(createTestServices(), [site.geohash]);
+    await rebuildMapTiles(createTestServices(), [site.geohash]);
     await renderApp();
 
     await moveMapCamera(DEFAULT_POSITION);

@@ -1,4 +1,4 @@
-import { rebuildSiteTiles } from '@reefcall/functions/siteTiles/rebuildSiteTiles';
+import { rebuildMapTiles } from '@reefcall/functions/mapTiles/rebuildMapTiles';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { failRequests } from '../support/device/network';
@@ -11,7 +11,7 @@ const UNAVAILABLE_TEXT = 'Conditions unavailable – retry';
 
 async function openSiteInAirplaneMode() {
   const site = await seedSite({ name: 'Test Reef' });
-  await rebuildSiteTiles(createTestServices(), [site.geohash]);
+  await rebuildMapTiles(createTestServices(), [site.geohash]);
   const app = await renderApp();
   await moveMapCamera(site);
   await waitForPins('site', [site]);

@@ -4,7 +4,7 @@ import { parseSites } from '../../scripts/siteImport/parseSites';
 import { readCsv } from '../../scripts/siteImport/readCsv';
 import { writeSites } from '../../scripts/siteImport/writeSites';
 import { readCollection, seedSite } from '../support/seedDocuments';
-import { expectTilesToMatchSites } from '../support/siteTiles';
+import { expectTilesToMatchSites } from '../support/mapTiles';
 import { createTestServices } from '../support/testServices';
 
 const services = createTestServices();

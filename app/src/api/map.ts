@@ -1,58 +1,39 @@
-import type { CollectionTypes } from '@reefcall/core/documents/collectionTypes';
-import type { ActivityRange } from '@reefcall/core/map/activityRanges';
-import { createTile } from '@reefcall/core/map/buildSiteTiles';
-import { ROOT_CELL } from '@reefcall/core/map/cells';
-import type { GeohashRange } from '@reefcall/core/map/geohashRanges';
-import { getTileId, type SiteTile } from '@reefcall/core/map/siteTile';
-import { limit, orderBy, query, type QueryConstraint, type Unsubscribe, where } from 'firebase/firestore';
+import type { Beacon } from '@reefcall/core/beacons/beacon';
+import type { DiveEvent } from '@reefcall/core/events/event';
+import { createEmptyTile, getTileId, type MapTile } from '@reefcall/core/map/mapTile';
+import { type Query, query, type Unsubscribe, where } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
+import { createActiveBeaconsQuery } from './beacons';
 import { getCollection, getDocumentReference } from './firestore';
-import { createGeohashConstraints } from './geohashQueries';
-import { type Observer, subscribeToDocument, subscribeToDocuments } from './listeners';
+import { type Observer, subscribeToDocument } from './listeners';
 import { getQueryTime } from './queryTime';
 
-const ACTIVITY_FILTERS = {
-  beacons: { status: 'active', endField: 'expiresAt' },
-  events: { status: 'scheduled', endField: 'endAt' },
-} as const;
-
-/** The short-lived documents that the map queries directly. */
-export type ActivityCollectionName = keyof typeof ACTIVITY_FILTERS;
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_AUTHORS_PER_QUERY = 30;
 
 /** Delivers an empty tile for a cell that has no document. */
-export function subscribeToSiteTile(
+export function subscribeToMapTile(
   firebase: FirebaseClient,
   cell: string,
-  observer: Observer<SiteTile>,
+  observer: Observer<MapTile>,
 ): Unsubscribe {
-  return subscribeToDocument(getDocumentReference(firebase, 'siteTiles', getTileId(cell)), {
+  return subscribeToDocument(getDocumentReference(firebase, 'mapTiles', getTileId(cell)), {
     ...observer,
-    onData: (tile) => observer.onData(tile ?? createTile(cell)),
+    onData: (tile) => observer.onData(tile ?? createEmptyTile(cell)),
   });
 }
 
-/** The whole world has none: in geohash order, the limit would return only the Pacific and the Americas. */
-function createRangeConstraints(range: GeohashRange): QueryConstraint[] {
-  return range.start === ROOT_CELL ? [] : [...createGeohashConstraints(range), orderBy('geohash')];
+export function createBeaconsByAuthorsQuery(firebase: FirebaseClient, authorIds: string[]): Query<Beacon> {
+  return query(createActiveBeaconsQuery(firebase), where('userId', 'in', authorIds));
 }
 
-/** Delivers at most `range.limit` Beacons or events in `range`. Some may have just ended. */
-export function subscribeToActivity<Name extends ActivityCollectionName>(
-  firebase: FirebaseClient,
-  collectionName: Name,
-  range: ActivityRange,
-  observer: Observer<CollectionTypes[Name][]>,
-): Unsubscribe {
-  const { status, endField } = ACTIVITY_FILTERS[collectionName];
-  const rangeQuery = query(
-    getCollection(firebase, collectionName),
+export function createEventsByAuthorsQuery(firebase: FirebaseClient, authorIds: string[]): Query<DiveEvent> {
+  return query(
+    getCollection(firebase, 'events'),
     where('hidden', '==', false),
-    where('status', '==', status),
-    where(endField, '>', getQueryTime()),
-    ...createRangeConstraints(range),
-    orderBy(endField),
-    limit(range.limit),
+    where('status', '==', 'scheduled'),
+    where('organiserId', 'in', authorIds),
+    where('endAt', '>', getQueryTime()),
   );
-  return subscribeToDocuments(rangeQuery, observer);
 }

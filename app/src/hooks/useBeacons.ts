@@ -8,15 +8,15 @@ import {
 } from '@reefcall/core/beacons/contracts';
 import { hasErrorCode } from '@reefcall/core/errors';
 import { useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { union, without } from 'es-toolkit';
+import { sortBy, union, without } from 'es-toolkit';
 
-import { createOwnBeaconQuery } from '../api/beacons';
+import { createOwnBeaconQuery, createSiteBeaconsQuery } from '../api/beacons';
 import { callFunction } from '../api/callFunction';
 import { useServices } from '../services/appServices';
 import { getDocumentKey } from './query/queryKeys';
 import type { Resource } from './query/resource';
 import { useLiveDocument } from './query/useDocuments';
-import { useOwnLiveList } from './query/useLists';
+import { useLiveList, useOwnLiveList } from './query/useLists';
 import { useCurrentTime } from './useCurrentTime';
 import { useSession } from './useSession';
 
@@ -47,6 +47,18 @@ function updateCachedBeacon(
 
 export function useBeacon(beaconId: string): Resource<Beacon | null> {
   return useLiveDocument({ collectionName: 'beacons', id: beaconId });
+}
+
+/** Returns the active Beacons at a site, the earliest dive first. */
+export function useSiteBeacons(siteId: string): Beacon[] {
+  const { firebase } = useServices();
+  const { data: beacons = [] } = useLiveList({
+    collectionName: 'beacons',
+    queryKey: ['site', siteId],
+    createQuery: () => createSiteBeaconsQuery(firebase, siteId),
+  });
+  const currentTime = useCurrentTime(beacons.map((beacon) => beacon.expiresAt));
+  return sortBy(beacons, ['plannedAt']).filter((beacon) => isBeaconActive(beacon, currentTime));
 }
 
 /** Returns the signed-in user's active Beacon, or null when there is none or it is not known yet. */

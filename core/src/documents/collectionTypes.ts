@@ -8,7 +8,7 @@ import type { Rsvp } from '../events/rsvp';
 import type { Group } from '../groups/group';
 import type { GroupBan, Membership } from '../groups/membership';
 import type { Message } from '../groups/message';
-import type { SiteTile } from '../map/siteTile';
+import type { MapTile } from '../map/mapTile';
 import type { Block } from '../moderation/block';
 import type { Report, ReportCase } from '../moderation/report';
 import type { InboxNotification } from '../notifications/notification';
@@ -28,6 +28,7 @@ export interface CollectionTypes {
   featured: FeaturedDestination;
   groupBans: GroupBan;
   groups: Group;
+  mapTiles: MapTile;
   memberships: Membership;
   messages: Message;
   notifications: InboxNotification;
@@ -38,7 +39,6 @@ export interface CollectionTypes {
   rsvps: Rsvp;
   sightings: Sighting;
   sites: Site;
-  siteTiles: SiteTile;
   users: UserAccount;
 }
 

@@ -36,3 +36,24 @@ export interface DiveEvent extends Position {
   hidden: boolean;
   createdAt: number;
 }
+
+export const EVENT_SUMMARY_FIELDS = [
+  'id',
+  'organiserId',
+  'type',
+  'title',
+  'lat',
+  'lng',
+  'timeZone',
+  'startAt',
+  'endAt',
+  'capacity',
+  'attendeeCount',
+  'seriesId',
+  'boostedUntil',
+  'status',
+  'hidden',
+] as const;
+
+/** What a pin and a list row show. */
+export type EventSummary = Pick<DiveEvent, (typeof EVENT_SUMMARY_FIELDS)[number]>;

@@ -28,6 +28,10 @@ export function getCoveringCells(bounds: Bounds): string[] {
   return cells;
 }
 
+export function getLeafCell(geohash: string): string {
+  return geohash.slice(0, MAX_CELL_PRECISION);
+}
+
 export function getParentCell(cell: string): string {
   return cell.slice(0, -1);
 }

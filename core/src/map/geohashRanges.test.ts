@@ -2,17 +2,11 @@ import fc from 'fast-check';
 
 import { getDistanceKm, getGeohash } from '../geo/position';
 import { wrapLongitude } from './bounds';
-import {
-  containsGeohash,
-  getCellRange,
-  getGeohashRanges,
-  getGeohashRangesAround,
-  mergeRangeResults,
-  selectGeohashRanges,
-} from './geohashRanges';
+import { getGeohashRanges, getGeohashRangesAround } from './geohashRanges';
 
 function countContainingRanges(ranges, position) {
-  return ranges.filter((range) => containsGeohash(range, getGeohash(position))).length;
+  const geohash = getGeohash(position);
+  return ranges.filter(({ start, end }) => geohash >= start && geohash < end).length;
 }
 
 function createDegreesArbitrary(min, max) {
@@ -74,32 +68,5 @@ describe('getGeohashRangesAround', () => {
     const ranges = getGeohashRangesAround({ lat: 0, lng: 180 }, 30);
 
     expect(countContainingRanges(ranges, { lat: 0, lng: 0 })).toBe(0);
-  });
-});
-
-describe('selectGeohashRanges', () => {
-  it('reuses a range that contains every cell', () => {
-    expect(selectGeohashRanges(['sq4', 'sq7'], [getCellRange('s')])).toEqual([getCellRange('s')]);
-  });
-
-  it('replaces only the range that a pan has left', () => {
-    const ranges = selectGeohashRanges(['s3', 's4'], [getCellRange('s1'), getCellRange('s3')]);
-
-    expect(ranges).toEqual([getCellRange('s3'), getCellRange('s4')]);
-  });
-
-  it('does not reuse a range that covers part of a cell', () => {
-    expect(selectGeohashRanges(['t'], getGeohashRanges(['sz', 't0']))).toEqual([getCellRange('t')]);
-  });
-});
-
-describe('mergeRangeResults', () => {
-  it('drops a document that an earlier overlapping result lacks', () => {
-    const documents = mergeRangeResults([
-      { range: getCellRange('sq'), documents: [] },
-      { range: getCellRange('s'), documents: [{ geohash: 'sq4' }, { geohash: 'st1' }] },
-    ]);
-
-    expect(documents).toEqual([{ geohash: 'st1' }]);
   });
 });

@@ -8,11 +8,6 @@ export interface GeohashRange {
   end: string;
 }
 
-export interface RangeResult<Document> {
-  range: GeohashRange;
-  documents: Document[];
-}
-
 /** Sorts after every character of the alphabet. */
 const RANGE_END_SUFFIX = '~';
 
@@ -49,28 +44,4 @@ export function getGeohashRanges(cells: string[]): GeohashRange[] {
  */
 export function getGeohashRangesAround(position: Position, radiusKm: number): GeohashRange[] {
   return getGeohashRanges(getCoveringCells(getBoundsAround(position, radiusKm)));
-}
-
-export function containsGeohash({ start, end }: GeohashRange, geohash: string): boolean {
-  return geohash >= start && geohash < end;
-}
-
-/** Returns ranges that cover `cells`, and reuses each of `reusableRanges` that contains one of them. */
-export function selectGeohashRanges(cells: string[], reusableRanges: GeohashRange[]): GeohashRange[] {
-  const containsCell = (range: GeohashRange, cell: string): boolean =>
-    cell.length >= range.start.length && containsGeohash(range, cell);
-  const reusedRanges = reusableRanges.filter((range) => cells.some((cell) => containsCell(range, cell)));
-  const remainingCells = cells.filter((cell) => !reusedRanges.some((range) => containsCell(range, cell)));
-  return [...reusedRanges, ...getGeohashRanges(remainingCells)];
-}
-
-/** Merges the results of ranges that may overlap. Where they do, the earlier result in the array wins. */
-export function mergeRangeResults<Document extends { geohash: string }>(
-  results: RangeResult<Document>[],
-): Document[] {
-  return results.flatMap((result) =>
-    result.documents.filter(
-      ({ geohash }) => results.find(({ range }) => containsGeohash(range, geohash)) === result,
-    ),
-  );
 }

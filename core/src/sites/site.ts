@@ -34,8 +34,17 @@ export interface Site extends Position {
   createdAt: number;
 }
 
+export const SITE_SUMMARY_FIELDS = [
+  'id',
+  'name',
+  'lat',
+  'lng',
+  'maxDepthM',
+  'difficulty',
+  'entry',
+  'ratingAvg',
+  'ratingCount',
+] as const;
+
 /** What a pin and a list row show. */
-export type SiteSummary = Pick<
-  Site,
-  'id' | 'name' | 'lat' | 'lng' | 'maxDepthM' | 'difficulty' | 'entry' | 'ratingAvg' | 'ratingCount'
->;
+export type SiteSummary = Pick<Site, (typeof SITE_SUMMARY_FIELDS)[number]>;

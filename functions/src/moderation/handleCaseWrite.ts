@@ -8,7 +8,7 @@ import { notifyAttendees } from '../events/attendees';
 import { notifyUsers } from '../notifications/sendNotifications';
 import type { DocumentChange } from '../platform/defineTrigger';
 import type { ServerServices } from '../services';
-import { rebuildSiteTiles } from '../siteTiles/rebuildSiteTiles';
+import { rebuildMapTiles } from '../mapTiles/rebuildMapTiles';
 import {
   createActionNotification,
   createAttendeeNotification,
@@ -38,7 +38,7 @@ export async function handleCaseWrite(
 
   if (reportCase.targetType === 'site') {
     const geohashes = (documents as Site[]).map((site) => site.geohash);
-    await rebuildSiteTiles(services, geohashes);
+    await rebuildMapTiles(services, geohashes);
   }
   if (reportCase.targetType === 'event') {
     const upcomingEvents = sortBy(documents as DiveEvent[], ['startAt']).filter(

@@ -28,6 +28,7 @@ export function createCollections(firestore: Firestore): Collections {
     featured: getTypedCollection(firestore, 'featured'),
     groupBans: getTypedCollection(firestore, 'groupBans'),
     groups: getTypedCollection(firestore, 'groups'),
+    mapTiles: getTypedCollection(firestore, 'mapTiles'),
     memberships: getTypedCollection(firestore, 'memberships'),
     messages: getTypedCollection(firestore, 'messages'),
     notifications: getTypedCollection(firestore, 'notifications'),
@@ -38,7 +39,6 @@ export function createCollections(firestore: Firestore): Collections {
     rsvps: getTypedCollection(firestore, 'rsvps'),
     sightings: getTypedCollection(firestore, 'sightings'),
     sites: getTypedCollection(firestore, 'sites'),
-    siteTiles: getTypedCollection(firestore, 'siteTiles'),
     users: getTypedCollection(firestore, 'users'),
   };
 }

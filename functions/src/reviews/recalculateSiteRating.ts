@@ -3,7 +3,7 @@ import type { RatingDistribution } from '@reefcall/core/sites/site';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ProjectServices } from '../services';
-import { rebuildSiteTiles } from '../siteTiles/rebuildSiteTiles';
+import { rebuildMapTiles } from '../mapTiles/rebuildMapTiles';
 
 /** Uses count aggregations, which cost one read per 1,000 reviews. */
 async function countVisibleReviews(
@@ -35,5 +35,5 @@ export async function recalculateSiteRating(services: ProjectServices, siteId: s
     );
     return site.geohash;
   });
-  if (geohash !== null) await rebuildSiteTiles(services, [geohash]);
+  if (geohash !== null) await rebuildMapTiles(services, [geohash]);
 }

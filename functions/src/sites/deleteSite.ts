@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit';
 
 import { assertEditable } from '../platform/authorization';
 import type { ProjectServices } from '../services';
-import { rebuildSiteTiles } from '../siteTiles/rebuildSiteTiles';
+import { rebuildMapTiles } from '../mapTiles/rebuildMapTiles';
 
 /**
  * Deletes a site that `user` created. A repeated call succeeds. Events, Beacons, sightings and reviews at
@@ -25,5 +25,5 @@ export async function deleteSite(
     return site.geohash;
   });
 
-  await rebuildSiteTiles(services, compact([storedGeohash, input.previousGeohash]));
+  await rebuildMapTiles(services, compact([storedGeohash, input.previousGeohash]));
 }

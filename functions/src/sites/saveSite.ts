@@ -6,7 +6,7 @@ import { compact } from 'es-toolkit';
 import { assertEditable } from '../platform/authorization';
 import { createDocumentId, requireDocument } from '../platform/documents';
 import type { ProjectServices } from '../services';
-import { rebuildSiteTiles } from '../siteTiles/rebuildSiteTiles';
+import { rebuildMapTiles } from '../mapTiles/rebuildMapTiles';
 import { deriveSiteFields, INITIAL_SITE_STATE } from './siteDocument';
 
 /** Creates a community site, or edits one that `user` created. A repeated create edits the first result. */
@@ -42,6 +42,6 @@ export async function saveSite(
     return { site: { ...storedSite, ...fields }, storedGeohash: storedSite.geohash };
   });
 
-  await rebuildSiteTiles(services, compact([site.geohash, storedGeohash, input.previousGeohash]));
+  await rebuildMapTiles(services, compact([site.geohash, storedGeohash, input.previousGeohash]));
   return site;
 }

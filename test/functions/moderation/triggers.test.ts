@@ -5,7 +5,7 @@ import { handleCaseWrite } from '@reefcall/functions/moderation/handleCaseWrite'
 import { resolveReport } from '@reefcall/functions/moderation/resolveReport';
 import { separateBlockedUsers } from '@reefcall/functions/moderation/separateBlockedUsers';
 import { undoResolution } from '@reefcall/functions/moderation/undoResolution';
-import { rebuildAllSiteTiles } from '@reefcall/functions/siteTiles/rebuildAllSiteTiles';
+import { rebuildAllMapTiles } from '@reefcall/functions/mapTiles/rebuildAllMapTiles';
 
 import { fileReport, seedReportCase } from '../../support/reportTargets';
 import {
@@ -125,11 +125,11 @@ describe('handleCaseWrite', () => {
 
   it('removes a hidden site from the tiles', async () => {
     const { moderator } = await seedReportCase('site');
-    await rebuildAllSiteTiles(services);
+    await rebuildAllMapTiles(services);
 
     await handleCaseWrite(services, await resolveCase(moderator, 'remove'));
 
-    expect((await readCollection('siteTiles')).flatMap(({ sites }) => sites)).toEqual([]);
+    expect(await readCollection('mapTiles')).toEqual([]);
   });
 });
 

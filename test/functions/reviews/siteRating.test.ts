@@ -1,5 +1,6 @@
 import { handleReviewWrite } from '@reefcall/functions/reviews/handleReviewWrite';
 
+import { readRootDocuments } from '../../support/mapTiles';
 import { readDocument, seedDocument, seedReview, seedSite } from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
 
@@ -107,9 +108,7 @@ it('ignores a create trigger that arrives after the delete', async () => {
 it('updates the rating in the map tiles', async () => {
   await createReview(4);
 
-  expect((await readDocument('siteTiles', 'root')).sites).toMatchObject([
-    { id: site.id, ratingAvg: 4, ratingCount: 1 },
-  ]);
+  expect(await readRootDocuments()).toMatchObject([{ id: site.id, ratingAvg: 4, ratingCount: 1 }]);
 });
 
 it('does not recreate a deleted site', async () => {

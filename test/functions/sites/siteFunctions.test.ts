@@ -16,7 +16,7 @@ import {
   seedUser,
 } from '../../support/seedDocuments';
 import { SITE_FIELDS } from '../../support/siteFields';
-import { expectTilesToMatchSites } from '../../support/siteTiles';
+import { expectTilesToMatchSites } from '../../support/mapTiles';
 import { createTestServices } from '../../support/testServices';
 
 const services = createTestServices();
@@ -177,7 +177,7 @@ describe('deleting a site', () => {
     await deleteSite(user, await addSite(user));
 
     expect(await readCollection('sites')).toEqual([]);
-    expect(await readCollection('siteTiles')).toEqual([]);
+    expect(await readCollection('mapTiles')).toEqual([]);
   });
 
   it('removes the pin on a retry when the first call failed after deleting the site', async () => {
@@ -186,7 +186,7 @@ describe('deleting a site', () => {
 
     await deleteSite(user, site);
 
-    expect(await readCollection('siteTiles')).toEqual([]);
+    expect(await readCollection('mapTiles')).toEqual([]);
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import type { DiveEvent } from '@reefcall/core/events/event';
+import type { EventSummary } from '@reefcall/core/events/event';
 import { isBoosted } from '@reefcall/core/events/eventState';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import { Badge } from '../ui/Badge';
 import { EVENT_TYPE_LABELS } from './eventTypes';
 
 interface EventBadgesProps {
-  event: DiveEvent;
+  event: EventSummary;
   now: number;
   /** Further badges. */
   children?: ReactNode;

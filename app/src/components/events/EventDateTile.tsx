@@ -1,4 +1,4 @@
-import type { DiveEvent } from '@reefcall/core/events/event';
+import type { EventSummary } from '@reefcall/core/events/event';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from '../ui/AppText';
 
 interface EventDateTileProps {
-  event: DiveEvent;
+  event: EventSummary;
   /** Takes the width of an `IconTile`, so that the text of mixed rows lines up. */
   compact?: boolean;
 }

@@ -1,4 +1,4 @@
-import type { DiveEvent } from '@reefcall/core/events/event';
+import type { EventSummary } from '@reefcall/core/events/event';
 import { isBoosted } from '@reefcall/core/events/eventState';
 import { getDistanceKm, type Position } from '@reefcall/core/geo/position';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { EventStatusBadge } from './EventStatusBadge';
 import { formatRelativeStart, formatRemainingCapacity } from './eventText';
 
 interface EventRowProps {
-  event: DiveEvent;
+  event: EventSummary;
   /** Adds the distance from this position. */
   origin?: Position | null;
 }

@@ -1,4 +1,4 @@
-import type { DiveEvent } from '@reefcall/core/events/event';
+import type { EventSummary } from '@reefcall/core/events/event';
 import { hasEnded, isFull } from '@reefcall/core/events/eventState';
 import type { ReactElement } from 'react';
 
@@ -6,7 +6,7 @@ import { useIsGoing } from '../../hooks/useMyEvents';
 import { Badge } from '../ui/Badge';
 
 interface EventStatusBadgeProps {
-  event: DiveEvent;
+  event: EventSummary;
   now: number;
   /** Rendered when no status applies. */
   fallback?: ReactElement | null;

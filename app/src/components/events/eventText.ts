@@ -1,4 +1,4 @@
-import type { DiveEvent } from '@reefcall/core/events/event';
+import type { DiveEvent, EventSummary } from '@reefcall/core/events/event';
 import {
   getRemainingCapacity,
   hasEnded,
@@ -28,14 +28,14 @@ export function formatShortSchedule(event: DiveEvent, { formatDate, formatTime }
 }
 
 /** "Under way", "Tomorrow 19:00" or "Fri 12 Mar 07:00". */
-export function formatRelativeStart(event: DiveEvent, now: number, formatters: DateFormatters): string {
+export function formatRelativeStart(event: EventSummary, now: number, formatters: DateFormatters): string {
   const { startAt, timeZone } = event;
   if (isInProgress(event, now)) return 'Under way';
   return `${formatters.formatRelativeDay(startAt, now, timeZone)} ${formatters.formatTime(startAt, timeZone)}`;
 }
 
 /** "4 places left", or null when `event` is unlimited, full, cancelled or ended. */
-export function formatRemainingCapacity(event: DiveEvent, now: number): string | null {
+export function formatRemainingCapacity(event: EventSummary, now: number): string | null {
   const remainingCapacity = getRemainingCapacity(event);
   return remainingCapacity && isEventActive(event, now)
     ? `${formatCount(remainingCapacity, 'place')} left`

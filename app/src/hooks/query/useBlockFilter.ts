@@ -17,7 +17,7 @@ interface BlockFilter<Document> {
 }
 
 /**
- * The only block filter: every list and document hook applies it. Until the user's blocks are known, a
+ * The block filter that every list and document hook applies. Until the user's blocks are known, a
  * filtered resource has their status and no data, so blocked content is never rendered.
  */
 export function useBlockFilter<Name extends CollectionName>({

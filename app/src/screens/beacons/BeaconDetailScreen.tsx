@@ -6,6 +6,7 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useBeacon } from '../../hooks/useBeacons';
+import { useCachedMapDocument } from '../../hooks/useCachedMapDocument';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { BeaconView } from './BeaconView';
 
@@ -17,13 +18,16 @@ const SKELETON = (
 );
 
 export function BeaconDetailScreen({ route }: StackScreenProps<'BeaconDetail'>): ReactElement {
-  const beacon = useBeacon(route.params.beaconId);
-  if (beacon.data) return <BeaconView beacon={beacon.data} />;
+  const { beaconId } = route.params;
+  const resource = useBeacon(beaconId);
+  const cachedBeacon = useCachedMapDocument('beacon', beaconId);
+  const beacon = resource.data === undefined ? cachedBeacon : resource.data;
+  if (beacon) return <BeaconView beacon={beacon} />;
 
   return (
     <StackScreen title="Beacon">
       <ScreenScroll>
-        <ResourceFallback resource={beacon} skeleton={SKELETON} />
+        <ResourceFallback resource={resource} skeleton={SKELETON} />
       </ScreenScroll>
     </StackScreen>
   );

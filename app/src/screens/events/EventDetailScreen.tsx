@@ -8,6 +8,7 @@ import { ShareButton } from '../../components/ShareButton';
 import { HeroScreen } from '../../components/ui/HeroScreen';
 import { ResourceView } from '../../components/ui/ResourceView';
 import { useAttendeePreview } from '../../hooks/useAttendees';
+import { useCachedMapDocument } from '../../hooks/useCachedMapDocument';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useEvent } from '../../hooks/useEvents';
 import { useSession } from '../../hooks/useSession';
@@ -27,7 +28,9 @@ export function EventDetailScreen({ route, navigation }: StackScreenProps<'Event
   const resource = useEvent(eventId);
   // Requested beside the event and not after it, so the whole screen loads in two round trips.
   const { data: firstAttendees = [] } = useAttendeePreview(eventId);
+  const cachedSummary = useCachedMapDocument('event', eventId);
   const event = resource.data;
+  const summary = event === undefined ? cachedSummary : event;
   const now = useCurrentTime([event?.boostedUntil, event?.endAt]);
   const isOpen = event && !event.hidden && isEventActive(event, now);
 
@@ -45,8 +48,8 @@ export function EventDetailScreen({ route, navigation }: StackScreenProps<'Event
       key={eventId}
       coverId={eventId}
       palette="event"
-      title={event?.title}
-      hero={event && <EventHero event={event} now={now} />}
+      title={summary?.title}
+      hero={summary && <EventHero event={summary} now={now} />}
       actions={actions}
       footer={isOpen && <EventActionBar event={event} />}
     >

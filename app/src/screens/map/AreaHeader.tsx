@@ -8,7 +8,7 @@ import { formatCount, formatNumber, joinDetails } from '../../format/text';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { SPACING } from '../../theme/spacing';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
-import type { PinCounts } from './areaSummary';
+import type { PinCounts } from '@reefcall/core/map/areaContents';
 import { PIN_KIND_STYLES } from './pinKindStyles';
 
 interface AreaHeaderProps {

@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Position } from '@reefcall/core/geo/position';
-import { getMapItemKey, type MapItem } from '@reefcall/core/map/mapItems';
+import { getItemKey, type MapItem } from '@reefcall/core/map/mapItem';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +18,8 @@ import { MapItemRow } from './MapItemRow';
 interface AreaListProps {
   items: MapItem[];
   resource: Resource<unknown>;
-  /** True when some sites are in clusters, and so have no row. */
-  hasUnlistedSites: boolean;
+  /** True when some items are in clusters, and so have no row. */
+  hasUnlistedItems: boolean;
   origin: Position | null;
   onZoomOut: () => void;
 }
@@ -30,7 +30,7 @@ const CONDITIONS_SITE_COUNT = 6;
 export function AreaList({
   items,
   resource,
-  hasUnlistedSites,
+  hasUnlistedItems,
   origin,
   onZoomOut,
 }: AreaListProps): ReactElement {
@@ -40,7 +40,7 @@ export function AreaList({
   return (
     <BottomSheetFlatList
       data={items}
-      keyExtractor={getMapItemKey}
+      keyExtractor={getItemKey}
       renderItem={({ item }) => (
         <MapItemRow {...item} origin={origin} conditions={conditions[item.document.id]} />
       )}
@@ -56,9 +56,9 @@ export function AreaList({
         </View>
       }
       ListFooterComponent={
-        hasUnlistedSites ? (
+        hasUnlistedItems ? (
           <AppText variant="secondary" align="center" style={styles.footer}>
-            These are the highlights. Zoom in to list every site.
+            These are the highlights. Zoom in to list everything.
           </AppText>
         ) : null
       }

@@ -7,7 +7,7 @@ import { SheetBackground, SheetHandle } from '../../components/ui/SheetFrame';
 import { Touchable } from '../../components/ui/Touchable';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
 import { AreaHeader } from './AreaHeader';
-import type { PinCounts } from './areaSummary';
+import type { PinCounts } from '@reefcall/core/map/areaContents';
 import { EXPANDED_SHEET_INDEX, RESTING_SHEET_INDEX } from './useMapLayout';
 
 interface AreaSheetProps {

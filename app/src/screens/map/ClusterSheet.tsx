@@ -1,5 +1,5 @@
 import type { Position } from '@reefcall/core/geo/position';
-import { getMapItemKey, type MapItem } from '@reefcall/core/map/mapItems';
+import { getItemKey, type MapItem } from '@reefcall/core/map/mapItem';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ export function ClusterSheet({ items, origin, onDismiss }: ClusterSheetProps): R
       <View testID="cluster-items">
         <RowGroup variant="plain">
           {items.map((item) => (
-            <MapItemRow key={getMapItemKey(item)} {...item} origin={origin} />
+            <MapItemRow key={getItemKey(item)} {...item} origin={origin} />
           ))}
         </RowGroup>
       </View>

@@ -1,6 +1,6 @@
 import type { Position } from '@reefcall/core/geo/position';
 import type { Bounds } from '@reefcall/core/map/bounds';
-import type { MapContents } from '@reefcall/core/map/mapItems';
+import type { MapContents } from '@reefcall/core/map/mapContents';
 import { impactAsync } from 'expo-haptics';
 import { memo, type ReactElement, type Ref, useState } from 'react';
 
@@ -31,8 +31,8 @@ export const DiveMap = memo(function DiveMap({
 }: DiveMapProps): ReactElement {
   const [initialCamera] = useState(() => useMapStore.getState().camera);
   const [pressedPosition, setPressedPosition] = useState<Position | null>(null);
-  const { onPinPress, clusterItems, closeCluster } = usePinPress(contents, onZoomInto);
-  const sources = useMapSources(contents, devicePosition, onPinPress);
+  const { onPinPress, clusterItems, closeCluster } = usePinPress(contents.items, onZoomInto);
+  const sources = useMapSources(contents.pins, devicePosition, onPinPress);
 
   function handleLongPress(position: Position): void {
     void impactAsync();

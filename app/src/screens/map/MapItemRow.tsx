@@ -1,5 +1,5 @@
 import type { Position } from '@reefcall/core/geo/position';
-import type { MapItem } from '@reefcall/core/map/mapItems';
+import type { MapItem } from '@reefcall/core/map/mapItem';
 import { memo, type ReactElement } from 'react';
 
 import { BeaconRow } from '../../components/beacons/BeaconRow';

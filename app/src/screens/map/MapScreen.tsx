@@ -1,6 +1,6 @@
 import type { Position } from '@reefcall/core/geo/position';
+import { countAreaPins, listAreaItems } from '@reefcall/core/map/areaContents';
 import { containsPosition } from '@reefcall/core/map/bounds';
-import { listMapItems } from '@reefcall/core/map/mapItems';
 import { getPaddedCenter, getViewportBounds } from '@reefcall/core/map/viewport';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,6 @@ import type { CameraOptions, MapViewHandle } from '../../services/map/mapView';
 import { useMapStore } from '../../stores/mapStore';
 import { AreaList } from './AreaList';
 import { AreaSheet } from './AreaSheet';
-import { countAreaPins } from './areaSummary';
 import { DiveMap } from './DiveMap';
 import { MapButtons } from './MapButtons';
 import { MapHeader } from './MapHeader';
@@ -39,7 +38,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
   const camera = useMapStore((state) => state.camera);
   const bounds = getViewportBounds(camera, layout.size);
   const center = getPaddedCenter(camera, layout.padding);
-  const { contents, resource, isTruncated } = useMapContents(bounds);
+  const { contents, resource } = useMapContents(bounds);
 
   function revealPosition(position: Position, zoom?: number, options?: CameraOptions): void {
     setSheetIndex((index) => Math.min(index, RESTING_SHEET_INDEX));
@@ -81,26 +80,22 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
       />
       <AreaSheet
         key={sheetKey}
-        counts={countAreaPins(contents, bounds)}
+        counts={countAreaPins(contents.pins, bounds)}
         heights={layout.sheetHeights}
         index={sheetIndex}
         onIndexChange={setSheetIndex}
         sheetTop={sheetTop}
       >
         <AreaList
-          items={listMapItems(contents, bounds, center)}
+          items={listAreaItems(contents.items, bounds, center)}
           resource={resource}
-          hasUnlistedSites={contents.clusters.some((cluster) => containsPosition(bounds, cluster))}
+          hasUnlistedItems={contents.pins.some((pin) => pin.id === null && containsPosition(bounds, pin))}
           origin={devicePosition}
           onZoomOut={() => revealPosition(center, camera.zoom - ZOOM_STEP)}
         />
       </AreaSheet>
       <MapHeader onSelectPosition={jumpToPosition} onAddSite={() => openSiteForm(center)}>
-        <MapStatus
-          resource={resource}
-          isTruncated={isTruncated}
-          onZoomIn={() => revealPosition(center, camera.zoom + ZOOM_STEP)}
-        />
+        <MapStatus resource={resource} />
       </MapHeader>
     </View>
   );

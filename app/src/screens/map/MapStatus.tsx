@@ -8,12 +8,10 @@ import { RADIUS } from '../../theme/radius';
 
 interface MapStatusProps {
   resource: Resource<unknown>;
-  isTruncated: boolean;
-  onZoomIn: () => void;
 }
 
 /** Shows why the map may be missing pins. */
-export function MapStatus({ resource, isTruncated, onZoomIn }: MapStatusProps): ReactElement {
+export function MapStatus({ resource }: MapStatusProps): ReactElement {
   return (
     <View aria-live="polite" style={styles.column}>
       <OfflineBar style={styles.offlineBar} />
@@ -23,14 +21,6 @@ export function MapStatus({ resource, isTruncated, onZoomIn }: MapStatusProps): 
           iconColor="error"
           label="Some pins didn’t load – retry"
           onPress={() => void resource.refetch()}
-        />
-      )}
-      {isTruncated && (
-        <FilterPill
-          icon="magnify-plus-outline"
-          iconColor="primary"
-          label="Zoom in to see more"
-          onPress={onZoomIn}
         />
       )}
     </View>

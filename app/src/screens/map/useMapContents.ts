@@ -1,15 +1,14 @@
-import { isBeaconActive } from '@reefcall/core/beacons/beacon';
-import { NO_EVENT_FILTERS, selectListedEvents } from '@reefcall/core/events/eventFilters';
 import type { Bounds } from '@reefcall/core/map/bounds';
 import { getCoveringCells } from '@reefcall/core/map/cells';
-import type { MapContents } from '@reefcall/core/map/mapItems';
-import type { PinKind } from '@reefcall/core/map/pins';
+import { type MapContents, selectMapContents } from '@reefcall/core/map/mapContents';
+import { getItemEndTime, type MapCategory } from '@reefcall/core/map/mapItem';
 import { useMemo } from 'react';
 
 import { combineResources, type Resource } from '../../hooks/query/resource';
+import { useBlockedMapItems } from '../../hooks/useBlockedMapItems';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useMapActivity } from '../../hooks/useMapActivity';
-import { useSiteTiles } from '../../hooks/useSiteTiles';
+import { useMapTiles } from '../../hooks/useMapTiles';
+import { useSession } from '../../hooks/useSession';
 import { useMapStore } from '../../stores/mapStore';
 
 interface LiveMapContents {
@@ -17,41 +16,28 @@ interface LiveMapContents {
   contents: MapContents;
   /** The combined state of all listeners. `contents` holds whatever is known in the meantime. */
   resource: Resource<unknown>;
-  isTruncated: boolean;
 }
 
 const NO_CELLS: string[] = [];
 
-/** Listens to what the filters allow in the cells that cover `bounds`. */
+/** Listens to the cells that cover `bounds`, and returns what the filters and the user's blocks allow. */
 export function useMapContents(bounds: Bounds): LiveMapContents {
   const kinds = useMapStore((state) => state.kinds);
   const eventTypes = useMapStore((state) => state.eventTypes);
+  const session = useSession();
+  const blockedUserIds = session.blocks.data && session.blockedUserIds;
   const cellsKey = getCoveringCells(bounds).join(',');
   const cells = useMemo(() => cellsKey.split(','), [cellsKey]);
-  const getCells = (kind: PinKind): string[] => (kinds.includes(kind) ? cells : NO_CELLS);
 
-  const tiles = useSiteTiles(getCells('site'));
-  const beacons = useMapActivity('beacons', getCells('beacon'));
-  const events = useMapActivity('events', getCells('event'));
-  const currentTime = useCurrentTime(beacons.documents.map((beacon) => beacon.expiresAt));
+  const tiles = useMapTiles(kinds.length > 0 ? cells : NO_CELLS);
+  const currentTime = useCurrentTime(tiles.items.map(getItemEndTime));
+  const hasBlockableCluster = tiles.clusters.some(({ topItem }) => topItem.kind !== 'site');
+  const blockedItems = useBlockedMapItems(currentTime, hasBlockableCluster);
 
-  const contents = useMemo(
-    (): MapContents => ({
-      sites: tiles.sites,
-      clusters: tiles.clusters,
-      beacons: beacons.documents.filter((beacon) => isBeaconActive(beacon, currentTime)),
-      events: selectListedEvents(
-        events.documents.filter((event) => eventTypes.includes(event.type)),
-        NO_EVENT_FILTERS,
-        currentTime,
-      ),
-    }),
-    [tiles.sites, tiles.clusters, beacons.documents, events.documents, eventTypes, currentTime],
-  );
+  const contents = useMemo(() => {
+    const categories = kinds.flatMap<MapCategory>((kind) => (kind === 'event' ? eventTypes : kind));
+    return selectMapContents(tiles, { categories, currentTime, blockedUserIds, blockedItems });
+  }, [tiles, kinds, eventTypes, currentTime, blockedUserIds, blockedItems]);
 
-  return {
-    contents,
-    resource: combineResources([...tiles.resources, ...beacons.resources, ...events.resources]),
-    isTruncated: beacons.truncatedRanges.length > 0 || events.truncatedRanges.length > 0,
-  };
+  return { contents, resource: combineResources(tiles.resources) };
 }

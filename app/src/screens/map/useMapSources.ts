@@ -1,9 +1,8 @@
 import type { Position } from '@reefcall/core/geo/position';
 import { toCoordinates } from '@reefcall/core/map/coordinates';
-import type { MapContents } from '@reefcall/core/map/mapItems';
 import { getPinFeatures, type PinProperties } from '@reefcall/core/map/pinFeatures';
 import { layOutPins } from '@reefcall/core/map/pinLayout';
-import { createClusterPin, createPin, type Pin, PIN_KINDS, type PinKind } from '@reefcall/core/map/pins';
+import { type Pin, PIN_KINDS, type PinKind } from '@reefcall/core/map/pins';
 import { round } from 'es-toolkit';
 import type { Feature, FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
@@ -22,15 +21,6 @@ import { useAppTheme } from '../../theme/useAppTheme';
 
 export type PinPressHandler = (kind: PinKind, pin: PinProperties) => void;
 
-function createPins({ sites, clusters, beacons, events }: MapContents): Pin[] {
-  return [
-    ...clusters.map((cluster) => createClusterPin('site', cluster)),
-    ...sites.map((site) => createPin('site', site, site.name)),
-    ...beacons.map((beacon) => createPin('beacon', beacon, 'Beacon')),
-    ...events.map((event) => createPin('event', event, event.title)),
-  ];
-}
-
 function createDeviceSource(position: Position | null, theme: AppTheme): MapSource {
   const features: Feature[] = position
     ? [{ type: 'Feature', properties: {}, geometry: { type: 'Point', coordinates: toCoordinates(position) } }]
@@ -44,7 +34,7 @@ function createDeviceSource(position: Position | null, theme: AppTheme): MapSour
 
 /** Returns one clustered source for each kind of pin, above the sources that take no press. */
 export function useMapSources(
-  contents: MapContents,
+  areaPins: Pin[],
   devicePosition: Position | null,
   onPinPress: PinPressHandler,
 ): MapSource[] {
@@ -52,7 +42,7 @@ export function useMapSources(
   const zoom = useMapStore((state) => round(state.camera.zoom, 1));
 
   return useMemo(() => {
-    const pins = layOutPins(createPins(contents), zoom);
+    const pins = layOutPins(areaPins, zoom);
     const getShape = (kind: PinKind): FeatureCollection =>
       getPinFeatures(pins.filter((pin) => pin.kind === kind));
     const createPinSource = (kind: PinKind): MapSource => ({
@@ -73,5 +63,5 @@ export function useMapSources(
       { id: 'label', shape: getPinFeatures(pins), layers: createLabelLayers(theme) },
       ...PIN_KINDS.map(createPinSource),
     ];
-  }, [contents, devicePosition, onPinPress, theme, zoom]);
+  }, [areaPins, devicePosition, onPinPress, theme, zoom]);
 }

@@ -1,5 +1,6 @@
+import { listAreaItems } from '@reefcall/core/map/areaContents';
 import type { Bounds } from '@reefcall/core/map/bounds';
-import { listMapItems, type MapContents, type MapItem } from '@reefcall/core/map/mapItems';
+import type { MapItem } from '@reefcall/core/map/mapItem';
 import type { PinProperties } from '@reefcall/core/map/pinFeatures';
 import { MAX_ZOOM } from '@reefcall/core/map/viewport';
 import { useCallback, useState } from 'react';
@@ -15,8 +16,8 @@ interface PinPress {
   closeCluster: () => void;
 }
 
-function listClusterItems(contents: MapContents, cluster: PinProperties): MapItem[] {
-  return listMapItems(contents, cluster, { lat: cluster.north, lng: cluster.west });
+function listClusterItems(items: MapItem[], cluster: PinProperties): MapItem[] {
+  return listAreaItems(items, cluster, { lat: cluster.north, lng: cluster.west });
 }
 
 function canSplitCluster({ west, south, east, north }: PinProperties): boolean {
@@ -24,7 +25,7 @@ function canSplitCluster({ west, south, east, north }: PinProperties): boolean {
 }
 
 /** A pin opens its screen and a cluster zooms in. A cluster at one position lists what is there. */
-export function usePinPress(contents: MapContents, zoomInto: (bounds: Bounds) => void): PinPress {
+export function usePinPress(items: MapItem[], zoomInto: (bounds: Bounds) => void): PinPress {
   const openContent = useOpenContent();
   const [openCluster, setOpenCluster] = useState<PinProperties | null>(null);
 
@@ -34,16 +35,16 @@ export function usePinPress(contents: MapContents, zoomInto: (bounds: Bounds) =>
         openContent({ type: kind, id: pin.id });
         return;
       }
-      const loadedCount = listClusterItems(contents, pin).filter((item) => item.kind === kind).length;
+      const loadedCount = listClusterItems(items, pin).filter((item) => item.kind === kind).length;
       if (canSplitCluster(pin) || loadedCount < pin.count) zoomInto(pin);
       else setOpenCluster(pin);
     },
-    [contents, openContent, zoomInto],
+    [items, openContent, zoomInto],
   );
 
   return {
     onPinPress,
-    clusterItems: openCluster ? listClusterItems(contents, openCluster) : [],
+    clusterItems: openCluster ? listClusterItems(items, openCluster) : [],
     closeCluster: () => setOpenCluster(null),
   };
 }

@@ -7,6 +7,7 @@ import { RemovedBanner } from '../../components/RemovedBanner';
 import { SightingRail } from '../../components/sightings/SightingRail';
 import { HeroScreen } from '../../components/ui/HeroScreen';
 import { ResourceView } from '../../components/ui/ResourceView';
+import { useCachedMapDocument } from '../../hooks/useCachedMapDocument';
 import { useSiteReviews } from '../../hooks/useReviews';
 import { useSession } from '../../hooks/useSession';
 import { useSite } from '../../hooks/useSites';
@@ -21,7 +22,6 @@ import { SiteBeaconsSection } from './SiteBeaconsSection';
 import { SiteHeaderActions } from './SiteHeaderActions';
 import { SiteHero } from './SiteHero';
 import { SitePlaceholder } from './SitePlaceholder';
-import { useCachedSiteSummary } from './useCachedSiteSummary';
 
 export function SiteDetailScreen({ route }: StackScreenProps<'SiteDetail'>): ReactElement {
   const { siteId } = route.params;
@@ -30,7 +30,7 @@ export function SiteDetailScreen({ route }: StackScreenProps<'SiteDetail'>): Rea
   const resource = useSite(siteId);
   // Requested beside the site, not after it, because the authors' profiles take another round trip.
   const latestReviews = useSiteReviews(siteId, PREVIEW_REVIEW_COUNT);
-  const cachedSummary = useCachedSiteSummary(siteId);
+  const cachedSummary = useCachedMapDocument('site', siteId);
   // The first render omits the sections below the fold, so the transition starts without waiting for them.
   const isMounted = useDeferredValue(true, false);
 

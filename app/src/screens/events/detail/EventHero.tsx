@@ -1,4 +1,4 @@
-import type { DiveEvent } from '@reefcall/core/events/event';
+import type { EventSummary } from '@reefcall/core/events/event';
 import { isEventActive } from '@reefcall/core/events/eventState';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,7 @@ import { useIsGoing } from '../../../hooks/useMyEvents';
 import { SPACING } from '../../../theme/spacing';
 
 interface EventHeroProps {
-  event: DiveEvent;
+  event: EventSummary;
   now: number;
 }
 

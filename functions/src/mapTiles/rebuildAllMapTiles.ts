@@ -1,57 +1,63 @@
-import { buildParentTile, buildSiteTiles, type IndexedSite } from '@reefcall/core/map/buildSiteTiles';
+import { encodeDocument } from '@reefcall/core/documents/encoding';
+import { buildParentTile, buildMapTiles } from '@reefcall/core/map/buildMapTiles';
 import { getChildCells, MAX_CELL_PRECISION } from '@reefcall/core/map/cells';
-import { getTileId, type SiteTile } from '@reefcall/core/map/siteTile';
-import { isEqual, pick, union } from 'es-toolkit';
-import type { BulkWriter, DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { getTileId, type MapTile } from '@reefcall/core/map/mapTile';
+import { isEqual, union } from 'es-toolkit';
+import type { BulkWriter, DocumentReference, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { iteratePages } from '../platform/paging';
 import type { ProjectServices } from '../services';
+import { readMapItems } from './readMapItems';
 import { computeLeafTile, readTiles, writeTile } from './tileTransaction';
 
-type TileSnapshot = QueryDocumentSnapshot<SiteTile>;
+type TileSnapshot = QueryDocumentSnapshot<MapTile>;
 
 async function readStoredTiles({ collections }: ProjectServices): Promise<Map<string, TileSnapshot>> {
   const snapshots = new Map<string, TileSnapshot>();
-  for await (const page of iteratePages(collections.siteTiles)) {
+  for await (const page of iteratePages(collections.mapTiles)) {
     for (const snapshot of page) snapshots.set(snapshot.data().cell, snapshot);
   }
   return snapshots;
 }
 
-async function computeAllTiles({ collections }: ProjectServices): Promise<Map<string, SiteTile>> {
-  const sites: IndexedSite[] = [];
-  for await (const page of iteratePages(collections.sites.where('hidden', '==', false))) {
-    sites.push(...page.map((snapshot) => snapshot.data()));
-  }
-  return new Map(buildSiteTiles(sites).map((tile) => [tile.cell, tile]));
+async function readAllPages<Document>(query: Query<Document>): Promise<Document[]> {
+  const documents: Document[] = [];
+  for await (const page of iteratePages(query)) documents.push(...page.map((snapshot) => snapshot.data()));
+  return documents;
+}
+
+async function computeAllTiles(services: ProjectServices): Promise<Map<string, MapTile>> {
+  const tiles = buildMapTiles(await readMapItems(services, readAllPages));
+  return new Map(tiles.map((tile) => [tile.cell, tile]));
 }
 
 /** Replaces `stored` with `tile`, and rejects if the document has changed since `stored` was read. */
 function replaceTile(
   writer: BulkWriter,
-  reference: DocumentReference<SiteTile>,
+  reference: DocumentReference<MapTile>,
   stored: TileSnapshot | undefined,
-  tile: SiteTile | undefined,
+  tile: MapTile | undefined,
 ): Promise<unknown> {
   if (!tile) return writer.delete(reference, { lastUpdateTime: stored?.updateTime });
   if (!stored) return writer.create(reference, tile);
-  return writer.update(reference, pick(tile, ['sites', 'clusters']), { lastUpdateTime: stored.updateTime });
+  return writer.update(reference, encodeDocument(tile), { lastUpdateTime: stored.updateTime });
 }
 
-/** Recomputes one tile from its sites or from all of its stored children. */
-function recomputeTile({ firestore, collections }: ProjectServices, cell: string): Promise<void> {
+/** Recomputes one tile from its documents or from all of its stored children. */
+function recomputeTile(services: ProjectServices, cell: string): Promise<void> {
+  const { firestore, collections } = services;
   return firestore.runTransaction(async (transaction) => {
     const tile =
       cell.length === MAX_CELL_PRECISION
-        ? await computeLeafTile(collections, transaction, cell)
+        ? await computeLeafTile(services, transaction, cell)
         : buildParentTile(cell, await readTiles(collections, transaction, getChildCells(cell)));
     writeTile(collections, transaction, tile);
   });
 }
 
-/** Rebuilds all tiles. It reads each site and tile once, and writes only the tiles that differ. */
-export async function rebuildAllSiteTiles(services: ProjectServices): Promise<void> {
-  // Tiles are read before sites, so a site that is saved during the rebuild fails a precondition below.
+/** Rebuilds all tiles. It reads each document and tile once, and writes only the tiles that differ. */
+export async function rebuildAllMapTiles(services: ProjectServices): Promise<void> {
+  // Tiles are read first, so a document that is saved during the rebuild fails a precondition below.
   const storedTiles = await readStoredTiles(services);
   const tiles = await computeAllTiles(services);
   const changedCells = union([...storedTiles.keys()], [...tiles.keys()]).filter(
@@ -61,7 +67,7 @@ export async function rebuildAllSiteTiles(services: ProjectServices): Promise<vo
   const writer = services.firestore.bulkWriter();
   const failedCells: string[] = [];
   const replaceCell = (cell: string): Promise<unknown> => {
-    const reference = services.collections.siteTiles.doc(getTileId(cell));
+    const reference = services.collections.mapTiles.doc(getTileId(cell));
     return replaceTile(writer, reference, storedTiles.get(cell), tiles.get(cell)).catch(() =>
       failedCells.push(cell),
     );

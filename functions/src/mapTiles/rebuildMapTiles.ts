@@ -1,10 +1,9 @@
-import { buildParentTile, replaceChildTile } from '@reefcall/core/map/buildSiteTiles';
-import { getChildCells, getParentCell, MAX_CELL_PRECISION, ROOT_CELL } from '@reefcall/core/map/cells';
-import type { SiteTile } from '@reefcall/core/map/siteTile';
+import { buildParentTile, replaceChildTile } from '@reefcall/core/map/buildMapTiles';
+import { getChildCells, getLeafCell, getParentCell, ROOT_CELL } from '@reefcall/core/map/cells';
+import type { MapTile } from '@reefcall/core/map/mapTile';
 import { differenceWith, isEqual, range, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { Collections } from '../platform/collections';
 import type { ProjectServices } from '../services';
 import { computeLeafTile, readTiles, writeTile } from './tileTransaction';
 
@@ -16,14 +15,15 @@ function getAncestorCells(cell: string): string[] {
 }
 
 async function updateBranches(
-  collections: Collections,
+  services: ProjectServices,
   transaction: Transaction,
   leafCells: string[],
 ): Promise<void> {
+  const { collections } = services;
   const ancestors = await readTiles(collections, transaction, uniq(leafCells.flatMap(getAncestorCells)));
   const tiles = new Map(ancestors.map((tile) => [tile.cell, tile]));
 
-  async function computeFromChildren(cell: string): Promise<SiteTile> {
+  async function computeFromChildren(cell: string): Promise<MapTile> {
     const storedChildren = await readTiles(collections, transaction, getChildCells(cell));
     return buildParentTile(
       cell,
@@ -31,33 +31,30 @@ async function updateBranches(
     );
   }
 
-  async function updateBranch(tile: SiteTile): Promise<void> {
+  async function updateBranch(tile: MapTile): Promise<void> {
     tiles.set(tile.cell, tile);
     if (tile.cell === ROOT_CELL) return;
-    const parent = tiles.get(getParentCell(tile.cell)) as SiteTile;
+    const parent = tiles.get(getParentCell(tile.cell)) as MapTile;
     await updateBranch(replaceChildTile(parent, tile) ?? (await computeFromChildren(parent.cell)));
   }
 
-  for (const cell of leafCells) await updateBranch(await computeLeafTile(collections, transaction, cell));
+  for (const cell of leafCells) await updateBranch(await computeLeafTile(services, transaction, cell));
   for (const tile of differenceWith([...tiles.values()], ancestors, isEqual))
     writeTile(collections, transaction, tile);
 }
 
 /**
- * Updates every tile that contains one of `geohashes`. Call it after a site's change is committed, with the
- * site's old and new geohash.
+ * Updates every tile that contains one of `geohashes`. Call it after a document's change is committed, with
+ * the document's old and new geohash.
  *
- * One transaction recomputes each leaf from its sites and replaces that branch in its ancestors, so calls can
- * repeat, overlap and arrive in any order.
+ * One transaction recomputes each leaf from its documents and replaces that branch in its ancestors, so calls
+ * can repeat, overlap and arrive in any order.
  */
-export async function rebuildSiteTiles(
-  { firestore, collections }: ProjectServices,
-  geohashes: string[],
-): Promise<void> {
-  const leafCells = uniq(geohashes.map((geohash) => geohash.slice(0, MAX_CELL_PRECISION)));
+export async function rebuildMapTiles(services: ProjectServices, geohashes: string[]): Promise<void> {
+  const leafCells = uniq(geohashes.map(getLeafCell));
   if (leafCells.length === 0) return;
 
-  await firestore.runTransaction((transaction) => updateBranches(collections, transaction, leafCells), {
+  await services.firestore.runTransaction((transaction) => updateBranches(services, transaction, leafCells), {
     maxAttempts: MAX_ATTEMPT_COUNT,
   });
 }

@@ -1,10 +1,10 @@
-import { rebuildAllSiteTiles } from '@reefcall/functions/siteTiles/rebuildAllSiteTiles';
-import { rebuildSiteTiles } from '@reefcall/functions/siteTiles/rebuildSiteTiles';
+import { rebuildAllMapTiles } from '@reefcall/functions/mapTiles/rebuildAllMapTiles';
+import { rebuildMapTiles } from '@reefcall/functions/mapTiles/rebuildMapTiles';
 import { range } from 'es-toolkit';
 
 import { buildSite } from '../../support/buildDocuments';
-import { readCollection, readDocument, seedDocuments, seedSite } from '../../support/seedDocuments';
-import { expectTilesToMatchSites } from '../../support/siteTiles';
+import { readCollection, seedDocuments, seedSite } from '../../support/seedDocuments';
+import { expectTilesToMatchSites, readRootDocuments } from '../../support/mapTiles';
 import { createTestServices } from '../../support/testServices';
 
 const services = createTestServices();
@@ -12,45 +12,43 @@ const services = createTestServices();
 async function seedTiledSites(siteCount: number) {
   const sites = range(siteCount).map((index) => buildSite({ lat: 35.9, lng: 14.2 + index * 0.005 }));
   await seedDocuments('sites', sites);
-  await rebuildAllSiteTiles(services);
+  await rebuildAllMapTiles(services);
   return sites;
 }
 
 async function addSite(overrides) {
   const site = await seedSite(overrides);
-  await rebuildSiteTiles(services, [site.geohash]);
+  await rebuildMapTiles(services, [site.geohash]);
   return site;
 }
 
 async function moveSite(site, position) {
   const movedSite = await seedSite({ id: site.id, ...position });
-  await rebuildSiteTiles(services, [site.geohash, movedSite.geohash]);
+  await rebuildMapTiles(services, [site.geohash, movedSite.geohash]);
 }
 
 async function deleteSite(site) {
   await services.collections.sites.doc(site.id).delete();
-  await rebuildSiteTiles(services, [site.geohash]);
+  await rebuildMapTiles(services, [site.geohash]);
 }
 
-describe('rebuildSiteTiles', () => {
+describe('rebuildMapTiles', () => {
   it('lists a new site in the root tile', async () => {
     const site = await addSite({ name: 'Cirkewwa' });
 
-    expect(await readDocument('siteTiles', 'root')).toMatchObject({
-      sites: [{ id: site.id, name: 'Cirkewwa' }],
-    });
+    expect(await readRootDocuments()).toMatchObject([{ id: site.id, name: 'Cirkewwa' }]);
   });
 
   it('omits a hidden site', async () => {
     await addSite({ hidden: true });
 
-    expect(await readCollection('siteTiles')).toEqual([]);
+    expect(await readCollection('mapTiles')).toEqual([]);
   });
 
   it('deletes the tiles of the last site', async () => {
     await deleteSite(await addSite({}));
 
-    expect(await readCollection('siteTiles')).toEqual([]);
+    expect(await readCollection('mapTiles')).toEqual([]);
   });
 
   it('lists sites again when a tile falls from 33 sites to 32', async () => {
@@ -58,7 +56,7 @@ describe('rebuildSiteTiles', () => {
 
     await deleteSite(site);
 
-    expect((await readDocument('siteTiles', 'root')).sites).toHaveLength(32);
+    expect(await readRootDocuments()).toHaveLength(32);
   });
 
   it('equals a full rebuild after concurrent adds, moves and deletes', async () => {
@@ -77,7 +75,7 @@ describe('rebuildSiteTiles', () => {
   });
 });
 
-describe('rebuildAllSiteTiles', () => {
+describe('rebuildAllMapTiles', () => {
   it('removes the tiles of deleted sites', async () => {
     const site = await addSite({ lat: -17, lng: 179.9 });
     await services.collections.sites.doc(site.id).delete();
@@ -97,8 +95,8 @@ describe('rebuildAllSiteTiles', () => {
       return writer.flush();
     });
 
-    await rebuildAllSiteTiles(services);
+    await rebuildAllMapTiles(services);
 
-    expect((await readDocument('siteTiles', 'root')).sites).toHaveLength(5);
+    expect(await readRootDocuments()).toHaveLength(5);
   });
 });

@@ -1,37 +1,32 @@
-import type { SiteTile } from '@reefcall/core/map/siteTile';
-import {
-  getTileContents,
-  type LoadedTiles,
-  selectTileCells,
-  type TileContents,
-} from '@reefcall/core/map/tileSelection';
+import type { MapTile, TileContents } from '@reefcall/core/map/mapTile';
+import { getTileContents, type LoadedTiles, selectTileCells } from '@reefcall/core/map/tileSelection';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { identity } from 'es-toolkit';
 import { useMemo } from 'react';
 
-import { subscribeToSiteTile } from '../api/map';
+import { subscribeToMapTile } from '../api/map';
 import { useServices } from '../services/appServices';
 import type { Resource } from './query/resource';
 import { useLiveSources } from './query/useLiveSources';
 
-export interface SiteTiles extends TileContents {
+export interface LiveTiles extends TileContents {
   /** One for each tile that has a listener. */
-  resources: Resource<SiteTile>[];
+  resources: Resource<MapTile>[];
 }
 
 function getCachedTiles(queryClient: QueryClient): LoadedTiles {
-  const entries = queryClient.getQueriesData<SiteTile>({ queryKey: ['siteTiles'] });
+  const entries = queryClient.getQueriesData<MapTile>({ queryKey: ['mapTiles'] });
   return new Map(entries.flatMap(([, tile]) => (tile ? [[tile.cell, tile]] : [])));
 }
 
-/** Listens to the sites in `cells`. Cached tiles of other precisions fill in while a tile is unavailable. */
-export function useSiteTiles(cells: string[]): SiteTiles {
+/** Listens to the contents of `cells`. Cached tiles of other precisions fill in while a tile is unavailable. */
+export function useMapTiles(cells: string[]): LiveTiles {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
-  const resources = useLiveSources<SiteTile, Resource<SiteTile>[]>(
+  const resources = useLiveSources<MapTile, Resource<MapTile>[]>(
     selectTileCells(cells, getCachedTiles(queryClient)).map((cell) => ({
-      queryKey: ['siteTiles', cell],
-      subscribe: (observer) => subscribeToSiteTile(firebase, cell, observer),
+      queryKey: ['mapTiles', cell],
+      subscribe: (observer) => subscribeToMapTile(firebase, cell, observer),
     })),
     {},
     identity,

@@ -1,10 +1,12 @@
-import { range } from 'es-toolkit';
+import { partition, range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { getGeohash } from '../geo/position';
 import { containsPosition, wrapLongitude } from './bounds';
-import { buildSiteTiles, countSites, createTile, replaceChildTile } from './buildSiteTiles';
+import { buildMapTiles, replaceChildTile } from './buildMapTiles';
 import { getCoveringCells } from './cells';
+import { createMapItems } from './mapItem';
+import { countItems, createEmptyTile } from './mapTile';
 import { getTileContents, selectTileCells } from './tileSelection';
 import { getViewportBounds, MAX_ZOOM, MIN_ZOOM } from './viewport';
 
@@ -22,13 +24,18 @@ function createSiteRow(siteCount, spacingDegrees) {
   );
 }
 
-function buildTileMap(sites) {
-  return new Map(buildSiteTiles(sites).map((tile) => [tile.cell, tile]));
+function createBeacon(id, position, plannedAt = 1) {
+  return { id, ...position, geohash: getGeohash(position), plannedAt, expiresAt: plannedAt + 10 };
+}
+
+function buildTileMap(documents) {
+  const [sites, beacons] = partition(documents, (document) => 'name' in document);
+  return new Map(buildMapTiles(createMapItems({ sites, beacons })).map((tile) => [tile.cell, tile]));
 }
 
 function loadTiles(cells, storedTiles, loadedTiles) {
   for (const cell of selectTileCells(cells, loadedTiles)) {
-    loadedTiles.set(cell, storedTiles.get(cell) ?? createTile(cell));
+    loadedTiles.set(cell, storedTiles.get(cell) ?? createEmptyTile(cell));
   }
 }
 
@@ -36,58 +43,79 @@ function getCells(center, zoom) {
   return getCoveringCells(getViewportBounds({ center, zoom }, SIZE));
 }
 
-describe('buildSiteTiles', () => {
+describe('buildMapTiles', () => {
   it('lists 32 sites in the root tile', () => {
-    expect(buildTileMap(createSiteRow(32, 0.01)).get('').sites).toHaveLength(32);
+    expect(buildTileMap(createSiteRow(32, 0.01)).get('').items).toHaveLength(32);
   });
 
   it('replaces 33 sites with a cluster at their centroid', () => {
-    const { sites, clusters } = buildTileMap(createSiteRow(33, 0.01)).get('');
+    const { items, clusters } = buildTileMap(createSiteRow(33, 0.01)).get('');
 
-    expect(sites).toEqual([]);
+    expect(items).toEqual([]);
     expect(clusters).toMatchObject([{ cell: 's', count: 33, lat: 35.9, lng: expect.closeTo(14.56) }]);
   });
 
   it('lists the only site of a child cell', () => {
     const sites = [...createSiteRow(40, 0.01), createSite('fiji', { lat: -17, lng: 179 })];
 
-    expect(buildTileMap(sites).get('').sites).toMatchObject([{ id: 'fiji' }]);
+    expect(buildTileMap(sites).get('').items).toMatchObject([{ document: { id: 'fiji' } }]);
   });
 
   it('lists every site in a leaf tile', () => {
     const leafCell = getGeohash(MALTA).slice(0, 6);
 
-    expect(buildTileMap(createSiteRow(100, 0)).get(leafCell).sites).toHaveLength(100);
+    expect(buildTileMap(createSiteRow(100, 0)).get(leafCell).items).toHaveLength(100);
   });
 
   it('represents a cluster by its most reviewed site', () => {
     const sites = [...createSiteRow(40, 0.01), createSite('popular', { lat: 27, lng: 34 }, 9)];
 
-    expect(buildTileMap(sites).get('').clusters[0].topSite.id).toBe('popular');
+    expect(buildTileMap(sites).get('').clusters[0].topItem.document.id).toBe('popular');
+  });
+
+  it('lists a few Beacons beside a cluster of sites', () => {
+    const beacons = [createBeacon('first', MALTA), createBeacon('second', MALTA)];
+
+    const tile = buildTileMap([...createSiteRow(40, 0.01), ...beacons]).get('');
+
+    expect(tile).toMatchObject({
+      items: [{ kind: 'beacon' }, { kind: 'beacon' }],
+      clusters: [{ count: 40 }],
+    });
+  });
+
+  it('represents a cluster of Beacons by the soonest', () => {
+    const beacons = range(40).map((index) => createBeacon(`beacon-${index}`, MALTA, 100 - index));
+
+    expect(buildTileMap(beacons).get('').clusters[0].topItem.document.id).toBe('beacon-39');
   });
 });
 
 describe('replaceChildTile', () => {
-  const getTile = (tiles, cell) => tiles.get(cell) ?? createTile(cell);
+  const getTile = (tiles, cell) => tiles.get(cell) ?? createEmptyTile(cell);
 
-  it('equals a full rebuild after one site is added, at every precision', () => {
+  it('equals a full rebuild after one item is added, at every precision', () => {
     const offset = fc.integer({ min: -400, max: 400 }).map((steps) => steps * 0.001);
-    const offsets = fc.array(fc.tuple(offset, offset), { minLength: 1, maxLength: 80, size: 'max' });
+    const offsets = fc.array(fc.tuple(offset, offset, fc.constantFrom(createSite, createBeacon)), {
+      minLength: 1,
+      maxLength: 120,
+      size: 'max',
+    });
 
     fc.assert(
-      fc.property(offsets, fc.nat(5), (siteOffsets, precision) => {
-        const sites = siteOffsets.map(([lat, lng], index) =>
-          createSite(`site-${index}`, { lat: MALTA.lat + lat, lng: MALTA.lng + lng }, index % 4),
+      fc.property(offsets, fc.nat(5), (itemOffsets, precision) => {
+        const documents = itemOffsets.map(([lat, lng, createDocument], index) =>
+          createDocument(`item-${index}`, { lat: MALTA.lat + lat, lng: MALTA.lng + lng }, index % 4),
         );
-        const [{ geohash }, ...otherSites] = sites;
-        const expectedTiles = buildTileMap(sites);
-        const parent = getTile(buildTileMap(otherSites), geohash.slice(0, precision));
+        const [{ geohash }, ...otherDocuments] = documents;
+        const expectedTiles = buildTileMap(documents);
+        const parent = getTile(buildTileMap(otherDocuments), geohash.slice(0, precision));
 
         const tile = replaceChildTile(parent, getTile(expectedTiles, geohash.slice(0, precision + 1)));
 
         expect(tile).toEqual(getTile(expectedTiles, parent.cell));
       }),
-      { seed: 1, numRuns: 500 },
+      { seed: 1, numRuns: 300 },
     );
   });
 
@@ -97,7 +125,7 @@ describe('replaceChildTile', () => {
 
     const tile = replaceChildTile(
       buildTileMap([...sites, fijiSite]).get(''),
-      createTile(fijiSite.geohash[0]),
+      createEmptyTile(fijiSite.geohash[0]),
     );
 
     expect(tile).toEqual(buildTileMap(sites).get(''));
@@ -107,7 +135,7 @@ describe('replaceChildTile', () => {
     const fijiSite = createSite('fiji', { lat: -17, lng: 179 });
     const parent = buildTileMap([...createSiteRow(32, 0.01), fijiSite]).get('');
 
-    expect(replaceChildTile(parent, createTile(fijiSite.geohash[0]))).toBeNull();
+    expect(replaceChildTile(parent, createEmptyTile(fijiSite.geohash[0]))).toBeNull();
   });
 });
 
@@ -139,7 +167,7 @@ describe('tile selection', () => {
         loadTiles(cells, storedTiles, loadedTiles);
         const contents = getTileContents(cells, loadedTiles);
         const countOccurrences = (site) =>
-          contents.sites.filter(({ id }) => id === site.id).length +
+          contents.items.filter(({ document }) => document.id === site.id).length +
           contents.clusters.filter(({ cell }) => site.geohash.startsWith(cell)).length;
         const coveredSites = sites.filter(({ geohash }) => cells.some((cell) => geohash.startsWith(cell)));
 
@@ -147,7 +175,7 @@ describe('tile selection', () => {
         expect(
           sites.filter((site) => containsPosition(bounds, site) && countOccurrences(site) !== 1),
         ).toEqual([]);
-        expect(countSites(contents)).toBe(coveredSites.length);
+        expect(countItems(contents)).toBe(coveredSites.length);
       }
     });
 
@@ -163,13 +191,13 @@ describe('tile selection', () => {
   it("draws an ancestor's clusters while finer tiles load", () => {
     const loadedTiles = new Map([['', buildTileMap(createSiteRow(40, 0.01)).get('')]]);
 
-    expect(countSites(getTileContents(getCells(MALTA, 6), loadedTiles))).toBe(40);
+    expect(countItems(getTileContents(getCells(MALTA, 6), loadedTiles))).toBe(40);
   });
 
   it('draws each loaded descendant once while a coarser tile loads', () => {
     const loadedTiles = buildTileMap(createSiteRow(40, 0.01));
     loadedTiles.delete('');
 
-    expect(countSites(getTileContents([''], loadedTiles))).toBe(40);
+    expect(countItems(getTileContents([''], loadedTiles))).toBe(40);
   });
 });

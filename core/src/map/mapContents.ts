@@ -1,0 +1,70 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+
+import { createPointCluster, mergeClusters } from './cluster';
+import {
+  getItemCategory,
+  getItemEndTime,
+  getItemKey,
+  getItemRank,
+  isItemBlocked,
+  type MapCategory,
+  type MapItem,
+} from './mapItem';
+import { getKnownItems, type ItemCluster, type TileContents } from './mapTile';
+import { createClusterPin, createPin, type Pin } from './pins';
+
+export interface MapContents {
+  pins: Pin[];
+  /** What a list of the pins shows. A cluster is represented by its top item. */
+  items: MapItem[];
+}
+
+/** What differs between the viewers of one tile. */
+export interface ViewerState {
+  categories: MapCategory[];
+  currentTime: number;
+  blockedUserIds: ReadonlySet<string> | undefined;
+  /** The Beacons and events of `blockedUserIds`, which the stored clusters count. */
+  blockedItems: MapItem[];
+}
+
+function createItemPin({ kind, document }: MapItem): Pin {
+  if (kind === 'beacon') return createPin(kind, document, 'Beacon');
+  return createPin(kind, document, kind === 'site' ? document.name : document.title);
+}
+
+function removeLaterDates(items: MapItem[]): MapItem[] {
+  return uniqBy(
+    sortBy(items, [getItemRank]),
+    (item) => (item.kind === 'event' && item.document.seriesId) || getItemKey(item),
+  );
+}
+
+function subtractItems(cluster: ItemCluster, items: MapItem[]): ItemCluster {
+  const members = items.filter(
+    (item) =>
+      item.cell.startsWith(cluster.cell) && getItemCategory(item) === getItemCategory(cluster.topItem),
+  );
+  const negativeClusters = members.map(({ document }) => ({ ...createPointCluster(document), count: -1 }));
+  return { ...cluster, ...mergeClusters([cluster, ...negativeClusters]) };
+}
+
+/** Returns what one viewer sees of `tileContents`, with a series once, at its next date. */
+export function selectMapContents(tileContents: TileContents, viewer: ViewerState): MapContents {
+  const isCurrent = (endTime: number | null): boolean => endTime === null || endTime > viewer.currentTime;
+  const matchesFilters = (item: MapItem): boolean => viewer.categories.includes(getItemCategory(item));
+  const isVisible = (item: MapItem): boolean =>
+    matchesFilters(item) && isCurrent(getItemEndTime(item)) && !isItemBlocked(item, viewer.blockedUserIds);
+
+  const items = removeLaterDates(tileContents.items.filter(isVisible));
+  const clusters = tileContents.clusters
+    .map((cluster) => subtractItems(cluster, viewer.blockedItems))
+    .filter(({ topItem, endTime, count }) => matchesFilters(topItem) && isCurrent(endTime) && count > 0);
+  return {
+    pins: [
+      ...clusters.map((cluster) => createClusterPin(cluster.topItem.kind, cluster)),
+      ...items.map(createItemPin),
+    ],
+    items: removeLaterDates(getKnownItems({ items, clusters }).filter(isVisible)),
+  };
+}

@@ -1,0 +1,107 @@
+import { DAY_MS } from '@reefcall/core/time/durations';
+import { rebuildAllMapTiles } from '@reefcall/functions/mapTiles/rebuildAllMapTiles';
+import {
+  refreshMapTiles,
+  updateMapTiles,
+  updateSiteTiles,
+} from '@reefcall/functions/mapTiles/updateMapTiles';
+
+import { readRootDocuments } from '../../support/mapTiles';
+import { readCollection, seedBeacon, seedEvent, seedSite } from '../../support/seedDocuments';
+import { createTestServices } from '../../support/testServices';
+
+const services = createTestServices();
+
+describe.each([
+  ['a Beacon', seedBeacon],
+  ['an event', seedEvent],
+])('updateMapTiles for %s', (_name, seedDocument) => {
+  let document;
+
+  async function changeDocument(changes) {
+    await updateMapTiles(services, {
+      before: document,
+      after: await seedDocument({ id: document.id, ...changes }),
+    });
+  }
+
+  beforeEach(async () => {
+    document = await seedDocument();
+    await updateMapTiles(services, { before: null, after: document });
+  });
+
+  it('lists a new document', async () => {
+    expect(await readRootDocuments()).toMatchObject([{ id: document.id }]);
+  });
+
+  it('lists a moved document once, at its new position', async () => {
+    await changeDocument({ lat: -17, lng: 179 });
+
+    expect(await readRootDocuments()).toMatchObject([{ lat: -17, lng: 179 }]);
+  });
+
+  it.each([{ hidden: true }, { status: 'cancelled' }])('removes a document with %j', async (changes) => {
+    await changeDocument(changes);
+
+    expect(await readCollection('mapTiles')).toEqual([]);
+  });
+
+  it('ignores a change that is delivered after a later one', async () => {
+    await changeDocument({ hidden: true });
+
+    await updateMapTiles(services, { before: null, after: document });
+
+    expect(await readCollection('mapTiles')).toEqual([]);
+  });
+});
+
+describe('updateSiteTiles', () => {
+  it('lists a community site whose callable failed before it rebuilt the tiles', async () => {
+    const site = await seedSite({ createdBy: 'diver' });
+
+    await updateSiteTiles(services, { before: null, after: site });
+
+    expect(await readRootDocuments()).toMatchObject([{ id: site.id }]);
+  });
+
+  it('removes a deleted community site', async () => {
+    const site = await seedSite({ createdBy: 'diver' });
+    await rebuildAllMapTiles(services);
+    await services.collections.sites.doc(site.id).delete();
+
+    await updateSiteTiles(services, { before: site, after: null });
+
+    expect(await readCollection('mapTiles')).toEqual([]);
+  });
+
+  it('skips an imported site', async () => {
+    await updateSiteTiles(services, { before: null, after: await seedSite() });
+
+    expect(await readCollection('mapTiles')).toEqual([]);
+  });
+});
+
+describe('refreshMapTiles', () => {
+  function refreshAt(time) {
+    return refreshMapTiles(createTestServices({ getCurrentTime: () => time }));
+  }
+
+  it('removes a Beacon at expiresAt', async () => {
+    const [beacon, site] = await Promise.all([seedBeacon(), seedSite()]);
+    await rebuildAllMapTiles(services);
+
+    await refreshAt(beacon.expiresAt);
+
+    expect(await readRootDocuments()).toMatchObject([{ id: site.id }]);
+  });
+
+  it('moves a series to its next date at endAt', async () => {
+    const firstDate = await seedEvent({ seriesId: 'series' });
+    const secondDate = await seedEvent({ seriesId: 'series', startAt: firstDate.startAt + 7 * DAY_MS });
+    await rebuildAllMapTiles(services);
+
+    await refreshAt(firstDate.endAt);
+
+    expect(await readRootDocuments()).toMatchObject([{ id: secondDate.id }]);
+  });
+});
