@@ -164,6 +164,8 @@ describe('tile selection', () => {
       for (const zoom of visitedZooms) {
         const bounds = getViewportBounds({ center: position, zoom }, SIZE);
         const cells = getCoveringCells(bounds);
+        // The first call can load only the parents.
+        loadTiles(cells, storedTiles, loadedTiles);
         loadTiles(cells, storedTiles, loadedTiles);
         const contents = getTileContents(cells, loadedTiles);
         const countOccurrences = (site) =>
@@ -180,6 +182,16 @@ describe('tile selection', () => {
     });
 
     fc.assert(property, { seed: 1, numRuns: 60 });
+  });
+
+  it('starts with the parents of the cells', () => {
+    expect(selectTileCells(['sq4', 'sq6', 'sw0'], new Map())).toEqual(['sq', 'sw']);
+  });
+
+  it('descends only into the cells that the parent clusters', () => {
+    const loadedTiles = new Map([['sq', buildTileMap(createSiteRow(40, 0.01)).get('sq')]]);
+
+    expect(selectTileCells(['sq4', 'sq6'], loadedTiles)).toEqual(['sq', 'sq6']);
   });
 
   it('keeps listening to an ancestor that lists every site', () => {

@@ -1,6 +1,7 @@
 import { range, uniq } from 'es-toolkit';
 
 import { getGeohash } from '../geo/position';
+import { getParentCell } from './cells';
 import { type ItemCluster, type MapTile, mergeContents, type TileContents } from './mapTile';
 
 /** The tiles that the phone holds, by cell. */
@@ -18,12 +19,17 @@ function findSufficientTile(cell: string, tiles: LoadedTiles): MapTile | undefin
   );
 }
 
+function selectTileCell(cell: string, tiles: LoadedTiles): string {
+  const parentCell = getParentCell(cell);
+  return findSufficientTile(cell, tiles)?.cell ?? (tiles.has(parentCell) ? cell : parentCell);
+}
+
 /**
  * Returns the cells whose tiles to listen to: at most one for each of `cells`. A loaded ancestor that lists
- * a cell's items, or shows that it has none, replaces that cell, so zooming into it costs no read.
+ * a cell's items, or shows that it has none, replaces that cell. The parent often does, so it loads first.
  */
 export function selectTileCells(cells: string[], tiles: LoadedTiles): string[] {
-  return uniq(cells.map((cell) => findSufficientTile(cell, tiles)?.cell ?? cell));
+  return uniq(cells.map((cell) => selectTileCell(cell, tiles)));
 }
 
 /** Returns the tiles to draw while the tile of `cell` is loading or unreachable. */
