@@ -87,7 +87,7 @@ export async function seedUser({
   return { ...account, displayName, ...credentials };
 }
 
-/** The map shows a site with no `createdBy` only after `rebuildMapTiles`. */
+/** The map shows the site only after `rebuildMapTiles`. */
 export function seedSite(overrides?: Partial<Site>) {
   return seedDocument('sites', buildSite(overrides));
 }

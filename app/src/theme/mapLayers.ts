@@ -86,7 +86,8 @@ export function createPinLayers(kind: PinKind, theme: AppTheme): MapLayer[] {
       layout: {
         textField: COUNT_TEXT,
         textFont: TEXT_FONT,
-        textSize: 14,
+        // Only a site cluster grows with its count.
+        textSize: isSite ? 14 : ['step', COUNT, 14, 100, 12, 1000, 11],
         textPadding: 8,
         textAllowOverlap: true,
       },

@@ -22,7 +22,7 @@ export interface TileContents {
 export interface MapTile extends TileContents {
   id: string;
   cell: string;
-  /** On a leaf tile, when its first item ends. Otherwise null. */
+  /** When the server must rebuild a leaf tile, which is usually when its first item ends. */
   refreshAt: number | null;
 }
 

@@ -1,13 +1,14 @@
 import type { AreaFunctions } from '../platform/areaFunctions';
 import { defineJob } from '../platform/defineJob';
 import { defineWriteTrigger } from '../platform/defineTrigger';
-import { refreshMapTiles, updateMapTiles, updateSiteTiles } from './updateMapTiles';
+import { refreshMapTiles } from './refreshMapTiles';
+import { updateMapTiles } from './updateMapTiles';
 
+// Sites have no trigger, because an import writes thousands and then rebuilds the tiles once.
 export const mapTileFunctions: AreaFunctions = {
   triggers: [
     defineWriteTrigger({ name: 'updateBeaconTiles', collectionName: 'beacons', handler: updateMapTiles }),
     defineWriteTrigger({ name: 'updateEventTiles', collectionName: 'events', handler: updateMapTiles }),
-    defineWriteTrigger({ name: 'updateSiteTiles', collectionName: 'sites', handler: updateSiteTiles }),
   ],
   jobs: [defineJob({ name: 'refreshMapTiles', intervalMinutes: 1, handler: refreshMapTiles })],
 };

@@ -1,10 +1,10 @@
 import type { DeleteSiteInput } from '@reefcall/core/sites/contracts';
 import type { UserAccount } from '@reefcall/core/users/user';
-import { compact } from 'es-toolkit';
 
+import { rebuildMapTiles } from '../mapTiles/rebuildMapTiles';
+import { scheduleTileRefresh } from '../mapTiles/refreshMapTiles';
 import { assertEditable } from '../platform/authorization';
 import type { ProjectServices } from '../services';
-import { rebuildMapTiles } from '../mapTiles/rebuildMapTiles';
 
 /**
  * Deletes a site that `user` created. A repeated call succeeds. Events, Beacons, sightings and reviews at
@@ -17,13 +17,14 @@ export async function deleteSite(
 ): Promise<void> {
   const reference = services.collections.sites.doc(input.siteId);
 
-  const storedGeohash = await services.firestore.runTransaction(async (transaction) => {
+  const geohashes = await services.firestore.runTransaction(async (transaction) => {
     const site = (await transaction.get(reference)).data();
-    if (!site) return null;
+    if (!site) return [];
     assertEditable(site, site.createdBy, user);
+    await scheduleTileRefresh(services, transaction, [site.geohash]);
     transaction.delete(reference);
-    return site.geohash;
+    return [site.geohash];
   });
 
-  await rebuildMapTiles(services, compact([storedGeohash, input.previousGeohash]));
+  await rebuildMapTiles(services, geohashes);
 }

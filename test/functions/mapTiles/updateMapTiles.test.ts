@@ -1,10 +1,7 @@
 import { DAY_MS } from '@reefcall/core/time/durations';
 import { rebuildAllMapTiles } from '@reefcall/functions/mapTiles/rebuildAllMapTiles';
-import {
-  refreshMapTiles,
-  updateMapTiles,
-  updateSiteTiles,
-} from '@reefcall/functions/mapTiles/updateMapTiles';
+import { refreshMapTiles } from '@reefcall/functions/mapTiles/refreshMapTiles';
+import { updateMapTiles } from '@reefcall/functions/mapTiles/updateMapTiles';
 
 import { readRootDocuments } from '../../support/mapTiles';
 import { readCollection, seedBeacon, seedEvent, seedSite } from '../../support/seedDocuments';
@@ -50,32 +47,6 @@ describe.each([
     await changeDocument({ hidden: true });
 
     await updateMapTiles(services, { before: null, after: document });
-
-    expect(await readCollection('mapTiles')).toEqual([]);
-  });
-});
-
-describe('updateSiteTiles', () => {
-  it('lists a community site whose callable failed before it rebuilt the tiles', async () => {
-    const site = await seedSite({ createdBy: 'diver' });
-
-    await updateSiteTiles(services, { before: null, after: site });
-
-    expect(await readRootDocuments()).toMatchObject([{ id: site.id }]);
-  });
-
-  it('removes a deleted community site', async () => {
-    const site = await seedSite({ createdBy: 'diver' });
-    await rebuildAllMapTiles(services);
-    await services.collections.sites.doc(site.id).delete();
-
-    await updateSiteTiles(services, { before: site, after: null });
-
-    expect(await readCollection('mapTiles')).toEqual([]);
-  });
-
-  it('skips an imported site', async () => {
-    await updateSiteTiles(services, { before: null, after: await seedSite() });
 
     expect(await readCollection('mapTiles')).toEqual([]);
   });

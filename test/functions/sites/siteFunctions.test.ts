@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { RATE_LIMITS } from '@reefcall/core/limits';
 import { consumeRateLimit } from '@reefcall/functions/platform/rateLimit';
+import { rebuildMapTiles } from '@reefcall/functions/mapTiles/rebuildMapTiles';
+import { refreshMapTiles } from '@reefcall/functions/mapTiles/refreshMapTiles';
 import { range } from 'es-toolkit';
 
 import { invokeCallable } from '../../support/invokeCallable';
@@ -19,6 +21,12 @@ import { SITE_FIELDS } from '../../support/siteFields';
 import { expectTilesToMatchSites } from '../../support/mapTiles';
 import { createTestServices } from '../../support/testServices';
 
+jest.mock('@reefcall/functions/mapTiles/rebuildMapTiles', () => ({
+  rebuildMapTiles: jest.fn(
+    jest.requireActual('@reefcall/functions/mapTiles/rebuildMapTiles').rebuildMapTiles,
+  ),
+}));
+
 const services = createTestServices();
 
 const MALTA = { lat: 35.9, lng: 14.4 };
@@ -34,14 +42,13 @@ function addSite(user, changes = {}, requestId = randomUUID()) {
 function editSite(user, site, changes = {}) {
   return invokeCallable(services, 'saveSite', user, {
     siteId: site.id,
-    previousGeohash: site.geohash,
     requestId: randomUUID(),
     fields: { ...SITE_FIELDS, ...changes },
   });
 }
 
 function deleteSite(user, site) {
-  return invokeCallable(services, 'deleteSite', user, { siteId: site.id, previousGeohash: site.geohash });
+  return invokeCallable(services, 'deleteSite', user, { siteId: site.id });
 }
 
 let user;
@@ -155,15 +162,6 @@ describe('editing a site', () => {
     expect(await readDocument('sites', site.id)).toMatchObject({ region: 'Malta', timeZone: 'Europe/Malta' });
   });
 
-  it('removes the old pin on a retry when the first call failed after moving the site', async () => {
-    const site = await addSite(user);
-    await seedSite({ id: site.id, createdBy: user.id, ...MALTA });
-
-    await editSite(user, site, MALTA);
-
-    await expectTilesToMatchSites();
-  });
-
   it('does not recreate a deleted site', async () => {
     const site = await addSite(user);
     await deleteSite(user, site);
@@ -180,13 +178,11 @@ describe('deleting a site', () => {
     expect(await readCollection('mapTiles')).toEqual([]);
   });
 
-  it('removes the pin on a retry when the first call failed after deleting the site', async () => {
+  it('succeeds when it is repeated', async () => {
     const site = await addSite(user);
-    await services.collections.sites.doc(site.id).delete();
-
     await deleteSite(user, site);
 
-    expect(await readCollection('mapTiles')).toEqual([]);
+    await expect(deleteSite(user, site)).resolves.toBeUndefined();
   });
 
   it.each([
@@ -231,6 +227,20 @@ describe.each([
 
     await expect(changeSite(user, site)).rejects.toMatchObject({ code: 'content_hidden' });
   });
+});
+
+it.each([
+  ['adding', () => addSite(user, MALTA)],
+  ['moving', (site) => editSite(user, site, MALTA)],
+  ['deleting', (site) => deleteSite(user, site)],
+])('lets refreshMapTiles repair the tiles when a call fails after %s a site', async (_name, changeSite) => {
+  const site = await addSite(user);
+  jest.mocked(rebuildMapTiles).mockRejectedValueOnce(new Error('The instance stopped'));
+  await expect(changeSite(site)).rejects.toThrow();
+
+  await refreshMapTiles(services);
+
+  await expectTilesToMatchSites();
 });
 
 it('leaves tiles that equal a rebuild after concurrent adds, moves and deletes', async () => {

@@ -18,7 +18,7 @@ export function useSiteOwnerActions(site: Site | null | undefined, onDeleted?: (
   const { showMessage } = useFeedback();
   const { mutateAsync: deleteSite, isPending } = useCallable(deleteSiteContract, ['sites']);
 
-  function requestDeletion({ id, name, geohash }: Site): void {
+  function requestDeletion({ id, name }: Site): void {
     runGatedWrite({
       reason: 'delete this site',
       confirmation: {
@@ -30,7 +30,7 @@ export function useSiteOwnerActions(site: Site | null | undefined, onDeleted?: (
       },
       sendRequest: () => {
         showMessage('Deleting site…');
-        return deleteSite({ siteId: id, previousGeohash: geohash });
+        return deleteSite({ siteId: id });
       },
       successMessage: 'Site deleted',
       onSuccess: onDeleted,

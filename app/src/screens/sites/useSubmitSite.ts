@@ -21,7 +21,6 @@ export function useSubmitSite(editedSite: Site | null): (fields: SiteFields) => 
   return async (fields) => {
     const site = await saveSite({
       siteId: editedSite?.id ?? null,
-      previousGeohash: editedSite?.geohash,
       requestId,
       fields,
     });
