@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { noop } from 'es-toolkit';
@@ -10,12 +11,11 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 
 import { startSavingCache } from './cacheSaving';
 import { serializeCache } from './cacheSerialization';
+import { CACHE_FORMAT_VERSION, migrateCache } from './migrateCache';
 import { CACHE_MAX_AGE_MS, createQueryClient } from './queryClient';
 import { useDeviceStateSync } from './useDeviceStateSync';
 
 export const CACHE_STORAGE_KEY = 'reefcall.queryCache';
-/** Increment when a cached type changes incompatibly. A cache with another version is discarded. */
-const CACHE_FORMAT_VERSION = '1';
 
 function createPersistOptions(): PersistQueryClientOptions {
   return {
@@ -24,6 +24,7 @@ function createPersistOptions(): PersistQueryClientOptions {
       storage: AsyncStorage,
       key: CACHE_STORAGE_KEY,
       serialize: serializeCache,
+      deserialize: (text) => migrateCache(JSON.parse(text) as PersistedClient),
       // `startSavingCache` throttles.
       throttleTime: 0,
     }),

@@ -6,7 +6,7 @@ import { CACHE_MAX_AGE_MS } from './queryClient';
 /** Android's AsyncStorage cannot read an entry over 2 MB, and the whole cache is one entry. */
 const MAX_CACHE_BYTES = 1_800_000;
 
-type PersistedQuery = DehydratedState['queries'][number];
+export type PersistedQuery = DehydratedState['queries'][number];
 
 interface SerializedQuery {
   query: PersistedQuery;
