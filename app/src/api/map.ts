@@ -9,8 +9,8 @@ import { getCollection, getDocumentReference } from './firestore';
 import { type Observer, subscribeToDocument } from './listeners';
 import { getQueryTime } from './queryTime';
 
-/** Firestore's limit on the values of an `in` filter. */
-export const MAX_AUTHORS_PER_QUERY = 30;
+/** Firestore allows a query 100 filters, and counts the other filters again for each value of an `in`. */
+export const MAX_AUTHORS_PER_QUERY = 20;
 
 /** Delivers an empty tile for a cell that has no document. */
 export function subscribeToMapTile(

@@ -1,20 +1,19 @@
-import { isBeaconActive } from '@reefcall/core/beacons/beacon';
-import { isEventActive } from '@reefcall/core/events/eventState';
-import { createMapItems, type MapItem } from '@reefcall/core/map/mapItem';
+import { createActiveItems, type MapItem } from '@reefcall/core/map/mapItem';
 import { chunk } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { createBeaconsByAuthorsQuery, createEventsByAuthorsQuery, MAX_AUTHORS_PER_QUERY } from '../api/map';
 import { useServices } from '../services/appServices';
+import { combineResources, mapResource, type Resource } from './query/resource';
 import { useLiveLists } from './query/useLists';
 import { useSession } from './useSession';
 
 /** Listens to the active Beacons and events of blocked users, so that the map can subtract them from its clusters. */
-export function useBlockedMapItems(currentTime: number, enabled: boolean): MapItem[] {
+export function useBlockedMapItems(currentTime: number, enabled: boolean): Resource<MapItem[]> {
   const { firebase } = useServices();
-  const { blockedUserIds } = useSession();
+  const { blocks, blockedUserIds } = useSession();
   const authorIdChunks = chunk([...blockedUserIds].sort(), MAX_AUTHORS_PER_QUERY);
-  const options = { enabled, isBlockExempt: (): boolean => true };
+  const options = { enabled, isUserData: true, isBlockExempt: (): boolean => true };
 
   const beaconLists = useLiveLists({
     ...options,
@@ -36,9 +35,8 @@ export function useBlockedMapItems(currentTime: number, enabled: boolean): MapIt
   return useMemo(() => {
     const beacons = beaconLists.flatMap(({ data }) => data ?? []);
     const events = eventLists.flatMap(({ data }) => data ?? []);
-    return createMapItems({
-      beacons: beacons.filter((beacon) => isBeaconActive(beacon, currentTime)),
-      events: events.filter((event) => isEventActive(event, currentTime)),
-    });
-  }, [beaconLists, eventLists, currentTime]);
+    return mapResource(combineResources<unknown>([blocks, ...beaconLists, ...eventLists]), () =>
+      createActiveItems({ beacons, events }, currentTime),
+    );
+  }, [blocks, beaconLists, eventLists, currentTime]);
 }

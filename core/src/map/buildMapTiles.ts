@@ -17,7 +17,7 @@ import type { PinKind } from './pins';
 /** A tile with more items of one category clusters them by child cell, unless it is a leaf. */
 const MAX_LISTED_ITEM_COUNT = 32;
 /** Keeps a leaf tile under Firestore's limit of 1 MiB per document. */
-const MAX_LEAF_ITEM_COUNTS: Record<PinKind, number> = { site: 2000, beacon: 150, event: 200 };
+const MAX_LEAF_ITEM_COUNTS: Record<PinKind, number> = { site: 1000, beacon: 200, event: 300 };
 
 /** Sorts the contents, so that equal contents give equal documents. */
 function createTile(cell: string, { items, clusters }: TileContents): MapTile {

@@ -34,6 +34,16 @@ describe('filters', () => {
   });
 });
 
+describe('a crowded location', () => {
+  it("keeps another organiser's later event", () => {
+    const laterEvent = createEvent('later', { organiserId: 'other', type: 'social', startAt: 200 });
+
+    const { pins } = selectWorldView([...createEvents(400), laterEvent]);
+
+    expect(pins).toMatchObject([{ count: 100 }, { id: 'later' }]);
+  });
+});
+
 describe('a series', () => {
   const firstDate = createEvent('first', { seriesId: 'series', startAt: 100 });
 
@@ -91,6 +101,10 @@ describe('blocks', () => {
 
   it("does not represent a cluster by a blocked user's event", () => {
     expect(selectWorldView([...blockedEvents, ...otherEvents], viewer).items).toEqual([]);
+  });
+
+  it("draws no cluster of events while the blocked users' events are unknown", () => {
+    expect(selectWorldView(blockedEvents, { ...viewer, blockedItems: undefined }).pins).toEqual([]);
   });
 
   it("lists no event while the viewer's blocks are unknown", () => {

@@ -19,13 +19,13 @@ export interface MapContents {
   items: MapItem[];
 }
 
-/** What differs between the viewers of one tile. */
+/** What differs between the viewers of one tile. A block field is undefined until it has loaded. */
 export interface ViewerState {
   categories: MapCategory[];
   currentTime: number;
   blockedUserIds: ReadonlySet<string> | undefined;
   /** The Beacons and events of `blockedUserIds`, which the stored clusters count. */
-  blockedItems: MapItem[];
+  blockedItems: MapItem[] | undefined;
 }
 
 function createItemPin({ kind, document }: MapItem): Pin {
@@ -46,7 +46,8 @@ function subtractItems(cluster: ItemCluster, items: MapItem[]): ItemCluster {
       item.cell.startsWith(cluster.cell) && getItemCategory(item) === getItemCategory(cluster.topItem),
   );
   const negativeClusters = members.map(({ document }) => ({ ...createPointCluster(document), count: -1 }));
-  return { ...cluster, ...mergeClusters([cluster, ...negativeClusters]) };
+  const remainder = mergeClusters([cluster, ...negativeClusters]);
+  return { ...cluster, ...(remainder.count === 1 ? createPointCluster(remainder) : remainder) };
 }
 
 /** Returns what one viewer sees of `tileContents`, with a series once, at its next date. */
@@ -58,7 +59,8 @@ export function selectMapContents(tileContents: TileContents, viewer: ViewerStat
 
   const items = removeLaterDates(tileContents.items.filter(isVisible));
   const clusters = tileContents.clusters
-    .map((cluster) => subtractItems(cluster, viewer.blockedItems))
+    .filter(({ topItem }) => topItem.kind === 'site' || viewer.blockedItems !== undefined)
+    .map((cluster) => subtractItems(cluster, viewer.blockedItems ?? []))
     .filter(({ topItem, endTime, count }) => matchesFilters(topItem) && isCurrent(endTime) && count > 0);
   return {
     pins: [

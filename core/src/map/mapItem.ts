@@ -1,8 +1,9 @@
-import { pick, uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, pick, union, uniqBy } from 'es-toolkit';
 
-import type { Beacon } from '../beacons/beacon';
+import { type Beacon, isBeaconActive } from '../beacons/beacon';
 import { type DiveEvent, EVENT_SUMMARY_FIELDS, type EventSummary, type EventType } from '../events/event';
 import { sortSoonestFirst } from '../events/eventFilters';
+import { isEventActive } from '../events/eventState';
 import { type Site, SITE_SUMMARY_FIELDS, type SiteSummary } from '../sites/site';
 import { getLeafCell } from './cells';
 
@@ -22,10 +23,17 @@ interface MapDocuments {
   events?: DiveEvent[];
 }
 
-/** Keeps the next date of a series for each location and type, since a filter or the viewport can exclude one. */
-function selectNextDates(events: DiveEvent[]): DiveEvent[] {
-  return uniqBy(sortSoonestFirst(events), ({ id, seriesId, type, geohash }) =>
-    [seriesId ?? id, type, getLeafCell(geohash)].join(),
+/** In one leaf cell. It keeps one organiser from filling the tile. */
+const MAX_EVENTS_PER_ORGANISER = 100;
+
+/** Keeps the next date of a series for each leaf cell and type, since the viewport or a filter can exclude one. */
+function selectMappedEvents(events: DiveEvent[]): DiveEvent[] {
+  const groups = groupBy(
+    sortSoonestFirst(events),
+    (event) => `${getLeafCell(event.geohash)}/${event.organiserId}`,
+  );
+  return Object.values(groups).flatMap((group) =>
+    uniqBy(group, ({ id, seriesId, type }) => `${seriesId ?? id}/${type}`).slice(0, MAX_EVENTS_PER_ORGANISER),
   );
 }
 
@@ -41,12 +49,32 @@ export function createMapItems({ sites = [], beacons = [], events = [] }: MapDoc
       cell: getLeafCell(beacon.geohash),
       document: beacon,
     })),
-    ...selectNextDates(events).map((event): MapItem => ({
+    ...selectMappedEvents(events).map((event): MapItem => ({
       kind: 'event',
       cell: getLeafCell(event.geohash),
       document: pick(event, EVENT_SUMMARY_FIELDS),
     })),
   ];
+}
+
+/** Omits the Beacons and events that are hidden, cancelled or ended. */
+export function createActiveItems(
+  { beacons = [], events = [] }: Omit<MapDocuments, 'sites'>,
+  currentTime: number,
+): MapItem[] {
+  return createMapItems({
+    beacons: beacons.filter((beacon) => !beacon.hidden && isBeaconActive(beacon, currentTime)),
+    events: events.filter((event) => !event.hidden && isEventActive(event, currentTime)),
+  });
+}
+
+/** Returns the leaf cells whose items differ between `before` and `after`. */
+export function getChangedCells(before: MapItem[], after: MapItem[]): string[] {
+  const beforeByCell = groupBy(before, ({ cell }) => cell);
+  const afterByCell = groupBy(after, ({ cell }) => cell);
+  return union(Object.keys(beforeByCell), Object.keys(afterByCell)).filter(
+    (cell) => !isEqual(beforeByCell[cell], afterByCell[cell]),
+  );
 }
 
 export function getItemKey({ kind, document }: MapItem): string {

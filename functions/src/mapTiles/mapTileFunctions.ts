@@ -7,8 +7,16 @@ import { updateMapTiles } from './updateMapTiles';
 // Sites have no trigger, because an import writes thousands and then rebuilds the tiles once.
 export const mapTileFunctions: AreaFunctions = {
   triggers: [
-    defineWriteTrigger({ name: 'updateBeaconTiles', collectionName: 'beacons', handler: updateMapTiles }),
-    defineWriteTrigger({ name: 'updateEventTiles', collectionName: 'events', handler: updateMapTiles }),
+    defineWriteTrigger({
+      name: 'updateBeaconTiles',
+      collectionName: 'beacons',
+      handler: (services, change) => updateMapTiles(services, 'beacons', change),
+    }),
+    defineWriteTrigger({
+      name: 'updateEventTiles',
+      collectionName: 'events',
+      handler: (services, change) => updateMapTiles(services, 'events', change),
+    }),
   ],
   jobs: [defineJob({ name: 'refreshMapTiles', intervalMinutes: 1, handler: refreshMapTiles })],
 };

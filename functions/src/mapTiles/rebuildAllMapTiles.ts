@@ -1,6 +1,7 @@
 import { encodeDocument } from '@reefcall/core/documents/encoding';
 import { buildParentTile, buildMapTiles } from '@reefcall/core/map/buildMapTiles';
 import { getChildCells, MAX_CELL_PRECISION } from '@reefcall/core/map/cells';
+import { getChangedCells } from '@reefcall/core/map/mapItem';
 import { getTileId, type MapTile } from '@reefcall/core/map/mapTile';
 import { isEqual, union } from 'es-toolkit';
 import type { BulkWriter, DocumentReference, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
@@ -8,6 +9,7 @@ import type { BulkWriter, DocumentReference, Query, QueryDocumentSnapshot } from
 import { iteratePages } from '../platform/paging';
 import type { ProjectServices } from '../services';
 import { readMapItems } from './readMapItems';
+import { rebuildMapTiles } from './rebuildMapTiles';
 import { computeLeafTile, readTiles, writeTile } from './tileTransaction';
 
 type TileSnapshot = QueryDocumentSnapshot<MapTile>;
@@ -24,11 +26,6 @@ async function readAllPages<Document>(query: Query<Document>): Promise<Document[
   const documents: Document[] = [];
   for await (const page of iteratePages(query)) documents.push(...page.map((snapshot) => snapshot.data()));
   return documents;
-}
-
-async function computeAllTiles(services: ProjectServices): Promise<Map<string, MapTile>> {
-  const tiles = buildMapTiles(await readMapItems(services, readAllPages));
-  return new Map(tiles.map((tile) => [tile.cell, tile]));
 }
 
 /** Replaces `stored` with `tile`, and rejects if the document has changed since `stored` was read. */
@@ -55,11 +52,12 @@ function recomputeTile(services: ProjectServices, cell: string): Promise<void> {
   });
 }
 
-/** Rebuilds all tiles. It reads each document and tile once, and writes only the tiles that differ. */
-export async function rebuildAllMapTiles(services: ProjectServices): Promise<void> {
-  // Tiles are read first, so a document that is saved during the rebuild fails a precondition below.
-  const storedTiles = await readStoredTiles(services);
-  const tiles = await computeAllTiles(services);
+/** Writes the tiles that differ. A tile that changed after it was read is recomputed instead. */
+async function replaceTiles(
+  services: ProjectServices,
+  storedTiles: Map<string, TileSnapshot>,
+  tiles: Map<string, MapTile>,
+): Promise<void> {
   const changedCells = union([...storedTiles.keys()], [...tiles.keys()]).filter(
     (cell) => !isEqual(storedTiles.get(cell)?.data(), tiles.get(cell)),
   );
@@ -79,4 +77,15 @@ export async function rebuildAllMapTiles(services: ProjectServices): Promise<voi
   await writer.close();
   // Children come before their parents.
   for (const cell of failedCells) await recomputeTile(services, cell);
+}
+
+/** Rebuilds all tiles from the documents. It is safe while other writes go on. */
+export async function rebuildAllMapTiles(services: ProjectServices): Promise<void> {
+  const storedTiles = await readStoredTiles(services);
+  const items = await readMapItems(services, readAllPages);
+  await replaceTiles(services, storedTiles, new Map(buildMapTiles(items).map((tile) => [tile.cell, tile])));
+
+  // A document that left the map before its tiles existed changed no tile, so only a second read finds it.
+  const currentItems = await readMapItems(services, readAllPages);
+  for (const cell of getChangedCells(items, currentItems)) await rebuildMapTiles(services, [cell]);
 }

@@ -1,13 +1,18 @@
+import type { CollectionTypes } from '@reefcall/core/documents/collectionTypes';
+import { createActiveItems, getChangedCells, type MapItem } from '@reefcall/core/map/mapItem';
 import { compact } from 'es-toolkit';
 
 import type { DocumentChange } from '../platform/defineTrigger';
 import type { ProjectServices } from '../services';
 import { rebuildMapTiles } from './rebuildMapTiles';
 
-/** Rebuilds the tiles at the old and new position of a Beacon or an event. */
-export function updateMapTiles(
+/** Rebuilds the tiles at the old and new position of a Beacon or an event, if the change shows on the map. */
+export function updateMapTiles<Name extends 'beacons' | 'events'>(
   services: ProjectServices,
-  { before, after }: DocumentChange<{ geohash: string }>,
+  collectionName: Name,
+  { before, after }: DocumentChange<CollectionTypes[Name]>,
 ): Promise<void> {
-  return rebuildMapTiles(services, compact([before?.geohash, after?.geohash]));
+  const createItems = (document: CollectionTypes[Name] | null): MapItem[] =>
+    createActiveItems({ [collectionName]: compact([document]) }, services.getCurrentTime());
+  return rebuildMapTiles(services, getChangedCells(createItems(before), createItems(after)));
 }

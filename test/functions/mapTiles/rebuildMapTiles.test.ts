@@ -85,18 +85,28 @@ describe('rebuildAllMapTiles', () => {
     await expectTilesToMatchSites();
   });
 
+  function runBeforeFirstWrite(action: () => Promise<unknown>) {
+    const writer = services.firestore.bulkWriter();
+    jest.spyOn(services.firestore, 'bulkWriter').mockReturnValueOnce(writer);
+    jest.spyOn(writer, 'flush').mockImplementationOnce(() => action().then(() => writer.flush()));
+  }
+
   it('keeps a site that is saved after the sites were read', async () => {
     await seedTiledSites(3);
     await seedSite({ lat: 35.9, lng: 14.2 });
-    const writer = services.firestore.bulkWriter();
-    jest.spyOn(services.firestore, 'bulkWriter').mockReturnValueOnce(writer);
-    jest.spyOn(writer, 'flush').mockImplementationOnce(async () => {
-      await addSite({ lat: 35.9, lng: 14.2 });
-      return writer.flush();
-    });
+    runBeforeFirstWrite(() => addSite({ lat: 35.9, lng: 14.2 }));
 
     await rebuildAllMapTiles(services);
 
     expect(await readRootDocuments()).toHaveLength(5);
+  });
+
+  it('omits a site that is deleted before its first tile is written', async () => {
+    const site = await seedSite();
+    runBeforeFirstWrite(() => deleteSite(site));
+
+    await rebuildAllMapTiles(services);
+
+    expect(await readCollection('mapTiles')).toEqual([]);
   });
 });

@@ -10,13 +10,13 @@ import { createTestServices } from '../../support/testServices';
 const services = createTestServices();
 
 describe.each([
-  ['a Beacon', seedBeacon],
-  ['an event', seedEvent],
-])('updateMapTiles for %s', (_name, seedDocument) => {
+  ['beacons', seedBeacon],
+  ['events', seedEvent],
+])('updateMapTiles for %s', (collectionName, seedDocument) => {
   let document;
 
   async function changeDocument(changes) {
-    await updateMapTiles(services, {
+    await updateMapTiles(services, collectionName, {
       before: document,
       after: await seedDocument({ id: document.id, ...changes }),
     });
@@ -24,7 +24,7 @@ describe.each([
 
   beforeEach(async () => {
     document = await seedDocument();
-    await updateMapTiles(services, { before: null, after: document });
+    await updateMapTiles(services, collectionName, { before: null, after: document });
   });
 
   it('lists a new document', async () => {
@@ -46,10 +46,19 @@ describe.each([
   it('ignores a change that is delivered after a later one', async () => {
     await changeDocument({ hidden: true });
 
-    await updateMapTiles(services, { before: null, after: document });
+    await updateMapTiles(services, collectionName, { before: null, after: document });
 
     expect(await readCollection('mapTiles')).toEqual([]);
   });
+});
+
+it('starts no transaction for a change that the map does not show', async () => {
+  const event = await seedEvent();
+  const runTransaction = jest.spyOn(services.firestore, 'runTransaction');
+
+  await updateMapTiles(services, 'events', { before: event, after: { ...event, description: 'New' } });
+
+  expect(runTransaction).not.toHaveBeenCalled();
 });
 
 describe('refreshMapTiles', () => {

@@ -51,7 +51,7 @@ export function AreaList({
       ListEmptyComponent={
         <View style={styles.placeholder}>
           <ResourceView resource={resource} skeleton={<SkeletonList count={3} />} compact>
-            {() => <AreaEmptyState onZoomOut={onZoomOut} />}
+            {() => !hasUnlistedItems && <AreaEmptyState onZoomOut={onZoomOut} />}
           </ResourceView>
         </View>
       }

@@ -32,12 +32,14 @@ export function useMapContents(bounds: Bounds): LiveMapContents {
   const tiles = useMapTiles(kinds.length > 0 ? cells : NO_CELLS);
   const currentTime = useCurrentTime(tiles.items.map(getItemEndTime));
   const hasBlockableCluster = tiles.clusters.some(({ topItem }) => topItem.kind !== 'site');
-  const blockedItems = useBlockedMapItems(currentTime, hasBlockableCluster);
+  const blockedItemsResource = useBlockedMapItems(currentTime, hasBlockableCluster);
+  const blockedItems = blockedItemsResource.data;
 
   const contents = useMemo(() => {
     const categories = kinds.flatMap<MapCategory>((kind) => (kind === 'event' ? eventTypes : kind));
     return selectMapContents(tiles, { categories, currentTime, blockedUserIds, blockedItems });
   }, [tiles, kinds, eventTypes, currentTime, blockedUserIds, blockedItems]);
 
-  return { contents, resource: combineResources(tiles.resources) };
+  const resources = hasBlockableCluster ? [...tiles.resources, blockedItemsResource] : tiles.resources;
+  return { contents, resource: combineResources<unknown>(resources) };
 }
