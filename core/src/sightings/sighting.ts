@@ -43,8 +43,8 @@ export function getSightingPhotoPrefix({ id, userId }: Pick<Sighting, 'id' | 'us
 
 export function getSightingPhotoPaths(
   sighting: Pick<Sighting, 'id' | 'userId'>,
-  uploadTime: number,
+  version: number | string,
 ): SightingPhotoPaths {
-  const basePath = `${getSightingPhotoPrefix(sighting)}${uploadTime}`;
+  const basePath = `${getSightingPhotoPrefix(sighting)}${version}`;
   return { photoUrl: `${basePath}.jpg`, thumbnailUrl: `${basePath}-thumbnail.jpg` };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { copyFile } from '../platform/files';
 import type { ProjectServices } from '../services';
 
 /**
@@ -12,13 +13,8 @@ export async function copyEvidencePhoto(
   authorId: string | null,
 ): Promise<string | null> {
   if (photoPath === null || authorId === null) return null;
-  const photo = services.bucket.file(photoPath);
-  const [exists] = await photo.exists();
-  if (!exists) return null;
-
   const evidencePath = `${getEvidenceDirectory(authorId)}${randomUUID()}.jpg`;
-  await photo.copy(evidencePath);
-  return evidencePath;
+  return (await copyFile(services, photoPath, evidencePath)) ? evidencePath : null;
 }
 
 export function getEvidenceDirectory(authorId: string): string {

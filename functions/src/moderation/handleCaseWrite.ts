@@ -14,11 +14,12 @@ import {
   createAttendeeNotification,
   createUndoNotification,
 } from './moderationNotifications';
+import { moveHiddenAvatar, moveHiddenSightingPhotos } from './moveHiddenPhotos';
 import { readAffectedDocuments } from './targetDocuments';
 
 /**
- * After a removal or its undo, updates the map and notifies the author and an event's attendees. A review's
- * own trigger recalculates the rating.
+ * After a removal or its undo, updates what shows the target outside its document, and notifies the author
+ * and an event's attendees. A review's own trigger recalculates the rating.
  */
 export async function handleCaseWrite(
   services: ServerServices,
@@ -40,6 +41,8 @@ export async function handleCaseWrite(
     const geohashes = (documents as Site[]).map((site) => site.geohash);
     await rebuildMapTiles(services, geohashes);
   }
+  if (reportCase.targetType === 'sighting') await moveHiddenSightingPhotos(services, reportCase.targetId);
+  if (reportCase.targetType === 'profile') await moveHiddenAvatar(services, reportCase.targetId);
   if (reportCase.targetType === 'event') {
     const upcomingEvents = sortBy(documents as DiveEvent[], ['startAt']).filter(
       (event) => event.hidden === !isUndone && isEventActive(event, services.getCurrentTime()),

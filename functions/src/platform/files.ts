@@ -10,3 +10,15 @@ export async function deleteFiles(services: ProjectServices, prefix: string): Pr
     await Promise.all(files.map((file) => file.delete({ ignoreNotFound: true })));
   }
 }
+
+/** Resolves to false, and copies nothing, when no file exists at `sourcePath`. */
+export async function copyFile(
+  services: ProjectServices,
+  sourcePath: string,
+  destinationPath: string,
+): Promise<boolean> {
+  const source = services.bucket.file(sourcePath);
+  const [exists] = await source.exists();
+  if (exists) await source.copy(destinationPath);
+  return exists;
+}

@@ -1,39 +1,21 @@
-import type { ModerationAction } from '@reefcall/core/moderation/report';
 import { DAY_MS } from '@reefcall/core/time/durations';
-import type { UserAccount } from '@reefcall/core/users/user';
+import { rebuildAllMapTiles } from '@reefcall/functions/mapTiles/rebuildAllMapTiles';
 import { handleCaseWrite } from '@reefcall/functions/moderation/handleCaseWrite';
 import { resolveReport } from '@reefcall/functions/moderation/resolveReport';
 import { separateBlockedUsers } from '@reefcall/functions/moderation/separateBlockedUsers';
-import { undoResolution } from '@reefcall/functions/moderation/undoResolution';
-import { rebuildAllMapTiles } from '@reefcall/functions/mapTiles/rebuildAllMapTiles';
 
 import { fileReport, seedReportCase } from '../../support/reportTargets';
 import {
   readCollection,
-  readDocument,
   seedBeacon,
   seedBlock,
   seedEvent,
   seedRsvp,
 } from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
+import { resolveCase, undoCase } from './caseFixtures';
 
 const services = createTestServices();
-
-/** Resolves the only case and returns the change that its trigger receives. */
-async function resolveCase(moderator: UserAccount, action: ModerationAction) {
-  const [before] = await readCollection('reportCases');
-  await resolveReport(services, moderator, { caseId: before.id, action });
-  const [after] = await readCollection('reportCases');
-  return { before, after };
-}
-
-/** Undoes a case's resolution and returns the change that its trigger receives. */
-async function undoCase(moderator: UserAccount, caseId: string) {
-  const before = await readDocument('reportCases', caseId);
-  await undoResolution(services, moderator, { caseId });
-  return { before, after: await readDocument('reportCases', caseId) };
-}
 
 describe('handleCaseWrite', () => {
   it.each([
