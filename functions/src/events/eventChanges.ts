@@ -4,8 +4,9 @@ import { describeEnd, formatEventStart } from '@reefcall/core/events/reminders';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { PushPayload } from '../notifications/pushSender';
+import { copyToQueryResults } from '../platform/paging';
 import type { ProjectServices, ServerServices } from '../services';
-import { notifyAttendees } from './attendees';
+import { createAttendeesQuery, notifyAttendees } from './attendees';
 
 type NotificationText = Pick<PushPayload, 'title' | 'body'>;
 
@@ -38,10 +39,25 @@ export function recordEventChange(
   transaction.create(reference, { ...change, id: reference.id });
 }
 
-/** Notifies each attendee of `change` once, then deletes it. It runs as a trigger, which is retried. */
+/** Copies the current times of `eventId` to its RSVPs, and resets their reminders. */
+function rescheduleRsvps(services: ProjectServices, eventId: string): Promise<void> {
+  return copyToQueryResults(
+    services.collections.events.doc(eventId),
+    createAttendeesQuery(services, eventId),
+    ({ startAt, endAt }) => ({ startAt: new Date(startAt), endAt: new Date(endAt), reminderSent: false }),
+  );
+}
+
+/**
+ * Reschedules the reminders of an edit, notifies each attendee of `change` once, then deletes it. It runs as
+ * a trigger, which is retried.
+ */
 export async function notifyEventChange(services: ServerServices, change: EventChange): Promise<void> {
   const { eventChanges, events } = services.collections;
   const isCancellation = change.type === 'event_cancelled';
+  if (!isCancellation)
+    await Promise.all(change.eventIds.map((eventId) => rescheduleRsvps(services, eventId)));
+
   const snapshots = await Promise.all(change.eventIds.map((eventId) => events.doc(eventId).get()));
   // A trigger can be delivered after the event was hidden, or after an edited event was cancelled.
   const changedEvents = snapshots

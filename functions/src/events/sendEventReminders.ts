@@ -12,7 +12,7 @@ async function remindAttendees(services: ServerServices, eventId: string, rsvps:
   const event = (await eventReference.get()).data();
   if (event === undefined || event.hidden || event.status === 'cancelled') return;
 
-  // An RSVP with another startAt was read before the event was rescheduled.
+  // An RSVP has the previous startAt of a rescheduled event until `notifyEventChange` updates it.
   const dueRsvps = rsvps.filter((rsvp) => rsvp.startAt === event.startAt);
   const { key, title, body } = createReminder(event);
   await sendNotifications(services, {
@@ -26,7 +26,7 @@ async function remindAttendees(services: ServerServices, eventId: string, rsvps:
   });
 
   await services.firestore.runTransaction(async (transaction) => {
-    // A concurrent reschedule has reset reminderSent for the new startAt, which must not be overwritten.
+    // A concurrent reschedule resets reminderSent for the new startAt, which must not be overwritten.
     if ((await transaction.get(eventReference)).data()?.startAt !== event.startAt) return;
     dueRsvps.forEach(({ id }) =>
       transaction.update(services.collections.rsvps.doc(id), { reminderSent: true }),

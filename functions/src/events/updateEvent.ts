@@ -3,7 +3,6 @@ import { getBoostEnd, type Boost } from '@reefcall/core/events/boost';
 import type { UpdateEventInput } from '@reefcall/core/events/contracts';
 import type { DiveEvent } from '@reefcall/core/events/event';
 import { assertActive, isEventActive, isBoosted } from '@reefcall/core/events/eventState';
-import type { Rsvp } from '@reefcall/core/events/rsvp';
 import type { UserAccount } from '@reefcall/core/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -12,7 +11,6 @@ import { getDocuments, requireDocument } from '../platform/documents';
 import type { ProjectServices } from '../services';
 import { applyEdit } from './applyEdit';
 import { assertGroupAttachable } from './assertGroupAttachable';
-import { createAttendeesQuery } from './attendees';
 import { assertFutureStart } from './convertSchedule';
 import { recordEventChange } from './eventChanges';
 import { getEventLocation, matchesLocation, resolveLocation } from './eventLocation';
@@ -21,10 +19,10 @@ import { readScope } from './readScope';
 /** A change to one of these fields notifies the attendees and resets their reminders. */
 const TIME_AND_LOCATION_FIELDS = ['startAt', 'endAt', 'locationName', 'lat', 'lng'] as const;
 
-/** An edited occurrence, and the documents that hold copies of its changed fields. */
+/** An edited occurrence, and what else its edit affects. */
 interface PendingUpdate {
   event: DiveEvent;
-  staleRsvps: Rsvp[];
+  affectsAttendees: boolean;
   staleBoost: Boost | undefined;
 }
 
@@ -46,15 +44,13 @@ async function prepareUpdate(
 ): Promise<PendingUpdate> {
   const now = services.getCurrentTime();
   assertValidEdit(before, after, now);
-  const areRsvpsStale = TIME_AND_LOCATION_FIELDS.some((field) => before[field] !== after[field]);
+  const isMoved = TIME_AND_LOCATION_FIELDS.some((field) => before[field] !== after[field]);
   const isBoostStale = isBoosted(before, now) && before.endAt !== after.endAt;
   const boostsQuery = services.collections.boosts.where('eventId', '==', after.id);
   const boosts = isBoostStale ? getDocuments(await transaction.get(boostsQuery)) : [];
   return {
     event: after,
-    staleRsvps: areRsvpsStale
-      ? getDocuments(await transaction.get(createAttendeesQuery(services, after.id)))
-      : [],
+    affectsAttendees: isMoved && after.attendeeCount > 0,
     staleBoost: boosts.find((boost) => boost.endsAt > now),
   };
 }
@@ -62,7 +58,7 @@ async function prepareUpdate(
 function writeUpdate(
   { collections }: ProjectServices,
   transaction: Transaction,
-  { event, staleRsvps, staleBoost }: PendingUpdate,
+  { event, staleBoost }: PendingUpdate,
 ): void {
   const boost = staleBoost && { ...staleBoost, endsAt: getBoostEnd(event, staleBoost.startsAt) };
   if (boost) transaction.set(collections.boosts.doc(boost.id), boost);
@@ -70,10 +66,6 @@ function writeUpdate(
     ...event,
     boostedUntil: boost?.endsAt ?? event.boostedUntil,
   });
-  const { startAt, endAt } = event;
-  for (const rsvp of staleRsvps) {
-    transaction.set(collections.rsvps.doc(rsvp.id), { ...rsvp, startAt, endAt, reminderSent: false });
-  }
 }
 
 /** Applies an edit inside a transaction, so it keeps the `attendeeCount` of a concurrent join. */
@@ -104,7 +96,7 @@ export function updateEvent(
     pendingUpdates.forEach((update) => writeUpdate(services, transaction, update));
 
     const eventIds = pendingUpdates
-      .filter(({ staleRsvps }) => staleRsvps.length > 0)
+      .filter(({ affectsAttendees }) => affectsAttendees)
       .map(({ event }) => event.id);
     recordEventChange(services, transaction, { type: 'event_changed', eventIds });
   });

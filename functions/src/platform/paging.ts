@@ -1,4 +1,10 @@
-import type { DocumentData, Query, QueryDocumentSnapshot, UpdateData } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  DocumentReference,
+  Query,
+  QueryDocumentSnapshot,
+  UpdateData,
+} from 'firebase-admin/firestore';
 
 const PAGE_SIZE = 300;
 
@@ -33,5 +39,23 @@ export async function updateQueryResults<Document, Stored extends DocumentData>(
     const batch = query.firestore.batch();
     page.forEach((snapshot) => batch.update(snapshot.ref, changes));
     await batch.commit();
+  }
+}
+
+/**
+ * Updates every result of `query` with fields from the document `source`. Each page reads `source` in its
+ * transaction, so calls can repeat, overlap and arrive in any order without writing an outdated value.
+ */
+export async function copyToQueryResults<Source, Document, Stored extends DocumentData>(
+  source: DocumentReference<Source>,
+  query: Query<Document, Stored>,
+  getChanges: (sourceDocument: Source) => UpdateData<Stored>,
+): Promise<void> {
+  for await (const page of iteratePages(query)) {
+    await query.firestore.runTransaction(async (transaction) => {
+      const sourceDocument = (await transaction.get(source)).data();
+      if (sourceDocument === undefined) return;
+      page.forEach((snapshot) => transaction.update(snapshot.ref, getChanges(sourceDocument)));
+    });
   }
 }

@@ -5,6 +5,7 @@ import { leaveEvent } from '@reefcall/functions/events/leaveEvent';
 import { sendEventReminders } from '@reefcall/functions/events/sendEventReminders';
 import { updateEvent } from '@reefcall/functions/events/updateEvent';
 
+import { deliverEventChanges } from '../../support/eventChanges';
 import { readCollection, seedDocument, seedRsvp, seedUser, type TestUser } from '../../support/seedDocuments';
 import { buildDetails, createOccurrences, createServicesAt, NOW, readEvents } from './eventFixtures';
 
@@ -25,6 +26,13 @@ function createServicesBeforeStart(hourCount: number, { startAt } = event) {
 async function readRemindedUserIds() {
   const notifications = await readCollection('notifications');
   return notifications.filter(({ type }) => type === 'event_reminder').map(({ userId }) => userId);
+}
+
+async function rescheduleEvent(date: string, services = createServicesAt(NOW)) {
+  const details = buildDetails({ schedule: { start: `${date}T19:00`, end: `${date}T21:00` } });
+  await updateEvent(services, organiser, { eventId: event.id, scope: 'occurrence', details });
+  const [rescheduledEvent] = await readEvents();
+  return rescheduledEvent;
 }
 
 describe('sendEventReminders', () => {
@@ -84,17 +92,30 @@ describe('sendEventReminders', () => {
 
   it('reminds again after the event is postponed', async () => {
     await sendEventReminders(createServicesBeforeStart(24));
-    const details = buildDetails({ schedule: { start: '2027-03-30T19:00', end: '2027-03-30T21:00' } });
-    await updateEvent(createServicesBeforeStart(23), organiser, {
-      eventId: event.id,
-      scope: 'occurrence',
-      details,
-    });
-    const [postponedEvent] = await readEvents();
+    const postponedEvent = await rescheduleEvent('2027-03-30', createServicesBeforeStart(23));
+    await deliverEventChanges();
 
     await sendEventReminders(createServicesBeforeStart(24, postponedEvent));
 
     expect(await readRemindedUserIds()).toEqual([attendee.id, attendee.id]);
+  });
+
+  it('sends nothing for the old time before the trigger of a postponement has run', async () => {
+    await rescheduleEvent('2027-03-30');
+
+    await sendEventReminders(createServicesBeforeStart(24));
+
+    expect(await readRemindedUserIds()).toEqual([]);
+  });
+
+  it('sends for an earlier time once a late trigger has run', async () => {
+    const advancedEvent = await rescheduleEvent('2027-03-16');
+    await sendEventReminders(createServicesBeforeStart(24, advancedEvent));
+    await deliverEventChanges();
+
+    await sendEventReminders(createServicesBeforeStart(23, advancedEvent));
+
+    expect(await readRemindedUserIds()).toEqual([attendee.id]);
   });
 
   it('skips a user who left', async () => {

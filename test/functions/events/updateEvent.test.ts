@@ -2,8 +2,10 @@ import type { DiveEvent } from '@reefcall/core/events/event';
 import type { EventDetails, SeriesScope } from '@reefcall/core/events/eventSchemas';
 import { getSchedule } from '@reefcall/core/events/schedule';
 import { HOUR_MS } from '@reefcall/core/time/durations';
+import { notifyEventChange } from '@reefcall/functions/events/eventChanges';
 import { joinEvent } from '@reefcall/functions/events/joinEvent';
 import { updateEvent } from '@reefcall/functions/events/updateEvent';
+import { sortBy } from 'es-toolkit';
 
 import { deliverEventChanges } from '../../support/eventChanges';
 import {
@@ -167,13 +169,63 @@ describe('updateEvent on one event', () => {
     expect(await deliverEventChanges()).toEqual([]);
   });
 
+  it('writes no RSVP', async () => {
+    const [event] = await createOccurrences(organiser);
+    const rsvp = await seedRsvp(event, attendee.id);
+
+    await editEvent(event, { schedule: WEDNESDAY_EVENING });
+
+    expect(await readCollection('rsvps')).toEqual([rsvp]);
+  });
+});
+
+describe('the trigger of an edit', () => {
   it('copies new times to the RSVPs and resets reminderSent', async () => {
     const [event] = await createOccurrences(organiser);
     const rsvp = await seedRsvp(event, attendee.id, { reminderSent: true });
 
     const [{ startAt, endAt }] = await editEvent(event, { schedule: WEDNESDAY_EVENING });
+    await deliverEventChanges();
 
     expect(await readCollection('rsvps')).toEqual([{ ...rsvp, startAt, endAt, reminderSent: false }]);
+  });
+
+  it('copies the latest times when the triggers of two edits run in reverse order', async () => {
+    const [event] = await createOccurrences(organiser);
+    await seedRsvp(event, attendee.id);
+    await editEvent(event, { schedule: WEDNESDAY_EVENING });
+    const [firstChange] = await readCollection('eventChanges');
+    const [{ startAt }] = await editEvent(event, {
+      schedule: { start: '2027-03-25T20:00', end: '2027-03-25T22:00' },
+    });
+
+    await deliverEventChanges();
+    await notifyEventChange(createServicesAt(NOW), firstChange);
+
+    expect(await readCollection('rsvps')).toMatchObject([{ startAt }]);
+  });
+
+  it('copies new times when the event was hidden before the trigger ran', async () => {
+    const [event] = await createOccurrences(organiser);
+    await seedRsvp(event, attendee.id);
+    const [editedEvent] = await editEvent(event, { schedule: WEDNESDAY_EVENING });
+    await seedDocument('events', { ...editedEvent, hidden: true });
+
+    await deliverEventChanges();
+
+    expect(await readCollection('rsvps')).toMatchObject([{ startAt: editedEvent.startAt }]);
+  });
+
+  it('copies the times of each date of a series to its own RSVPs', async () => {
+    const [first, second] = await createOccurrences(organiser, {}, 2);
+    await Promise.all([seedRsvp(first, attendee.id), seedRsvp(second, attendee.id)]);
+
+    const events = await editEvent(first, { schedule: WEDNESDAY_EVENING }, 'following');
+    await deliverEventChanges();
+
+    expect(sortBy(await readCollection('rsvps'), ['startAt'])).toMatchObject(
+      events.map(({ id, startAt }) => ({ eventId: id, startAt })),
+    );
   });
 });
 
