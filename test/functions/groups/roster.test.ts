@@ -1,10 +1,13 @@
+import { deleteUserData } from '@reefcall/functions/accountData/deleteUserData';
 import { joinGroup } from '@reefcall/functions/groups/joinGroup';
 import { leaveGroup } from '@reefcall/functions/groups/leaveGroup';
 import { readmitMember } from '@reefcall/functions/groups/readmitMember';
 import { removeMember } from '@reefcall/functions/groups/removeMember';
 import { setMemberRoles } from '@reefcall/functions/groups/setMemberRoles';
+import { resolveReport } from '@reefcall/functions/moderation/resolveReport';
 
 import { seedClub } from '../../support/groups';
+import { fileReport } from '../../support/reportTargets';
 import {
   readCollection,
   readDocument,
@@ -65,6 +68,43 @@ describe('leaveGroup', () => {
 
     await expect(leaveGroup(services, organiser, { groupId })).rejects.toMatchObject({
       code: 'organiser_cannot_leave',
+    });
+  });
+});
+
+describe('leaveGroup on a hidden group', () => {
+  async function seedHiddenClub() {
+    const [club, moderator] = await Promise.all([seedClub(), seedUser({ isModerator: true })]);
+    const reportCase = await fileReport(moderator, { targetType: 'group', targetId: club.groupId });
+    await resolveReport(services, moderator, { caseId: reportCase.id, action: 'remove' });
+    return club;
+  }
+
+  it('passes the group from an organiser who inherited it to the next member', async () => {
+    const { group, groupId, organiser, member } = await seedHiddenClub();
+    await seedMembership(group, 'next-member');
+    await deleteUserData(services, { id: organiser.id });
+
+    await leaveGroup(services, member, { groupId });
+
+    expect(await readDocument('groups', groupId)).toMatchObject({ ownerId: 'next-member', hidden: true });
+    await expectMemberCount(groupId, 1);
+  });
+
+  it('deletes the group when the organiser who inherited it is its last member', async () => {
+    const { groupId, organiser, member } = await seedHiddenClub();
+    await deleteUserData(services, { id: organiser.id });
+
+    await leaveGroup(services, member, { groupId });
+
+    expect(await readCollection('groups')).toEqual([]);
+  });
+
+  it('rejects the author of the removed content', async () => {
+    const { groupId, organiser } = await seedHiddenClub();
+
+    await expect(leaveGroup(services, organiser, { groupId })).rejects.toMatchObject({
+      code: 'content_hidden',
     });
   });
 });
