@@ -16,6 +16,7 @@ import {
 } from './moderationNotifications';
 import { moveHiddenAvatar, moveHiddenSightingPhotos } from './moveHiddenPhotos';
 import { readAffectedDocuments } from './targetDocuments';
+import { updateSiteNameCopies } from './updateSiteNameCopies';
 
 /**
  * After a removal or its undo, updates what shows the target outside its document, and notifies the author
@@ -40,6 +41,7 @@ export async function handleCaseWrite(
   if (reportCase.targetType === 'site') {
     const geohashes = (documents as Site[]).map((site) => site.geohash);
     await rebuildMapTiles(services, geohashes);
+    await updateSiteNameCopies(services, reportCase.targetId);
   }
   if (reportCase.targetType === 'sighting') await moveHiddenSightingPhotos(services, reportCase.targetId);
   if (reportCase.targetType === 'profile') await moveHiddenAvatar(services, reportCase.targetId);

@@ -28,57 +28,60 @@ describe.each([
     getPaths: (profile) => [profile.avatarUrl],
     handleTargetWrite: deleteReplacedAvatar,
   },
-])('the photo of a removed $targetType', ({ targetType, seedTarget, readTarget, getPaths, handleTargetWrite }) => {
-  let moderator;
-  let publishedPaths;
-  let removal;
+])(
+  'the photo of a removed $targetType',
+  ({ targetType, seedTarget, readTarget, getPaths, handleTargetWrite }) => {
+    let moderator;
+    let publishedPaths;
+    let removal;
 
-  beforeEach(async () => {
-    moderator = await seedUser({ isModerator: true });
-    const { id: targetId } = await seedTarget();
-    publishedPaths = getPaths(await readTarget());
-    await seedFiles(...publishedPaths);
-    await fileReport(moderator, { targetType, targetId });
-    removal = await resolveCase(moderator, 'remove');
-  });
+    beforeEach(async () => {
+      moderator = await seedUser({ isModerator: true });
+      const { id: targetId } = await seedTarget();
+      publishedPaths = getPaths(await readTarget());
+      await seedFiles(...publishedPaths);
+      await fileReport(moderator, { targetType, targetId });
+      removal = await resolveCase(moderator, 'remove');
+    });
 
-  /** Runs the trigger of the case, then the trigger of the target. */
-  async function runTriggers(caseChange) {
-    const before = await readTarget();
-    await handleCaseWrite(services, caseChange);
-    await handleTargetWrite(services, { before, after: await readTarget() });
-  }
+    /** Runs the trigger of the case, then the trigger of the target. */
+    async function runTriggers(caseChange) {
+      const before = await readTarget();
+      await handleCaseWrite(services, caseChange);
+      await handleTargetWrite(services, { before, after: await readTarget() });
+    }
 
-  async function expectStoredPathsToExist() {
-    expect(await listFilePaths()).toEqual(expect.arrayContaining(getPaths(await readTarget())));
-  }
+    async function expectStoredPathsToExist() {
+      expect(await listFilePaths()).toEqual(expect.arrayContaining(getPaths(await readTarget())));
+    }
 
-  it('is deleted from its published path', async () => {
-    await runTriggers(removal);
+    it('is deleted from its published path', async () => {
+      await runTriggers(removal);
 
-    expect(intersection(await listFilePaths(), publishedPaths)).toEqual([]);
-  });
+      expect(intersection(await listFilePaths(), publishedPaths)).toEqual([]);
+    });
 
-  it('exists at the stored path after a repeated trigger', async () => {
-    await runTriggers(removal);
-    await runTriggers(removal);
+    it('exists at the stored path after a repeated trigger', async () => {
+      await runTriggers(removal);
+      await runTriggers(removal);
 
-    await expectStoredPathsToExist();
-  });
+      await expectStoredPathsToExist();
+    });
 
-  it('exists at the stored path after an undo', async () => {
-    await runTriggers(removal);
+    it('exists at the stored path after an undo', async () => {
+      await runTriggers(removal);
 
-    await runTriggers(await undoCase(moderator, removal.after.id));
+      await runTriggers(await undoCase(moderator, removal.after.id));
 
-    await expectStoredPathsToExist();
-  });
+      await expectStoredPathsToExist();
+    });
 
-  it('keeps its path when the undo precedes the trigger of the removal', async () => {
-    await undoCase(moderator, removal.after.id);
+    it('keeps its path when the undo precedes the trigger of the removal', async () => {
+      await undoCase(moderator, removal.after.id);
 
-    await runTriggers(removal);
+      await runTriggers(removal);
 
-    expect(getPaths(await readTarget())).toEqual(publishedPaths);
-  });
-});
+      expect(getPaths(await readTarget())).toEqual(publishedPaths);
+    });
+  },
+);

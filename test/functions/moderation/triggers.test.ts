@@ -5,13 +5,7 @@ import { resolveReport } from '@reefcall/functions/moderation/resolveReport';
 import { separateBlockedUsers } from '@reefcall/functions/moderation/separateBlockedUsers';
 
 import { fileReport, seedReportCase } from '../../support/reportTargets';
-import {
-  readCollection,
-  seedBeacon,
-  seedBlock,
-  seedEvent,
-  seedRsvp,
-} from '../../support/seedDocuments';
+import { readCollection, seedBeacon, seedBlock, seedEvent, seedRsvp } from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
 import { resolveCase, undoCase } from './caseFixtures';
 
