@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { CallableContract } from '@reefcall/core/callableContract';
 import { AppError } from '@reefcall/core/errors';
 import type { RateLimitName } from '@reefcall/core/limits';
@@ -20,7 +22,7 @@ interface CallableOptions<User, Input, Output> {
 }
 
 export interface Callable extends FunctionDefinition {
-  /** Authorizes `caller`, validates `data`, applies the rate limit and runs the handler. */
+  /** Validates `data`, authorizes `caller`, applies the rate limit and runs the handler. */
   handleRequest: (services: ServerServices, caller: Caller | null, data: unknown) => Promise<unknown>;
 }
 
@@ -41,14 +43,16 @@ export function defineCallable<User, Input extends object, Output>({
     caller: Caller | null,
     data: unknown,
   ): Promise<Output> {
-    const user = await authorize(services, caller);
     const input = parseInput(contract.inputSchema, data);
     const limitName = typeof rateLimit === 'function' ? rateLimit(input) : rateLimit;
-    if (!limitName || caller === null) return handler(services, user, input);
+    if (!limitName || caller === null) return handler(services, await authorize(services, caller), input);
 
-    const requestId = 'requestId' in input ? String(input.requestId) : undefined;
-    return runWithRateLimit(services, { limitName, userId: caller.id, requestId }, () =>
-      handler(services, user, input),
+    const requestId = 'requestId' in input ? String(input.requestId) : randomUUID();
+    return runWithRateLimit(
+      services,
+      { limitName, userId: caller.id, requestId },
+      async () => authorize(services, caller),
+      (user) => handler(services, user, input),
     );
   }
 

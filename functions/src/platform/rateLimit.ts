@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { AppError } from '@reefcall/core/errors';
 import { RATE_LIMITS, type RateLimitName } from '@reefcall/core/limits';
-import { range } from 'es-toolkit';
-import { FieldValue } from 'firebase-admin/firestore';
+import { pull, range } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ProjectServices } from '../services';
 import { getTypedCollection, type TypedCollection } from './collections';
@@ -11,10 +11,13 @@ import { getTypedCollection, type TypedCollection } from './collections';
 interface CountedRequest {
   requestId: string;
   time: number;
+  /** How many more calls with this `requestId` are running or have succeeded. The default is 0. */
+  retryCount?: number;
 }
 
 /** `rateLimits/{limitName}_{userId}`: the requests inside one sliding window. A TTL policy deletes it. */
 interface RateLimitWindow {
+  id: string;
   userId: string | null;
   requests: CountedRequest[];
   expiresAt: number;
@@ -38,48 +41,83 @@ function getWindowId({ limitName, userId }: RateLimitUsage): string {
   return `${limitName}_${userId ?? 'all'}`;
 }
 
-/** Counts `usage` and returns the newly counted requests, or throws `rate_limit_{limitName}`. */
-export function consumeRateLimit(
+/** Reads the window of `usage` and returns it with `usage` counted, or throws `rate_limit_{limitName}`. */
+export async function prepareWindow(
   services: ProjectServices,
+  transaction: Transaction,
   usage: RateLimitUsage,
-): Promise<CountedRequest[]> {
+): Promise<RateLimitWindow> {
   const { limitName, userId, requestId = randomUUID(), requestCount = 1 } = usage;
   const { maxCount, windowMs } = RATE_LIMITS[limitName];
+  const time = services.getCurrentTime();
+  const snapshot = await transaction.get(getRateLimitCollection(services).doc(getWindowId(usage)));
+  const requests = (snapshot.data()?.requests ?? []).filter((request) => request.time > time - windowMs);
+
+  const retriedRequest = requests.find((request) => request.requestId === requestId);
+  if (retriedRequest) {
+    retriedRequest.retryCount = (retriedRequest.retryCount ?? 0) + 1;
+  } else if (requests.length + requestCount <= maxCount) {
+    requests.push(...range(requestCount).map(() => ({ requestId, time })));
+  } else {
+    throw new AppError(`rate_limit_${limitName}`, `Exceeded maxCount=${maxCount} in windowMs=${windowMs}`);
+  }
+  return { id: snapshot.id, userId, requests, expiresAt: time + windowMs };
+}
+
+export function writeWindow(
+  services: ProjectServices,
+  transaction: Transaction,
+  window: RateLimitWindow,
+): void {
+  transaction.set(getRateLimitCollection(services).doc(window.id), window);
+}
+
+/** Counts `usage`, or throws `rate_limit_{limitName}`. */
+export function consumeRateLimit(services: ProjectServices, usage: RateLimitUsage): Promise<void> {
+  return services.firestore.runTransaction(async (transaction) =>
+    writeWindow(services, transaction, await prepareWindow(services, transaction, usage)),
+  );
+}
+
+/** Reverts one call of `usage.requestId`. The request stays counted until every call of it is reverted. */
+function revertCall(services: ProjectServices, usage: RateLimitUsage): Promise<void> {
   const reference = getRateLimitCollection(services).doc(getWindowId(usage));
-
   return services.firestore.runTransaction(async (transaction) => {
-    const time = services.getCurrentTime();
-    const storedRequests = (await transaction.get(reference)).data()?.requests ?? [];
-    const requests = storedRequests.filter((request) => request.time > time - windowMs);
-    if (requests.some((request) => request.requestId === requestId)) return [];
-    if (requests.length + requestCount > maxCount) {
-      throw new AppError(`rate_limit_${limitName}`, `Exceeded maxCount=${maxCount} in windowMs=${windowMs}`);
-    }
+    const requests = (await transaction.get(reference)).data()?.requests ?? [];
+    const request = requests.find(({ requestId }) => requestId === usage.requestId);
+    if (request === undefined) return;
 
-    const newRequests = range(requestCount).map(() => ({ requestId, time }));
-    transaction.set(reference, {
-      userId,
-      requests: [...requests, ...newRequests],
-      expiresAt: time + windowMs,
-    });
-    return newRequests;
+    if (request.retryCount) request.retryCount -= 1;
+    else pull(requests, [request]);
+    transaction.update(reference, { requests });
   });
 }
 
-/** Runs `operation` within a rate limit. A request that `operation` refuses does not count. */
-export async function runWithRateLimit<Result>(
+/**
+ * Runs `authorize` and then `operation` within a rate limit. A request that either refuses does not count.
+ * `authorize` runs during the read of the window, which saves a round trip.
+ */
+export async function runWithRateLimit<User, Result>(
   services: ProjectServices,
-  usage: RateLimitUsage,
-  operation: () => Promise<Result>,
+  usage: RateLimitUsage & { requestId: string },
+  authorize: () => Promise<User>,
+  operation: (user: User) => Promise<Result>,
 ): Promise<Result> {
-  const countedRequests = await consumeRateLimit(services, usage);
+  const user = await services.firestore.runTransaction(async (transaction) => {
+    const [authorization, window] = await Promise.allSettled([
+      authorize(),
+      prepareWindow(services, transaction, usage),
+    ]);
+    if (authorization.status === 'rejected') throw authorization.reason;
+    if (window.status === 'rejected') throw window.reason;
+    writeWindow(services, transaction, window.value);
+    return authorization.value;
+  });
+
   try {
-    return await operation();
+    return await operation(user);
   } catch (error) {
-    if (error instanceof AppError && countedRequests.length > 0) {
-      const reference = getRateLimitCollection(services).doc(getWindowId(usage));
-      await reference.update({ requests: FieldValue.arrayRemove(...countedRequests) });
-    }
+    if (error instanceof AppError) await revertCall(services, usage);
     throw error;
   }
 }

@@ -1,41 +1,90 @@
 import { AppError } from '@reefcall/core/errors';
 import { DAY_MS } from '@reefcall/core/time/durations';
-import { consumeRateLimit, runWithRateLimit } from '@reefcall/functions/platform/rateLimit';
+import {
+  consumeRateLimit,
+  getRateLimitCollection,
+  runWithRateLimit,
+} from '@reefcall/functions/platform/rateLimit';
 
 import { createTestServices } from '../../support/testServices';
 
 const START_TIME = Date.UTC(2027, 2, 1);
 const USAGE = { limitName: 'beacons', userId: 'user' } as const;
+const REFUSAL = new AppError('permission_denied', 'The test refuses this call');
 const services = createTestServices({ getCurrentTime: () => START_TIME });
 
-it('rejects the request after maxCount', async () => {
-  await consumeRateLimit(services, { ...USAGE, requestCount: 5 });
+const acceptCall = () => Promise.resolve();
+const refuseCall = () => Promise.reject(REFUSAL);
 
-  await expect(consumeRateLimit(services, USAGE)).rejects.toMatchObject({ code: 'rate_limit_beacons' });
+/** Every call has the same `requestId`. */
+function runCall(operation, authorize = acceptCall) {
+  return runWithRateLimit(services, { ...USAGE, requestId: 'request' }, authorize, operation);
+}
+
+async function readRequestCount() {
+  const snapshot = await getRateLimitCollection(services).doc('beacons_user').get();
+  return snapshot.data()?.requests.length ?? 0;
+}
+
+describe('a full window', () => {
+  beforeEach(() => consumeRateLimit(services, { ...USAGE, requestCount: 5 }));
+
+  it('rejects the next request', async () => {
+    await expect(runCall(acceptCall)).rejects.toMatchObject({ code: 'rate_limit_beacons' });
+  });
+
+  it('accepts a request once windowMs has passed', async () => {
+    const laterServices = createTestServices({ getCurrentTime: () => START_TIME + DAY_MS });
+
+    await expect(consumeRateLimit(laterServices, USAGE)).resolves.toBeUndefined();
+  });
+
+  it('does not limit another user', async () => {
+    await expect(consumeRateLimit(services, { ...USAGE, userId: 'other' })).resolves.toBeUndefined();
+  });
+
+  it('reports a failed authorization before the limit', async () => {
+    await expect(runCall(acceptCall, refuseCall)).rejects.toBe(REFUSAL);
+  });
 });
 
-it('accepts a request once windowMs has passed', async () => {
-  await consumeRateLimit(services, { ...USAGE, requestCount: 5 });
-  const laterServices = createTestServices({ getCurrentTime: () => START_TIME + DAY_MS });
+it('accepts a retry of the request that filled the window', async () => {
+  await consumeRateLimit(services, { ...USAGE, requestCount: 4 });
+  await runCall(acceptCall);
 
-  await expect(consumeRateLimit(laterServices, USAGE)).resolves.toHaveLength(1);
-});
+  await runCall(acceptCall);
 
-it('counts each user separately', async () => {
-  await consumeRateLimit(services, { ...USAGE, requestCount: 5 });
-
-  await expect(consumeRateLimit(services, { ...USAGE, userId: 'other' })).resolves.toHaveLength(1);
-});
-
-it('does not count a retry with the same requestId', async () => {
-  await consumeRateLimit(services, { ...USAGE, requestId: 'request' });
-
-  await expect(consumeRateLimit(services, { ...USAGE, requestId: 'request' })).resolves.toEqual([]);
+  expect(await readRequestCount()).toBe(5);
 });
 
 it('does not count a request that the handler refuses', async () => {
-  const refusal = new AppError('beacon_already_active', 'The user has an active Beacon');
-  await expect(runWithRateLimit(services, USAGE, () => Promise.reject(refusal))).rejects.toBe(refusal);
+  await expect(runCall(refuseCall)).rejects.toBe(REFUSAL);
 
-  await expect(consumeRateLimit(services, { ...USAGE, requestCount: 5 })).resolves.toHaveLength(5);
+  expect(await readRequestCount()).toBe(0);
+});
+
+it('does not count an unauthorized request', async () => {
+  await expect(runCall(acceptCall, refuseCall)).rejects.toBe(REFUSAL);
+
+  expect(await readRequestCount()).toBe(0);
+});
+
+it('counts a refused request whose concurrent retry succeeds', async () => {
+  await expect(runCall(() => runCall(acceptCall).then(refuseCall))).rejects.toBe(REFUSAL);
+
+  expect(await readRequestCount()).toBe(1);
+});
+
+it('counts a successful request whose retry is refused', async () => {
+  await runCall(acceptCall);
+
+  await expect(runCall(refuseCall)).rejects.toBe(REFUSAL);
+
+  expect(await readRequestCount()).toBe(1);
+});
+
+it('does not count a refused request whose concurrent retry is refused', async () => {
+  await expect(runCall(() => runCall(refuseCall))).rejects.toBe(REFUSAL);
+
+  expect(await readRequestCount()).toBe(0);
 });
