@@ -9,6 +9,7 @@ import { AppError } from '@reefcall/core/errors';
 import { getApproximatePosition } from '@reefcall/core/geo/position';
 import type { UserAccount } from '@reefcall/core/users/user';
 import { pick } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { describeLocation } from '../locations/describeLocation';
 import { assertSafetyAcknowledged } from '../platform/authorization';
@@ -17,12 +18,16 @@ import type { ServerServices } from '../services';
 
 type BeaconLocation = Pick<Beacon, 'siteId' | 'locationName' | 'lat' | 'lng' | 'geohash' | 'timeZone'>;
 
+/** Reads a site inside `transaction`, so that its name is not copied after a concurrent removal. */
 async function resolveLocation(
   services: ServerServices,
+  transaction: Transaction,
   location: CreateBeaconInput['location'],
 ): Promise<BeaconLocation> {
   if ('siteId' in location) {
-    const site = requireVisibleDocument(await services.collections.sites.doc(location.siteId).get());
+    const site = requireVisibleDocument(
+      await transaction.get(services.collections.sites.doc(location.siteId)),
+    );
     return { siteId: site.id, locationName: site.name, ...pick(site, ['lat', 'lng', 'geohash', 'timeZone']) };
   }
   const position = getApproximatePosition(location.position);
@@ -46,23 +51,13 @@ export async function createBeacon(
   }
 
   const { beacons } = services.collections;
-  const beacon: Beacon = {
-    ...(await resolveLocation(services, location)),
-    id: createDocumentId(user.id, requestId),
-    userId: user.id,
-    plannedAt,
-    note,
-    createdAt,
-    expiresAt: createdAt + BEACON_DURATION_MS,
-    status: 'active',
-    joinerIds: [],
-    hidden: false,
-  };
+  const reference = beacons.doc(createDocumentId(user.id, requestId));
 
   return services.firestore.runTransaction(async (transaction) => {
-    const [storedSnapshot, unsweptSnapshot] = await Promise.all([
-      transaction.get(beacons.doc(beacon.id)),
+    const [storedSnapshot, unsweptSnapshot, beaconLocation] = await Promise.all([
+      transaction.get(reference),
       transaction.get(beacons.where('userId', '==', user.id).where('status', '==', 'active')),
+      resolveLocation(services, transaction, location),
     ]);
     const storedBeacon = storedSnapshot.data();
     if (storedBeacon !== undefined) return storedBeacon;
@@ -77,7 +72,20 @@ export async function createBeacon(
       // A hidden Beacon ends too, so restoring it cannot give the user two active ones.
       transaction.update(beacons.doc(earlierBeacon.id), { status: 'expired' });
     }
-    transaction.create(beacons.doc(beacon.id), beacon);
+
+    const beacon: Beacon = {
+      ...beaconLocation,
+      id: reference.id,
+      userId: user.id,
+      plannedAt,
+      note,
+      createdAt,
+      expiresAt: createdAt + BEACON_DURATION_MS,
+      status: 'active',
+      joinerIds: [],
+      hidden: false,
+    };
+    transaction.create(reference, beacon);
     return beacon;
   });
 }

@@ -3,6 +3,7 @@ import { getRsvpId, type Rsvp } from '@reefcall/core/events/rsvp';
 import { FieldValue, type Query } from 'firebase-admin/firestore';
 
 import { sendNotifications, type NotificationContent } from '../notifications/sendNotifications';
+import { readSnapshots } from '../platform/documents';
 import { iteratePages } from '../platform/paging';
 import type { ProjectServices, ServerServices } from '../services';
 
@@ -43,9 +44,9 @@ export function removeAttendee(services: ProjectServices, eventId: string, userI
   const { events, rsvps } = services.collections;
   const rsvpReference = rsvps.doc(getRsvpId(eventId, userId));
   return services.firestore.runTransaction(async (transaction) => {
-    // The event is read first, as in `joinEvent`, so that concurrent transactions lock in the same order.
-    await transaction.get(events.doc(eventId));
-    if ((await transaction.get(rsvpReference)).data()?.status !== 'going') return;
+    // The event is read too, as in `joinEvent`, so that concurrent transactions take the same locks.
+    const [, rsvpSnapshot] = await readSnapshots(transaction, events.doc(eventId), rsvpReference);
+    if (rsvpSnapshot.data()?.status !== 'going') return;
     transaction.update(rsvpReference, { status: 'cancelled' });
     transaction.update(events.doc(eventId), { attendeeCount: FieldValue.increment(-1) });
   });

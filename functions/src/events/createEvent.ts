@@ -20,30 +20,31 @@ export async function createEvent(
   const { events } = services.collections;
   const now = services.getCurrentTime();
   const eventId = createDocumentId(user.id, requestId);
-  const [location] = await Promise.all([
-    resolveLocation(services, details.location),
-    assertGroupAttachable(services, user, details.groupId),
-  ]);
-
-  const occurrences = expandWeeklySeries(details.schedule, occurrenceCount).map(
-    (schedule, index): DiveEvent => ({
-      id: index === 0 ? eventId : `${eventId}-${index}`,
-      organiserId: user.id,
-      ...pick(details, ['type', 'title', 'description', 'capacity', 'groupId']),
-      ...location,
-      ...convertSchedule(schedule, location.timeZone),
-      itinerary: createItinerary(schedule, details.itinerary),
-      attendeeCount: 0,
-      seriesId: occurrenceCount > 1 ? eventId : null,
-      boostedUntil: null,
-      status: 'scheduled',
-      hidden: false,
-      createdAt: now,
-    }),
-  );
 
   const isRetry = await services.firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(events.doc(eventId))).exists) return true;
+    const [location] = await Promise.all([
+      resolveLocation(services, transaction, details.location),
+      assertGroupAttachable(services, user, details.groupId),
+    ]);
+
+    const occurrences = expandWeeklySeries(details.schedule, occurrenceCount).map(
+      (schedule, index): DiveEvent => ({
+        id: index === 0 ? eventId : `${eventId}-${index}`,
+        organiserId: user.id,
+        ...pick(details, ['type', 'title', 'description', 'capacity', 'groupId']),
+        ...location,
+        ...convertSchedule(schedule, location.timeZone),
+        itinerary: createItinerary(schedule, details.itinerary),
+        attendeeCount: 0,
+        seriesId: occurrenceCount > 1 ? eventId : null,
+        boostedUntil: null,
+        status: 'scheduled',
+        hidden: false,
+        createdAt: now,
+      }),
+    );
+
     for (const occurrence of occurrences) {
       assertFutureStart(occurrence, now);
       transaction.create(events.doc(occurrence.id), occurrence);

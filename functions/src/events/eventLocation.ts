@@ -1,6 +1,7 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
 import type { EventLocationInput } from '@reefcall/core/events/eventSchemas';
 import { isEqual, pick } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { describeLocation } from '../locations/describeLocation';
 import { requireVisibleDocument } from '../platform/documents';
@@ -24,8 +25,10 @@ export function matchesLocation(event: DiveEvent, input: EventLocationInput): bo
   );
 }
 
+/** Reads a site inside `transaction`, so that its name is not copied after a concurrent removal. */
 export async function resolveLocation(
   services: ProjectServices,
+  transaction: Transaction,
   input: EventLocationInput,
 ): Promise<EventLocation> {
   if (input.kind === 'venue') {
@@ -36,6 +39,6 @@ export async function resolveLocation(
       ...(await describeLocation(input.position)),
     };
   }
-  const site = requireVisibleDocument(await services.collections.sites.doc(input.siteId).get());
+  const site = requireVisibleDocument(await transaction.get(services.collections.sites.doc(input.siteId)));
   return { siteId: site.id, locationName: site.name, ...pick(site, POSITION_FIELDS) };
 }

@@ -6,7 +6,7 @@ import type { UserAccount } from '@reefcall/core/users/user';
 
 import { assertNotBlocked } from '../moderation/blocks';
 import { assertSafetyAcknowledged } from '../platform/authorization';
-import { requireVisibleDocument } from '../platform/documents';
+import { readSnapshots, requireVisibleDocument } from '../platform/documents';
 import type { ProjectServices } from '../services';
 
 /** Adds `user` to one occurrence. Joining twice counts once. */
@@ -21,11 +21,9 @@ export async function joinEvent(
 
   await services.firestore.runTransaction(async (transaction) => {
     const now = services.getCurrentTime();
-    const event = requireVisibleDocument(await transaction.get(eventReference));
-    const [rsvpSnapshot] = await Promise.all([
-      transaction.get(rsvpReference),
-      assertNotBlocked(services, transaction, user.id, event.organiserId),
-    ]);
+    const [eventSnapshot, rsvpSnapshot] = await readSnapshots(transaction, eventReference, rsvpReference);
+    const event = requireVisibleDocument(eventSnapshot);
+    await assertNotBlocked(services, transaction, user.id, event.organiserId);
     assertActive(event, now);
     if (rsvpSnapshot.data()?.status === 'going') return;
     if (isFull(event)) {

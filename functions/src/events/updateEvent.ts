@@ -83,7 +83,7 @@ export function updateEvent(
     // An unchanged location is not resolved again, because its site can have been deleted.
     const location = matchesLocation(original, details.location)
       ? getEventLocation(original)
-      : await resolveLocation(services, details.location);
+      : await resolveLocation(services, transaction, details.location);
 
     const occurrences = await readScope(services, transaction, original, scope);
     const pendingUpdates = await Promise.all(

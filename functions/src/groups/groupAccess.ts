@@ -1,6 +1,7 @@
 import { AppError } from '@reefcall/core/errors';
+import type { Membership } from '@reefcall/core/groups/membership';
 import type { UserAccount } from '@reefcall/core/users/user';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { assertEditable } from '../platform/authorization';
 import { requireDocument } from '../platform/documents';
@@ -25,11 +26,14 @@ export function assertNotOrganiser(organiserId: string, userId: string): void {
   }
 }
 
+export function assertMembershipExists(snapshot: DocumentSnapshot<Membership>): void {
+  if (!snapshot.exists) throw new AppError('not_a_member', `${snapshot.ref.path} does not exist`);
+}
+
 export async function assertMember(
   services: ProjectServices,
   transaction: Transaction,
   member: MemberKey,
 ): Promise<void> {
-  const snapshot = await transaction.get(getMembershipReference(services, member));
-  if (!snapshot.exists) throw new AppError('not_a_member', `${snapshot.ref.path} does not exist`);
+  assertMembershipExists(await transaction.get(getMembershipReference(services, member)));
 }

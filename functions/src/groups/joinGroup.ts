@@ -4,7 +4,7 @@ import type { UserAccount } from '@reefcall/core/users/user';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { assertNotBlocked } from '../moderation/blocks';
-import { requireVisibleDocument } from '../platform/documents';
+import { readSnapshots, requireVisibleDocument } from '../platform/documents';
 import type { ProjectServices } from '../services';
 import { createMembership, getBanReference, getMembershipReference } from './memberships';
 
@@ -18,11 +18,12 @@ export function joinGroup(
   const groupReference = services.collections.groups.doc(groupId);
 
   return services.firestore.runTransaction(async (transaction) => {
-    const [groupSnapshot, membershipSnapshot, banSnapshot] = await Promise.all([
-      transaction.get(groupReference),
-      transaction.get(getMembershipReference(services, member)),
-      transaction.get(getBanReference(services, member)),
-    ]);
+    const [groupSnapshot, membershipSnapshot, banSnapshot] = await readSnapshots(
+      transaction,
+      groupReference,
+      getMembershipReference(services, member),
+      getBanReference(services, member),
+    );
     const group = requireVisibleDocument(groupSnapshot);
     if (membershipSnapshot.exists) return;
     await assertNotBlocked(services, transaction, user.id, group.ownerId);

@@ -3,6 +3,7 @@ import type { GroupInput } from '@reefcall/core/groups/contracts';
 import type { UserAccount } from '@reefcall/core/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { readSnapshots } from '../platform/documents';
 import type { ProjectServices } from '../services';
 import { assertNotOrganiser } from './groupAccess';
 import { deleteMembership, getMembershipReference, type MemberKey } from './memberships';
@@ -30,10 +31,11 @@ async function assertInherited(
  */
 export function removeMembership(services: ProjectServices, member: MemberKey): Promise<void> {
   return services.firestore.runTransaction(async (transaction) => {
-    const [groupSnapshot, membershipSnapshot] = await Promise.all([
-      transaction.get(services.collections.groups.doc(member.groupId)),
-      transaction.get(getMembershipReference(services, member)),
-    ]);
+    const [groupSnapshot, membershipSnapshot] = await readSnapshots(
+      transaction,
+      services.collections.groups.doc(member.groupId),
+      getMembershipReference(services, member),
+    );
     const group = groupSnapshot.data();
     // `deleteGroupContent` deletes the memberships of a deleted group.
     if (group === undefined || !membershipSnapshot.exists) return;

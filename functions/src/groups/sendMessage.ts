@@ -2,9 +2,10 @@ import type { SendMessageInput } from '@reefcall/core/groups/contracts';
 import type { Message } from '@reefcall/core/groups/message';
 import type { UserAccount } from '@reefcall/core/users/user';
 
-import { createDocumentId, requireVisibleDocument } from '../platform/documents';
+import { createDocumentId, readSnapshots, requireVisibleDocument } from '../platform/documents';
 import type { ProjectServices } from '../services';
-import { assertMember } from './groupAccess';
+import { assertMembershipExists } from './groupAccess';
+import { getMembershipReference } from './memberships';
 
 /** Stores one message by `user` and returns it. A retry with the same `requestId` returns the stored message. */
 export function sendMessage(
@@ -15,14 +16,16 @@ export function sendMessage(
   const reference = services.collections.messages.doc(createDocumentId(user.id, requestId));
 
   return services.firestore.runTransaction(async (transaction) => {
-    const [messageSnapshot, groupSnapshot] = await Promise.all([
-      transaction.get(reference),
-      transaction.get(services.collections.groups.doc(groupId)),
-    ]);
+    const [groupSnapshot, membershipSnapshot, messageSnapshot] = await readSnapshots(
+      transaction,
+      services.collections.groups.doc(groupId),
+      getMembershipReference(services, { groupId, userId: user.id }),
+      reference,
+    );
     const storedMessage = messageSnapshot.data();
     if (storedMessage !== undefined) return storedMessage;
     requireVisibleDocument(groupSnapshot);
-    await assertMember(services, transaction, { groupId, userId: user.id });
+    assertMembershipExists(membershipSnapshot);
 
     const message: Message = {
       id: reference.id,

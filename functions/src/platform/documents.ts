@@ -1,9 +1,16 @@
 import { createHash } from 'node:crypto';
 
 import { AppError } from '@reefcall/core/errors';
-import type { DocumentSnapshot, QuerySnapshot } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  QuerySnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 const DOCUMENT_ID_LENGTH = 24;
+
+type Snapshots<Documents> = { [Index in keyof Documents]: DocumentSnapshot<Documents[Index]> };
 
 /**
  * Returns a deterministic document id. A create passes `(user.id, input.requestId)`, so a retry makes no
@@ -31,4 +38,15 @@ export function requireVisibleDocument<Document extends { hidden: boolean }>(
 
 export function getDocuments<Document>(snapshot: QuerySnapshot<Document>): Document[] {
   return snapshot.docs.map((document) => document.data());
+}
+
+/**
+ * Reads documents of different types in one round trip. Concurrent `get` calls at the start of a transaction
+ * take two, because the others wait for the first to return the transaction's id.
+ */
+export function readSnapshots<Documents extends unknown[]>(
+  transaction: Transaction,
+  ...references: { [Index in keyof Documents]: DocumentReference<Documents[Index]> }
+): Promise<Snapshots<Documents>> {
+  return transaction.getAll(...references) as Promise<Snapshots<Documents>>;
 }

@@ -1,6 +1,7 @@
 import { AppError } from '@reefcall/core/errors';
 import { getCalendarDate } from '@reefcall/core/time/calendarDate';
 import { DAY_MS } from '@reefcall/core/time/durations';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { getTypedCollection } from '../platform/collections';
 import type { ProjectServices } from '../services';
@@ -15,15 +16,16 @@ interface DailyUsage {
 }
 
 /** Counts one request to the species source against the current UTC day, or throws `species_unavailable`. */
-export function consumeDailyQuota({ firestore, getCurrentTime }: ProjectServices): Promise<void> {
+export async function consumeDailyQuota(
+  { firestore, getCurrentTime }: ProjectServices,
+  transaction: Transaction,
+): Promise<void> {
   const date = getCalendarDate(getCurrentTime(), 'UTC');
   const reference = getTypedCollection<DailyUsage>(firestore, 'rateLimits').doc(`speciesSource_${date}`);
 
-  return firestore.runTransaction(async (transaction) => {
-    const requestCount = (await transaction.get(reference)).data()?.requestCount ?? 0;
-    if (requestCount >= MAX_DAILY_REQUEST_COUNT) {
-      throw new AppError('species_unavailable', `requestCount=${requestCount} is the quota for date=${date}`);
-    }
-    transaction.set(reference, { requestCount: requestCount + 1, expiresAt: Date.parse(date) + DAY_MS });
-  });
+  const requestCount = (await transaction.get(reference)).data()?.requestCount ?? 0;
+  if (requestCount >= MAX_DAILY_REQUEST_COUNT) {
+    throw new AppError('species_unavailable', `requestCount=${requestCount} is the quota for date=${date}`);
+  }
+  transaction.set(reference, { requestCount: requestCount + 1, expiresAt: Date.parse(date) + DAY_MS });
 }

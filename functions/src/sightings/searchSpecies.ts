@@ -5,7 +5,7 @@ import type { UserAccount } from '@reefcall/core/users/user';
 
 import { getTypedCollection } from '../platform/collections';
 import { createDocumentId } from '../platform/documents';
-import { consumeRateLimit } from '../platform/rateLimit';
+import { prepareWindow, writeWindow } from '../platform/rateLimit';
 import type { ServerServices } from '../services';
 import { consumeDailyQuota } from './dailyQuota';
 
@@ -15,6 +15,18 @@ export const SPECIES_CACHE_TTL_MS = 30 * DAY_MS;
 interface CachedSearch {
   taxa: Taxon[];
   expiresAt: number;
+}
+
+/** Counts one request against three limits. A request that one of them refuses counts against none. */
+function consumeSourceLimits(services: ServerServices, userId: string): Promise<void> {
+  return services.firestore.runTransaction(async (transaction) => {
+    const windows = [
+      await prepareWindow(services, transaction, { limitName: 'speciesSearches', userId }),
+      await prepareWindow(services, transaction, { limitName: 'speciesSource', userId: null }),
+    ];
+    await consumeDailyQuota(services, transaction);
+    windows.forEach((window) => writeWindow(services, transaction, window));
+  });
 }
 
 /** Returns the taxa that match `input.searchText`. Only a cache miss counts against the rate limits. */
@@ -29,11 +41,7 @@ export async function searchSpecies(
   const cachedSearch = (await reference.get()).data();
   if (cachedSearch && cachedSearch.expiresAt > services.getCurrentTime()) return cachedSearch.taxa;
 
-  // In this order, a request that one limit refuses uses none of the wider limits.
-  await consumeRateLimit(services, { limitName: 'speciesSearches', userId: user.id });
-  await consumeRateLimit(services, { limitName: 'speciesSource', userId: null });
-  await consumeDailyQuota(services);
-
+  await consumeSourceLimits(services, user.id);
   const taxa = await services.speciesSource.searchTaxa(searchText);
   await reference.set({ taxa, expiresAt: services.getCurrentTime() + SPECIES_CACHE_TTL_MS });
   return taxa;
