@@ -1,7 +1,8 @@
 import { getDistanceKm, type Position } from '@reefcall/core/geo/position';
 import { getGeohashRangesAround } from '@reefcall/core/map/geohashRanges';
 import type { Site } from '@reefcall/core/sites/site';
-import { sortBy, unionBy, uniqBy } from 'es-toolkit';
+import { rankSiteMatches, SITE_RESULT_COUNT, type SiteQueryTerms } from '@reefcall/core/sites/siteSearch';
+import { sortBy, unionBy } from 'es-toolkit';
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
@@ -20,18 +21,23 @@ function createVisibleSitesQuery(firebase: FirebaseClient): Query<Site> {
   return query(getCollection(firebase, 'sites'), where('hidden', '==', false));
 }
 
-/** Fetches the most reviewed sites for each of `searchTerms`. */
-export async function fetchSitesByTerms(firebase: FirebaseClient, searchTerms: string[]): Promise<Site[]> {
-  const queries = searchTerms.map((term) =>
-    query(
+/** Fetches the most reviewed sites for one term after another, until enough of them match to fill the list. */
+export async function fetchSitesByTerms(
+  firebase: FirebaseClient,
+  { searchTerms, searchKey }: SiteQueryTerms,
+): Promise<Site[]> {
+  let sites: Site[] = [];
+  for (const term of searchTerms) {
+    const termQuery = query(
       createVisibleSitesQuery(firebase),
       where('searchTerms', 'array-contains', term),
       orderBy('ratingCount', 'desc'),
       limit(SITES_PER_SEARCH_TERM),
-    ),
-  );
-  const results = await Promise.all(queries.map(fetchDocuments));
-  return uniqBy(results.flat(), (site) => site.id);
+    );
+    sites = unionBy(sites, await fetchDocuments(termQuery), (site) => site.id);
+    if (rankSiteMatches(sites, searchKey).length >= SITE_RESULT_COUNT) break;
+  }
+  return sites;
 }
 
 async function fetchSitesWithin(

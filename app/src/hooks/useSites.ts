@@ -25,14 +25,14 @@ export function useSiteSearch(searchText: string): Resource<Site[]> {
   const { firebase } = useServices();
   const terms = getSiteQueryTerms(useDebouncedValue(searchText));
   const response = useRequest({
-    queryKey: ['sites', 'search', ...terms],
+    queryKey: ['sites', 'search', terms],
     fetchData: async () => ({ terms, sites: await fetchSitesByTerms(firebase, terms) }),
-    enabled: terms.length > 0,
+    enabled: terms.searchKey !== '',
     keepsPreviousData: true,
   });
 
   const currentTerms = getSiteQueryTerms(searchText);
-  if (currentTerms.length === 0) return NO_SITES;
+  if (currentTerms.searchKey === '') return NO_SITES;
 
   const matches = mapResource(response, ({ sites }) => rankSiteMatches(sites, searchText));
   const isAwaitingMatches = matches.data?.length === 0 && !isEqual(response.data?.terms, currentTerms);

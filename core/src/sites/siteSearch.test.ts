@@ -1,14 +1,14 @@
 import { createSiteSearchTerms, getSiteQueryTerms, rankSiteMatches } from './siteSearch';
 
 it.each(['gr', 'HOLE', 'blue h', 'Great Blue Hole'])('stores every term that "%s" queries', (searchText) => {
-  const queryTerms = getSiteQueryTerms(searchText);
+  const queryTerms = getSiteQueryTerms(searchText).searchTerms;
 
   expect(queryTerms).not.toEqual([]);
   expect(createSiteSearchTerms('Great Blue Hole')).toEqual(expect.arrayContaining(queryTerms));
 });
 
 it('queries no term for text without a word', () => {
-  expect(getSiteQueryTerms(' - ')).toEqual([]);
+  expect(getSiteQueryTerms(' - ').searchTerms).toEqual([]);
 });
 
 it('ranks the whole name, then the start of the name, then the review count', () => {

@@ -7,6 +7,16 @@ import type { Site } from './site';
 /** How many letters of its second word a pair term keeps. */
 const PAIR_PREFIX_LENGTH = 3;
 
+/** How many matching sites a search shows. */
+export const SITE_RESULT_COUNT = 8;
+
+export interface SiteQueryTerms {
+  /** The values of `searchTerms` to query, most selective first. */
+  searchTerms: string[];
+  /** Every word that a match must have. */
+  searchKey: string;
+}
+
 function createPairTerm([firstWord, secondWord = '']: string[], prefixLength = PAIR_PREFIX_LENGTH): string {
   return `${firstWord} ${[...secondWord].slice(0, prefixLength).join('')}`;
 }
@@ -22,10 +32,13 @@ export function createSiteSearchTerms(name: string): string[] {
   return uniq([...createSearchTerms(name), ...pairTerms]);
 }
 
-/** Returns the terms to query: the longest word of `searchText`, and its last two words as a pair. */
-export function getSiteQueryTerms(searchText: string): string[] {
+/** Returns the terms to query: the last two words of `searchText` as a pair, then its longest word. */
+export function getSiteQueryTerms(searchText: string): SiteQueryTerms {
   const words = getSearchWords(searchText);
-  return compact([getQueryTerm(searchText), words.length > 1 && createPairTerm(words.slice(-2))]);
+  return {
+    searchTerms: compact([words.length > 1 && createPairTerm(words.slice(-2)), getQueryTerm(searchText)]),
+    searchKey: createSearchKey(searchText),
+  };
 }
 
 /** Returns the `sites` that match: the whole name first, then the start of the name, then by review count. */
