@@ -76,7 +76,7 @@ function writeSighting(
   );
 }
 
-/** A file that cannot be deleted now is deleted with its sighting, or with the account. */
+/** A file that cannot be deleted now is deleted later by the server. */
 function discardUploads(firebase: FirebaseClient, { photoUrl, thumbnailUrl }: SightingPhotoPaths): void {
   void Promise.allSettled([deletePhoto(firebase, photoUrl), deletePhoto(firebase, thumbnailUrl)]);
 }

@@ -6,6 +6,7 @@ import { defineCallable } from '../platform/defineCallable';
 import { defineJob } from '../platform/defineJob';
 import { defineCreateTrigger } from '../platform/defineTrigger';
 import { deleteAccount } from './deleteAccount';
+import { deleteOrphanedPhotos } from './deleteOrphanedPhotos';
 import { deleteUserData, finishAccountRemovals } from './deleteUserData';
 import { exportAccount } from './exportAccount';
 
@@ -26,5 +27,8 @@ export const accountDataFunctions: AreaFunctions = {
       handler: deleteUserData,
     }),
   ],
-  jobs: [defineJob({ name: 'finishAccountRemovals', intervalMinutes: 15, handler: finishAccountRemovals })],
+  jobs: [
+    defineJob({ name: 'finishAccountRemovals', intervalMinutes: 15, handler: finishAccountRemovals }),
+    defineJob({ name: 'deleteOrphanedPhotos', intervalMinutes: 60, handler: deleteOrphanedPhotos }),
+  ],
 };
