@@ -13,5 +13,8 @@ export async function deleteReplacedAvatar(
   // `avatarUrl` can name any of the user's files, including the photo of a sighting that still needs it.
   if (!before.avatarUrl.startsWith(getPhotoDirectory(before.id, 'avatars'))) return;
 
+  // A trigger can be delivered late, so the stored document decides whether the file is still in use.
+  const storedProfile = (await services.collections.profiles.doc(before.id).get()).data();
+  if (storedProfile?.avatarUrl === before.avatarUrl) return;
   await services.bucket.file(before.avatarUrl).delete({ ignoreNotFound: true });
 }

@@ -2,6 +2,7 @@ import { createDefaultProfile } from '@reefcall/core/users/user';
 import { deleteReplacedAvatar } from '@reefcall/functions/accounts/deleteReplacedAvatar';
 
 import { listFilePaths, seedFiles } from '../../support/bucket';
+import { seedUser } from '../../support/seedDocuments';
 import { createTestServices } from '../../support/testServices';
 
 const NEW_AVATAR = 'users/sofia/avatars/new.jpg';
@@ -35,6 +36,12 @@ it('keeps the file of an unchanged avatar', async () => {
 
 it('keeps a sighting photo that was used as the avatar', async () => {
   expect(await changeAvatar(SIGHTING_PHOTO, null)).toContain(SIGHTING_PHOTO);
+});
+
+it('keeps an avatar that was saved again before the trigger ran', async () => {
+  await seedUser({ id: 'sofia', profile: { avatarUrl: OLD_AVATAR } });
+
+  expect(await changeAvatar(OLD_AVATAR, NEW_AVATAR)).toContain(OLD_AVATAR);
 });
 
 it('succeeds when the trigger is delivered twice', async () => {
