@@ -1,7 +1,16 @@
 import { migrateToVersion2 } from '../../scripts/migrations/migrateToVersion2';
+import { listFilePaths, seedFiles } from '../support/bucket';
 import { dumpProject } from '../support/dumpProject';
 import { readRootDocuments } from '../support/mapTiles';
-import { seedBeacon, seedEvent, seedSite } from '../support/seedDocuments';
+import {
+  readDocument,
+  seedBeacon,
+  seedEvent,
+  seedReview,
+  seedSighting,
+  seedSite,
+  seedUser,
+} from '../support/seedDocuments';
 import { createTestServices } from '../support/testServices';
 
 const services = createTestServices();
@@ -28,7 +37,29 @@ it('deletes siteTiles', async () => {
   expect(await siteTiles.listDocuments()).toEqual([]);
 });
 
-it('changes no other document', async () => {
+it("replaces a hidden site's name in other content", async () => {
+  const site = await seedSite({ hidden: true });
+  const review = await seedReview({ siteId: site.id, siteName: site.name });
+
+  await migrateToVersion2(services);
+
+  expect(await readDocument('reviews', review.id)).toMatchObject({ siteName: site.region });
+});
+
+it.each([
+  ['profiles', 'avatarUrl', (avatarUrl) => seedUser({ profile: { avatarUrl, hidden: true } })],
+  ['sightings', 'photoUrl', (photoUrl) => seedSighting({ photoUrl, hidden: true })],
+])('gives hidden %s a copy of their photo at a new path', async (collectionName, field, seedTarget) => {
+  const publishedPath = 'users/diver/published.jpg';
+  const [{ id }] = await Promise.all([seedTarget(publishedPath), seedFiles(publishedPath)]);
+
+  await migrateToVersion2(services);
+
+  const newPaths = (await listFilePaths()).filter((path) => path !== publishedPath);
+  expect(newPaths).toEqual([(await readDocument(collectionName, id))[field]]);
+});
+
+it('changes no visible document', async () => {
   const dumpWithoutTiles = async () =>
     (await dumpProject()).filter((line) => !/^(site|map)Tiles\//.test(line));
   const expectedLines = await dumpWithoutTiles();
