@@ -10,18 +10,20 @@ interface StatTileProps {
   /** An unknown value shows as a dash. */
   value: number | string | null | undefined;
   label: string;
+  /** Shown in place of `label` when `value` is 1. */
+  singularLabel?: string;
   onPress?: () => void;
 }
 
 /** A figure over its label. Tiles in a `StatRow` share its width equally. */
-export function StatTile({ value, label, onPress }: StatTileProps): ReactElement {
+export function StatTile({ value, label, singularLabel = label, onPress }: StatTileProps): ReactElement {
   return (
     <Card onPress={onPress} accessibilityLabel={`${label}: ${value ?? 'not loaded'}`} style={styles.tile}>
       <AppText variant="reading" numberOfLines={1} adjustsFontSizeToFit>
         {value ?? '–'}
       </AppText>
       <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
-        {label}
+        {value === 1 ? singularLabel : label}
       </AppText>
     </Card>
   );

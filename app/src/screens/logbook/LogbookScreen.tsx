@@ -28,8 +28,8 @@ export function LogbookScreen({ navigation }: StackScreenProps<'Logbook'>): Reac
       <DraftReminder />
       <StatRow>
         <StatTile label="Species" value={logbook.data?.species.length} />
-        <StatTile label="Sightings" value={logbook.data?.sightingCount} />
-        <StatTile label="Sites" value={logbook.data?.siteCount} />
+        <StatTile label="Sightings" singularLabel="Sighting" value={logbook.data?.sightingCount} />
+        <StatTile label="Sites" singularLabel="Site" value={logbook.data?.siteCount} />
       </StatRow>
       {!isEmpty && (
         <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search your species" />

@@ -20,8 +20,8 @@ export function SpeciesSummary({
     <>
       <SpeciesHeading taxon={latestSighting} />
       <StatRow>
-        <StatTile label="Sightings" value={sightings.length} />
-        <StatTile label="Sites" value={countDistinctSites(sightings)} />
+        <StatTile label="Sightings" singularLabel="Sighting" value={sightings.length} />
+        <StatTile label="Sites" singularLabel="Site" value={countDistinctSites(sightings)} />
         {depthsM.length > 0 && <StatTile label="Deepest" value={formatLength(Math.max(...depthsM))} />}
       </StatRow>
     </>

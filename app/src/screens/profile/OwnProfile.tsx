@@ -48,8 +48,18 @@ export function OwnProfile({ userId }: OwnProfileProps): ReactElement {
       )}
       <StatRow>
         <StatTile label="Species" value={logbook.data?.species.length} onPress={() => navigate('Logbook')} />
-        <StatTile label="Reviews" value={reviewCount.data} onPress={() => navigate('MyReviews')} />
-        <StatTile label="Sites added" value={siteCount.data} onPress={() => navigate('MySites')} />
+        <StatTile
+          label="Reviews"
+          singularLabel="Review"
+          value={reviewCount.data}
+          onPress={() => navigate('MyReviews')}
+        />
+        <StatTile
+          label="Sites added"
+          singularLabel="Site added"
+          value={siteCount.data}
+          onPress={() => navigate('MySites')}
+        />
       </StatRow>
       <NextUpSection />
       <RowGroup>

@@ -27,9 +27,9 @@ export function PublicProfileBody({ profile }: PublicProfileBodyProps): ReactEle
       )}
       {profile.bio !== '' && <AppText>{profile.bio}</AppText>}
       <StatRow>
-        <StatTile label="Sightings" value={sightingCount.data} />
-        <StatTile label="Reviews" value={reviewCount.data} />
-        <StatTile label="Sites added" value={siteCount.data} />
+        <StatTile label="Sightings" singularLabel="Sighting" value={sightingCount.data} />
+        <StatTile label="Reviews" singularLabel="Review" value={reviewCount.data} />
+        <StatTile label="Sites added" singularLabel="Site added" value={siteCount.data} />
       </StatRow>
       <SightingRail userId={profile.id} />
     </>
