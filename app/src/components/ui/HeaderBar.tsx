@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,23 +20,30 @@ export const HEADER_BAR_HEIGHT = MIN_TARGET_SIZE + 2 * SPACING.sm;
 
 export function HeaderBar({ title, backType, isBackDisabled, actions }: HeaderBarProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [actionsWidth, setActionsWidth] = useState(MIN_TARGET_SIZE);
 
   return (
     <View style={[styles.bar, { marginTop: insets.top }]}>
       <BackButton type={backType} disabled={isBackDisabled} />
       {title ? (
-        <AppText
-          variant="section"
-          role="heading"
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleArea}>
+          {/* Balances actions that are wider than the back button. It shrinks before a long title does. */}
+          <View style={[styles.spacer, { width: actionsWidth - MIN_TARGET_SIZE }]} />
+          <AppText
+            variant="section"
+            role="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        </View>
       ) : null}
-      <View style={styles.actions}>{actions}</View>
+      <View style={styles.actions} onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}>
+        {actions}
+      </View>
     </View>
   );
 }
@@ -51,6 +58,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
-  title: { flex: 1, fontSize: 17 },
+  titleArea: { flex: 1, flexDirection: 'row' },
+  spacer: { flexShrink: 1 },
+  title: { maxWidth: '100%', flexGrow: 1, fontSize: 17 },
   actions: { minWidth: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });
