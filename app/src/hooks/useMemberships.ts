@@ -62,13 +62,15 @@ export function useRosterPreview(groupId: string, group: Group | null | undefine
   return useOrganiserFirst(roster, group);
 }
 
-export function useRoster(group: Group): PagedResource<Membership> {
+/** Like `useRosterPreview`, for the whole roster in pages. */
+export function useRoster(groupId: string, group: Group | null | undefined): PagedResource<Membership> {
   const { firebase } = useServices();
   const roster = usePagedList({
     collectionName: 'memberships',
-    queryKey: [group.id],
+    queryKey: [groupId],
+    enabled: group !== null,
     staleTimeMs: 0,
-    fetchPage: (cursor) => fetchRosterPage(firebase, group.id, cursor),
+    fetchPage: (cursor) => fetchRosterPage(firebase, groupId, cursor),
   });
   return useOrganiserFirst(roster, group);
 }

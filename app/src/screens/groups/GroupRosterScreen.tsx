@@ -1,4 +1,3 @@
-import type { Group } from '@reefcall/core/groups/group';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,10 +5,11 @@ import { ResourceView } from '../../components/ui/ResourceView';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useGroup } from '../../hooks/useGroups';
+import { useRoster } from '../../hooks/useMemberships';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
 import { RemovedMembersList } from './RemovedMembersList';
-import { RosterList } from './RosterList';
+import { RosterList, type RosterListProps } from './RosterList';
 import { useCanManageGroup } from './useCanManageGroup';
 
 type RosterTab = 'members' | 'removed';
@@ -19,7 +19,7 @@ const TAB_OPTIONS: { value: RosterTab; label: string }[] = [
   { value: 'removed', label: 'Removed' },
 ];
 
-function RosterTabs({ group }: { group: Group }): ReactElement {
+function RosterTabs({ group, roster }: RosterListProps): ReactElement {
   const canManage = useCanManageGroup(group);
   const [tab, setTab] = useState<RosterTab>('members');
 
@@ -33,18 +33,22 @@ function RosterTabs({ group }: { group: Group }): ReactElement {
       {canManage && tab === 'removed' ? (
         <RemovedMembersList groupId={group.id} />
       ) : (
-        <RosterList group={group} />
+        <RosterList group={group} roster={roster} />
       )}
     </>
   );
 }
 
 export function GroupRosterScreen({ route }: StackScreenProps<'GroupRoster'>): ReactElement {
-  const group = useGroup(route.params.groupId);
+  const { groupId } = route.params;
+  const group = useGroup(groupId);
+  const roster = useRoster(groupId, group.data);
 
   return (
     <StackScreen title="Roster">
-      <ResourceView resource={group}>{(loadedGroup) => <RosterTabs group={loadedGroup} />}</ResourceView>
+      <ResourceView resource={group}>
+        {(loadedGroup) => <RosterTabs group={loadedGroup} roster={roster} />}
+      </ResourceView>
     </StackScreen>
   );
 }

@@ -6,17 +6,17 @@ import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ResourceList } from '../../components/ui/ResourceList';
 import { formatCount, joinDetails } from '../../format/text';
-import { useRoster } from '../../hooks/useMemberships';
+import type { PagedResource } from '../../hooks/query/resource';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 import { useCanManageGroup } from './useCanManageGroup';
 
-interface RosterListProps {
+export interface RosterListProps {
   group: Group;
+  roster: PagedResource<Membership>;
 }
 
-export function RosterList({ group }: RosterListProps): ReactElement {
-  const roster = useRoster(group);
+export function RosterList({ group, roster }: RosterListProps): ReactElement {
   const canManage = useCanManageGroup(group);
   const [selectedMembership, setSelectedMembership] = useState<Membership | null>(null);
 
