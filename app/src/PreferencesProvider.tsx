@@ -6,6 +6,7 @@ import { useColorScheme } from 'react-native';
 
 import { createDateFormatters } from './format/dateFormatters';
 import { createUnitFormatters } from './format/unitFormatters';
+import { useDeviceTimeZone } from './hooks/useDeviceTimeZone';
 import { FormattersContext } from './hooks/useFormatters';
 import { useServices } from './services/appServices';
 import { usePreferencesStore } from './stores/preferencesStore';
@@ -18,6 +19,7 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactEleme
   const preferences = usePreferencesStore();
   const [{ languageTag, measurementSystem }] = useLocales();
   const [{ uses24hourClock }] = useCalendars();
+  const deviceTimeZone = useDeviceTimeZone();
 
   const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const systemUnits = measurementSystem === 'us' ? 'imperial' : 'metric';
@@ -25,8 +27,11 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactEleme
   const units = preferences.units === 'system' ? systemUnits : preferences.units;
 
   const formatters = useMemo(
-    () => ({ ...createDateFormatters(languageTag, uses24hourClock), ...createUnitFormatters(units) }),
-    [languageTag, units, uses24hourClock],
+    () => ({
+      ...createDateFormatters(languageTag, uses24hourClock, deviceTimeZone),
+      ...createUnitFormatters(units),
+    }),
+    [deviceTimeZone, languageTag, units, uses24hourClock],
   );
 
   useEffect(() => {

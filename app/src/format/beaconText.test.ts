@@ -2,7 +2,7 @@ import { formatBeaconTitle, formatJoiners, formatPlannedTime } from './beaconTex
 import { createDateFormatters } from './dateFormatters';
 
 const CURRENT_TIME = Date.parse('2027-03-12T10:00Z');
-const formatters = createDateFormatters('en-GB', true);
+const formatters = createDateFormatters('en-GB', true, 'UTC');
 
 it.each([
   ['2027-03-12T21:00Z', 'today at 23:00'],

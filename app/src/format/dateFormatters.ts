@@ -10,6 +10,8 @@ const DATE_STYLES = {
   shortMonth: { month: 'short' },
   /** March */
   month: { month: 'long' },
+  /** 2027 */
+  year: { year: 'numeric' },
   /** March 2027 */
   monthYear: { month: 'long', year: 'numeric' },
   /** 12 Mar */
@@ -26,8 +28,10 @@ const RELATIVE_DAY_LABELS: Partial<Record<number, string>> = { [-1]: 'Yesterday'
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-/** Without a `timeZone`, each function uses the phone's. */
+/** Without a `timeZone`, each function uses `deviceTimeZone`. */
 export interface DateFormatters {
+  /** Use it in place of `Date`'s local methods, which on Hermes keep the time zone that the app started in. */
+  deviceTimeZone: string;
   formatTime: (time: number, timeZone?: string) => string;
   formatDate: (time: number, style: DateStyle, timeZone?: string) => string;
   /** "Yesterday", "Today", "Tomorrow", or the `short` date. */
@@ -45,22 +49,26 @@ function getDateTimeFormat(locale: string, options: Intl.DateTimeFormatOptions):
 }
 
 /** A null `uses24HourClock` follows `locale`. */
-export function createDateFormatters(locale: string, uses24HourClock: boolean | null): DateFormatters {
+export function createDateFormatters(
+  locale: string,
+  uses24HourClock: boolean | null,
+  deviceTimeZone: string,
+): DateFormatters {
   const is24Hour =
     uses24HourClock ?? !getDateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
   const timeOptions: Intl.DateTimeFormatOptions = is24Hour
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
-  function formatTime(time: number, timeZone?: string): string {
+  function formatTime(time: number, timeZone = deviceTimeZone): string {
     return getDateTimeFormat(locale, { ...timeOptions, timeZone }).format(time);
   }
 
-  function formatDate(time: number, style: DateStyle, timeZone?: string): string {
+  function formatDate(time: number, style: DateStyle, timeZone = deviceTimeZone): string {
     return getDateTimeFormat(locale, { ...DATE_STYLES[style], timeZone }).format(time);
   }
 
-  function formatRelativeDay(time: number, currentTime: number, timeZone?: string): string {
+  function formatRelativeDay(time: number, currentTime: number, timeZone = deviceTimeZone): string {
     const dayDifference = getDayDifference(
       getCalendarDate(currentTime, timeZone),
       getCalendarDate(time, timeZone),
@@ -68,5 +76,5 @@ export function createDateFormatters(locale: string, uses24HourClock: boolean | 
     return RELATIVE_DAY_LABELS[dayDifference] ?? formatDate(time, 'short', timeZone);
   }
 
-  return { formatTime, formatDate, formatRelativeDay };
+  return { deviceTimeZone, formatTime, formatDate, formatRelativeDay };
 }

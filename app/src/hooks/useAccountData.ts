@@ -9,15 +9,17 @@ import { callFunction } from '../api/callFunction';
 import { getPhotoUri } from '../api/photoUri';
 import { useServices } from '../services/appServices';
 import type { TextFile } from '../services/fileSharing/fileSharingService';
+import { useFormatters } from './useFormatters';
 
 export type ExportFormat = 'json' | 'csv';
 
 function createExportFile(
   format: ExportFormat,
   data: AccountExport,
+  timeZone: string,
   getUri: (photoPath: string) => string,
 ): TextFile {
-  const date = getCalendarDate(data.exportedAt);
+  const date = getCalendarDate(data.exportedAt, timeZone);
   return format === 'json'
     ? {
         fileName: `reefcall-data-${date}.json`,
@@ -34,11 +36,12 @@ function createExportFile(
 /** Returns a mutation that fetches the user's data and opens the share sheet with it. */
 export function useExportData(): UseMutationResult<void, Error, ExportFormat> {
   const { firebase, fileSharing } = useServices();
+  const { deviceTimeZone } = useFormatters();
   return useMutation({
     mutationFn: async (format: ExportFormat) => {
       const data = await callFunction(firebase, exportAccountContract, {});
       await fileSharing.shareFile(
-        createExportFile(format, data, (photoPath) => getPhotoUri(firebase, photoPath)),
+        createExportFile(format, data, deviceTimeZone, (photoPath) => getPhotoUri(firebase, photoPath)),
       );
     },
   });

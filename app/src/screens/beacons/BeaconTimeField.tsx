@@ -45,7 +45,7 @@ export function BeaconTimeField({ control }: BeaconTimeFieldProps): ReactElement
         formatValue={formatValue}
       />
       <HorizontalScroll>
-        {getSuggestedTimes(currentTime).map((time) => (
+        {getSuggestedTimes(currentTime, formatters.deviceTimeZone).map((time) => (
           <FilterPill
             key={time}
             label={formatters.formatTime(time, timeZone)}

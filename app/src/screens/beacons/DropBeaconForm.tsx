@@ -32,8 +32,8 @@ export function DropBeaconForm({ initialSite, onCreated }: DropBeaconFormProps):
   const openContent = useOpenContent();
   const { requestPermission } = useNotificationPermission();
   const { showSuccess } = useFeedback();
-  const { formatDistance } = useFormatters();
-  const [firstTime] = useState(() => getSuggestedTimes(Date.now())[0]);
+  const { deviceTimeZone, formatDistance } = useFormatters();
+  const [firstTime] = useState(() => getSuggestedTimes(Date.now(), deviceTimeZone)[0]);
   const form = useForm<BeaconFormValues>({
     resolver: zodResolver(beaconFormSchema),
     defaultValues: {

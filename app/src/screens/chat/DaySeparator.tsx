@@ -1,4 +1,3 @@
-import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,10 +13,11 @@ interface DaySeparatorProps {
 export function DaySeparator({ time }: DaySeparatorProps): ReactElement {
   const { formatDate, formatRelativeDay } = useFormatters();
   const currentTime = useCurrentTime();
+  const isCurrentYear = formatDate(time, 'year') === formatDate(currentTime, 'year');
 
   return (
     <AppText variant="label" role="heading" align="center" style={styles.label}>
-      {isSameYear(time, currentTime) ? formatRelativeDay(time, currentTime) : formatDate(time, 'withYear')}
+      {isCurrentYear ? formatRelativeDay(time, currentTime) : formatDate(time, 'withYear')}
     </AppText>
   );
 }

@@ -7,6 +7,7 @@ import { useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { RoundIconButton } from '../../components/ui/RoundIconButton';
+import { useFormatters } from '../../hooks/useFormatters';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
 import { createChatRows, type ChatRow } from './chatRows';
 import { DaySeparator } from './DaySeparator';
@@ -41,8 +42,12 @@ export function MessageList({
   onStartReached,
   onSelectMessage,
 }: MessageListProps): ReactElement {
+  const { deviceTimeZone } = useFormatters();
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const rows = useMemo(() => createChatRows(history, outboxEntries), [history, outboxEntries]);
+  const rows = useMemo(
+    () => createChatRows(history, outboxEntries, deviceTimeZone),
+    [deviceTimeZone, history, outboxEntries],
+  );
 
   /** The keyboard, a taller composer and the Offline bar shorten the list, which would cut off its end. */
   function keepEndVisible(): void {

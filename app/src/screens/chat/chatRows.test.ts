@@ -10,7 +10,7 @@ function createEntry(dayOfMonth) {
 }
 
 function getRowTypes(history, outboxEntries = []) {
-  return createChatRows(history, outboxEntries).map((row) => row.type);
+  return createChatRows(history, outboxEntries, 'UTC').map((row) => row.type);
 }
 
 const messages = [
@@ -26,13 +26,13 @@ describe('createChatRows', () => {
   });
 
   it('only prepends rows when an older page loads', () => {
-    const rowsBefore = createChatRows({ messages: messages.slice(0, 1), hasOlderMessages: true }, []);
+    const rowsBefore = createChatRows({ messages: messages.slice(0, 1), hasOlderMessages: true }, [], 'UTC');
 
-    expect(createChatRows(wholeChat, []).slice(-rowsBefore.length)).toEqual(rowsBefore);
+    expect(createChatRows(wholeChat, [], 'UTC').slice(-rowsBefore.length)).toEqual(rowsBefore);
   });
 
   it("ends an author's run at the end of each day", () => {
-    const messageRows = createChatRows(wholeChat, []).filter((row) => row.type === 'message');
+    const messageRows = createChatRows(wholeChat, [], 'UTC').filter((row) => row.type === 'message');
 
     expect(messageRows.map((row) => row.isLastOfRun)).toEqual([true, false, true]);
   });

@@ -16,6 +16,7 @@ import { useFilteredEvents } from '../../hooks/useEvents';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenEventForm } from '../../hooks/useOpenEventForm';
 import { useSearchArea } from '../../hooks/useSearchArea';
+import { useToday } from '../../hooks/useToday';
 import { useSession } from '../../hooks/useSession';
 import type { TabScreenProps } from '../../navigation/routeTypes';
 import { INITIAL_EVENT_FILTERS, useEventFiltersStore } from '../../stores/eventFiltersStore';
@@ -30,11 +31,12 @@ export function EventsScreen({ navigation }: TabScreenProps<'Events'>): ReactEle
   const formatters = useFormatters();
   const openEventForm = useOpenEventForm();
   const now = useCurrentTime();
+  const today = useToday();
   const area = useSearchArea(filters.area);
   const events = useFilteredEvents({
     area,
     types: filters.types,
-    dateRange: resolveDateFilter(filters.dates, now),
+    dateRange: resolveDateFilter(filters.dates, today),
   });
 
   const actions = (

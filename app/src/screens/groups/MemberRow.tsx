@@ -1,6 +1,6 @@
 import type { Group } from '@reefcall/core/groups/group';
 import type { Membership } from '@reefcall/core/groups/membership';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { DAY_MS } from '@reefcall/core/time/durations';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -20,7 +20,8 @@ interface MemberRowProps {
   onManage: (membership: Membership) => void;
 }
 
-const MONTHS_PER_YEAR = 12;
+/** Under eleven months, so that a month's name is unambiguous without its year. */
+const MAX_RECENT_AGE_MS = 330 * DAY_MS;
 /** In points at the default font scale. Below it, role badges would leave too little width for the name. */
 const MIN_WIDTH_FOR_BADGES = 360;
 
@@ -29,8 +30,8 @@ export function MemberRow({ group, membership, onManage }: MemberRowProps): Reac
   const { width, fontScale } = useWindowDimensions();
   const canManage = useCanManageGroup(group);
   const { userId, roles, joinedAt } = membership;
-  const isWithinYear = differenceInCalendarMonths(useCurrentTime(), joinedAt) < MONTHS_PER_YEAR;
-  const joinMonth = formatDate(joinedAt, isWithinYear ? 'month' : 'monthYear');
+  const isRecent = useCurrentTime() - joinedAt < MAX_RECENT_AGE_MS;
+  const joinMonth = formatDate(joinedAt, isRecent ? 'month' : 'monthYear');
   const status = userId === group.ownerId ? 'Organiser' : `Joined in ${joinMonth}`;
   const showsBadges = width / fontScale >= MIN_WIDTH_FOR_BADGES;
   const roleLabels = roles.map((role) => MEMBER_ROLE_LABELS[role].label);

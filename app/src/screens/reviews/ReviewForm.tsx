@@ -43,12 +43,12 @@ const DIFFICULTY_OPTIONS = REVIEW_SCORES.map((score) => ({
 
 export function ReviewForm({ subject, initialReview }: ReviewFormProps): ReactElement {
   const navigation = useNavigation();
-  const { units } = useFormatters();
+  const { deviceTimeZone, units } = useFormatters();
   const { showSuccess } = useFeedback();
   const { mutateAsync: saveReview } = useSaveReview();
   // `initialReview` is live, so it changes as soon as a new review is being saved.
   const [isNew] = useState(initialReview === null);
-  const today = getDiveDate(useCurrentTime());
+  const today = getDiveDate(useCurrentTime(), deviceTimeZone);
   const form = useForm({
     resolver: zodResolver(createReviewFormSchema(units, today)),
     defaultValues: createReviewFormValues(initialReview, units, today),

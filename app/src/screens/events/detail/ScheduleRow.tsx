@@ -1,5 +1,4 @@
 import type { DiveEvent } from '@reefcall/core/events/event';
-import { getCalendarDate } from '@reefcall/core/time/calendarDate';
 import type { ReactElement } from 'react';
 
 import { isMultiDay } from '../../../components/events/eventText';
@@ -14,18 +13,14 @@ interface ScheduleRowProps {
   now: number;
 }
 
-function getYear(time: number, timeZone: string): number {
-  return parseInt(getCalendarDate(time, timeZone), 10);
-}
-
 /** "Fri 12 March" or "Fri 12 Mar – Sun 14 Mar", with the year when it is not the current one. */
 function formatDates(event: DiveEvent, now: number, { formatDate }: DateFormatters): string {
   const { startAt, endAt, timeZone } = event;
   const dates = isMultiDay(event)
     ? `${formatDate(startAt, 'short', timeZone)} – ${formatDate(endAt, 'short', timeZone)}`
     : formatDate(startAt, 'long', timeZone);
-  const year = getYear(isMultiDay(event) ? endAt : startAt, timeZone);
-  return year === getYear(now, timeZone) ? dates : `${dates} ${year}`;
+  const year = formatDate(isMultiDay(event) ? endAt : startAt, 'year', timeZone);
+  return year === formatDate(now, 'year', timeZone) ? dates : `${dates} ${year}`;
 }
 
 /** "19:00–21:00", or "Starts 07:00 local time · 05:00 your time" when the phone's clock differs. */

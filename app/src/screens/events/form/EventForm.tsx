@@ -9,6 +9,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { FormScreen } from '../../../components/ui/FormScreen';
 import { Notice } from '../../../components/ui/Notice';
 import { formatCount } from '../../../format/text';
+import { useToday } from '../../../hooks/useToday';
 import { createBlankValues, createValuesFromEvent, eventFormSchema } from './eventFormValues';
 import { GroupField } from './GroupField';
 import { ItineraryFields } from './ItineraryFields';
@@ -27,8 +28,9 @@ interface EventFormProps {
 }
 
 export function EventForm({ event, groupId }: EventFormProps): ReactElement {
+  const today = useToday();
   const [defaultValues] = useState(() =>
-    event ? createValuesFromEvent(event) : createBlankValues(groupId ?? null, Date.now()),
+    event ? createValuesFromEvent(event) : createBlankValues(groupId ?? null, today),
   );
   const form = useForm({ resolver: zodResolver(eventFormSchema), defaultValues });
   const saveEvent = useSaveEvent(event?.id ?? null);

@@ -15,7 +15,7 @@ import {
 import { formatAsUtc, parseAsUtc } from '@reefcall/core/events/wallClock';
 import type { Position } from '@reefcall/core/geo/position';
 import { NUMBER_LIMITS } from '@reefcall/core/limits';
-import { addCalendarDays, getCalendarDate } from '@reefcall/core/time/calendarDate';
+import { addCalendarDays, getCalendarDate, type CalendarDate } from '@reefcall/core/time/calendarDate';
 import { mapValues, pick, range } from 'es-toolkit';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -91,8 +91,8 @@ function padItinerary(days: ItineraryText[]): ItineraryText[] {
   }));
 }
 
-export function createBlankValues(groupId: string | null, now: number): EventFormValues {
-  const date = addCalendarDays(getCalendarDate(now), DAYS_PER_WEEK);
+export function createBlankValues(groupId: string | null, today: CalendarDate): EventFormValues {
+  const date = addCalendarDays(today, DAYS_PER_WEEK);
   return {
     type: null,
     title: '',
@@ -112,7 +112,7 @@ export function createValuesFromEvent(event: DiveEvent): EventFormValues {
   const { siteId, locationName } = event;
   const position = pick(event, ['lat', 'lng']);
   return {
-    ...createBlankValues(event.groupId, event.startAt),
+    ...createBlankValues(event.groupId, getCalendarDate(event.startAt, event.timeZone)),
     ...pick(event, ['type', 'title', 'description']),
     location:
       siteId === null

@@ -11,9 +11,9 @@ import { Button } from '../../../components/ui/Button';
 import { FilterPill } from '../../../components/ui/FilterPill';
 import { PillGroup } from '../../../components/ui/PillGroup';
 import { Sheet } from '../../../components/ui/Sheet';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
+import { useToday } from '../../../hooks/useToday';
 import type { DateFilter } from '../../../stores/eventFiltersStore';
 import { SPACING } from '../../../theme/spacing';
 import { formatDateFilter, resolveDateFilter } from './dateFilter';
@@ -34,9 +34,8 @@ interface CustomRangeFormProps {
 function CustomRangeForm({ value, onSubmit }: CustomRangeFormProps): ReactElement {
   const { formatDate } = useFormatters();
   const isNarrow = useIsNarrowScreen();
-  const now = useCurrentTime();
-  const today = getCalendarDate(now);
-  const initialRange = resolveDateFilter(value, now) ?? getPresetDateRange('next_week', today);
+  const today = useToday();
+  const initialRange = resolveDateFilter(value, today) ?? getPresetDateRange('next_week', today);
   const { control, getValues, setValue } = useForm({
     defaultValues: { first: Date.parse(initialRange.firstDate), last: Date.parse(initialRange.lastDate) },
   });

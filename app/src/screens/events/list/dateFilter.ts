@@ -1,6 +1,6 @@
 import { getPresetDateRange, type DatePreset } from '@reefcall/core/events/datePresets';
 import type { DateRange } from '@reefcall/core/events/eventFilters';
-import { getCalendarDate } from '@reefcall/core/time/calendarDate';
+import type { CalendarDate } from '@reefcall/core/time/calendarDate';
 import { uniq } from 'es-toolkit';
 
 import type { DateFormatters } from '../../../format/dateFormatters';
@@ -14,8 +14,8 @@ const DATE_PRESET_LABELS: Record<DatePreset, string> = {
   next_30_days: 'Next 30 days',
 };
 
-export function resolveDateFilter(filter: DateFilter, now: number): DateRange | null {
-  return typeof filter === 'string' ? getPresetDateRange(filter, getCalendarDate(now)) : filter;
+export function resolveDateFilter(filter: DateFilter, today: CalendarDate): DateRange | null {
+  return typeof filter === 'string' ? getPresetDateRange(filter, today) : filter;
 }
 
 export function formatDateFilter(filter: DateFilter, { formatDate }: DateFormatters): string {

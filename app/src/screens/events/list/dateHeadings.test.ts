@@ -9,7 +9,7 @@ function getHeadings(starts: [instant: string, timeZone?: string][]) {
   const events = starts.map(
     ([instant, timeZone = 'UTC']) => ({ startAt: Date.parse(instant), timeZone }) as DiveEvent,
   );
-  return addDateHeadings(events, TUESDAY_NOON, createDateFormatters('en-GB', true)).map(
+  return addDateHeadings(events, TUESDAY_NOON, createDateFormatters('en-GB', true, 'UTC')).map(
     (item) => item.heading,
   );
 }

@@ -27,7 +27,7 @@ export function addDateHeadings(
   now: number,
   formatters: DateFormatters,
 ): EventListItem[] {
-  const today = getCalendarDate(now);
+  const today = getCalendarDate(now, formatters.deviceTimeZone);
   let latestDate = '';
   let period: string | null = null;
   return events.map((event) => {
