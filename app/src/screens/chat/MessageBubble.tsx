@@ -8,11 +8,14 @@ import { useAppTheme } from '../../theme/useAppTheme';
 
 interface MessageBubbleProps {
   variant: keyof typeof TEXT_COLORS;
+  /** A later bubble of a run has a small corner towards the bubble above it. */
+  isFirstOfRun: boolean;
   /** The author's name and roles. */
   heading?: string;
   text: string;
   /** The time, or the delivery status. */
   status?: string;
+  accessibilityLabel?: string;
   onLongPress?: () => void;
 }
 
@@ -23,9 +26,11 @@ const TAIL_RADIUS = 5;
 
 export function MessageBubble({
   variant,
+  isFirstOfRun,
   heading,
   text,
   status,
+  accessibilityLabel,
   onLongPress,
 }: MessageBubbleProps): ReactElement {
   const { colors } = useAppTheme();
@@ -35,12 +40,14 @@ export function MessageBubble({
     <Touchable
       testID="message-bubble"
       accessibilityRole="text"
+      accessibilityLabel={accessibilityLabel}
       accessibilityActions={onLongPress && ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onLongPress}
       onLongPress={onLongPress}
       style={[
         styles.bubble,
         isOwn ? styles.own : styles.other,
+        !isFirstOfRun && (isOwn ? styles.ownContinuation : styles.otherContinuation),
         { backgroundColor: isOwn ? colors.primary : colors.surfaceVariant },
       ]}
     >
@@ -78,6 +85,8 @@ const styles = StyleSheet.create({
   },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: TAIL_RADIUS },
   other: { borderBottomLeftRadius: TAIL_RADIUS },
+  ownContinuation: { borderTopRightRadius: TAIL_RADIUS },
+  otherContinuation: { borderTopLeftRadius: TAIL_RADIUS },
   heading: { fontSize: 12, lineHeight: 17, fontWeight: '700' },
   hiddenText: { fontStyle: 'italic' },
   status: { fontWeight: '400' },

@@ -59,12 +59,19 @@ export function MessageList({
       case 'day':
         return <DaySeparator time={row.time} />;
       case 'outbox':
-        return <OutboxRow entry={row.entry} isBlockedByRefusal={row.isBlockedByRefusal} />;
+        return (
+          <OutboxRow
+            entry={row.entry}
+            isBlockedByRefusal={row.isBlockedByRefusal}
+            isFirstOfRun={row.isFirstOfRun}
+          />
+        );
       case 'message':
         return (
           <MessageRow
             message={row.message}
             authorRoles={roleHolders?.find(({ userId }) => userId === row.message.userId)?.roles}
+            isFirstOfRun={row.isFirstOfRun}
             isLastOfRun={row.isLastOfRun}
             onSelect={onSelectMessage}
           />
@@ -80,7 +87,9 @@ export function MessageList({
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, item.isFirstOfRun && styles.firstCellOfRun]}>{renderRow(item)}</View>
+        )}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
         onStartReached={onStartReached}
@@ -106,6 +115,7 @@ export function MessageList({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   jumpButton: { position: 'absolute', right: SCREEN_MARGIN, bottom: SPACING.md },
-  content: { paddingBottom: SPACING.md },
-  cell: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
+  content: { paddingBottom: SPACING.lg },
+  cell: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 2 },
+  firstCellOfRun: { paddingTop: SPACING.md },
 });

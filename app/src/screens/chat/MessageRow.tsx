@@ -12,22 +12,23 @@ import { useOpenContent } from '../../hooks/useOpenContent';
 import { useUserDisplay } from '../../hooks/useProfiles';
 import { useSession } from '../../hooks/useSession';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme/spacing';
+import type { RunPosition } from './chatRows';
 import { MessageBubble } from './MessageBubble';
 
-interface MessageRowProps {
+interface MessageRowProps extends RunPosition {
   message: Message;
   authorRoles?: MemberRole[];
-  /** Of consecutive messages by one author, only the last has an avatar. */
-  isLastOfRun: boolean;
   onSelect: (message: Message) => void;
 }
 
 const AVATAR_SIZE = 30;
 const AVATAR_HIT_SLOP = (MIN_TARGET_SIZE - AVATAR_SIZE) / 2;
 
+/** The first message of a run shows the author's name, and the last their avatar. */
 function IncomingMessage({
   message,
   authorRoles = [],
+  isFirstOfRun,
   isLastOfRun,
   onSelect,
 }: MessageRowProps): ReactElement {
@@ -35,6 +36,8 @@ function IncomingMessage({
   const openContent = useOpenContent();
   const author = useUserDisplay(message.userId);
   const roleLabels = authorRoles.map((role) => MEMBER_ROLE_LABELS[role].label);
+  const heading = joinDetails([author.displayName, ...roleLabels]);
+  const time = formatTime(message.sentAt);
 
   return (
     <View style={[styles.row, !isLastOfRun && styles.rowWithoutAvatar]}>
@@ -50,9 +53,11 @@ function IncomingMessage({
       )}
       <MessageBubble
         variant="other"
-        heading={joinDetails([author.displayName, ...roleLabels])}
+        isFirstOfRun={isFirstOfRun}
+        heading={isFirstOfRun ? heading : undefined}
         text={message.text}
-        status={formatTime(message.sentAt)}
+        status={time}
+        accessibilityLabel={`${heading}, ${message.text}, ${time}`}
         onLongPress={() => onSelect(message)}
       />
     </View>
@@ -60,7 +65,7 @@ function IncomingMessage({
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
-  const { message, onSelect } = props;
+  const { message, isFirstOfRun, onSelect } = props;
   const { formatTime } = useFormatters();
   const { userId, blockedUserIds } = useSession();
 
@@ -68,6 +73,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
     return (
       <MessageBubble
         variant="own"
+        isFirstOfRun={isFirstOfRun}
         text={message.text}
         status={formatTime(message.sentAt)}
         onLongPress={() => onSelect(message)}
@@ -77,7 +83,12 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   if (blockedUserIds.has(message.userId)) {
     return (
       <View style={[styles.row, styles.rowWithoutAvatar]}>
-        <MessageBubble variant="hidden" text="Hidden" onLongPress={() => onSelect(message)} />
+        <MessageBubble
+          variant="hidden"
+          isFirstOfRun={isFirstOfRun}
+          text="Hidden"
+          onLongPress={() => onSelect(message)}
+        />
       </View>
     );
   }

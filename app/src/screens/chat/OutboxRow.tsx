@@ -16,11 +16,13 @@ interface OutboxRowProps {
   entry: OutboxEntry;
   /** True while an earlier refused message stops this one from being sent. */
   isBlockedByRefusal: boolean;
+  isFirstOfRun: boolean;
 }
 
 export const OutboxRow = memo(function OutboxRow({
   entry,
   isBlockedByRefusal,
+  isFirstOfRun,
 }: OutboxRowProps): ReactElement {
   const { requestId, text, delivery } = entry;
   const { formatTime } = useFormatters();
@@ -45,7 +47,13 @@ export const OutboxRow = memo(function OutboxRow({
 
   return (
     <View style={styles.row}>
-      <MessageBubble variant="own" text={text} status={getStatusText()} onLongPress={() => copyText(text)} />
+      <MessageBubble
+        variant="own"
+        isFirstOfRun={isFirstOfRun}
+        text={text}
+        status={getStatusText()}
+        onLongPress={() => copyText(text)}
+      />
       {delivery.status === 'refused' && (
         <>
           <AppText variant="secondary" color="error" align="right" role="alert">

@@ -2,12 +2,28 @@ import type { ChatHistory } from '@reefcall/core/groups/chatHistory';
 import type { Message } from '@reefcall/core/groups/message';
 import { isBlockedByRefusedEntry, type OutboxEntry } from '@reefcall/core/groups/outbox';
 import { getCalendarDate } from '@reefcall/core/time/calendarDate';
+import { MINUTE_MS } from '@reefcall/core/time/durations';
 
-export type ChatRow = { key: string } & (
-  | { type: 'day'; time: number }
-  | { type: 'message'; message: Message; isLastOfRun: boolean }
-  | { type: 'outbox'; entry: OutboxEntry; isBlockedByRefusal: boolean }
+/** A run is consecutive messages by one author on one day, each within `MAX_RUN_GAP_MS` of the one before. */
+export interface RunPosition {
+  isFirstOfRun: boolean;
+  isLastOfRun: boolean;
+}
+
+type RowContent = { key: string; time: number } & (
+  | { type: 'day'; authorId: null }
+  | { type: 'message'; authorId: string; message: Message }
+  | { type: 'outbox'; authorId: string; entry: OutboxEntry; isBlockedByRefusal: boolean }
 );
+
+export type ChatRow = RowContent & RunPosition;
+
+const MAX_RUN_GAP_MS = 10 * MINUTE_MS;
+
+function isSameRun(row: RowContent | undefined, nextRow: RowContent | undefined): boolean {
+  if (row === undefined || nextRow === undefined) return false;
+  return row.authorId === nextRow.authorId && nextRow.time - row.time <= MAX_RUN_GAP_MS;
+}
 
 /**
  * Returns the rows of a chat, oldest first, with `outboxEntries` at the end. The oldest loaded message has a
@@ -19,33 +35,36 @@ export function createChatRows(
   timeZone: string,
 ): ChatRow[] {
   const messages = [...history.messages].reverse();
-  const rows: ChatRow[] = [];
-  let latestTime = history.hasOlderMessages ? (messages[0]?.sentAt ?? 0) : 0;
+  const rows: RowContent[] = [];
+  let latestDate =
+    history.hasOlderMessages && messages[0] ? getCalendarDate(messages[0].sentAt, timeZone) : '';
 
-  function addDaySeparator(time: number): void {
-    if (time <= latestTime) return;
-    const date = getCalendarDate(time, timeZone);
-    if (date !== getCalendarDate(latestTime, timeZone)) rows.push({ type: 'day', key: `day-${date}`, time });
-    latestTime = time;
+  function addRow(row: RowContent): void {
+    const date = getCalendarDate(row.time, timeZone);
+    if (date > latestDate) {
+      rows.push({ type: 'day', key: `day-${date}`, time: row.time, authorId: null });
+      latestDate = date;
+    }
+    rows.push(row);
   }
 
-  messages.forEach((message, index) => {
-    const nextMessage = messages[index + 1];
-    const isLastOfRun =
-      nextMessage?.userId !== message.userId ||
-      getCalendarDate(nextMessage.sentAt, timeZone) !== getCalendarDate(message.sentAt, timeZone);
-    addDaySeparator(message.sentAt);
-    rows.push({ type: 'message', key: message.id, message, isLastOfRun });
-  });
-
+  for (const message of messages) {
+    addRow({ type: 'message', key: message.id, time: message.sentAt, authorId: message.userId, message });
+  }
   for (const entry of outboxEntries) {
-    addDaySeparator(entry.createdAt);
-    rows.push({
+    addRow({
       type: 'outbox',
       key: entry.requestId,
+      time: entry.createdAt,
+      authorId: entry.userId,
       entry,
       isBlockedByRefusal: isBlockedByRefusedEntry(outboxEntries, entry),
     });
   }
-  return rows;
+
+  return rows.map((row, index) => ({
+    ...row,
+    isFirstOfRun: !isSameRun(rows[index - 1], row),
+    isLastOfRun: !isSameRun(row, rows[index + 1]),
+  }));
 }
