@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   },
   titleArea: { flex: 1, flexDirection: 'row' },
   spacer: { flexShrink: 1 },
-  title: { maxWidth: '100%', flexGrow: 1, fontSize: 17 },
+  title: { maxWidth: '100%', flexGrow: 1, flexShrink: 0, fontSize: 17 },
   actions: { minWidth: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });
