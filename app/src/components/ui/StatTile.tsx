@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { SPACING } from '../../theme/spacing';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
@@ -17,12 +18,25 @@ interface StatTileProps {
 
 /** A figure over its label. Tiles in a `StatRow` share its width equally. */
 export function StatTile({ value, label, singularLabel = label, onPress }: StatTileProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
+  const wordCount = label.split(' ').length;
+
   return (
-    <Card onPress={onPress} accessibilityLabel={`${label}: ${value ?? 'not loaded'}`} style={styles.tile}>
+    <Card
+      onPress={onPress}
+      accessibilityLabel={`${label}: ${value ?? 'not loaded'}`}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
+    >
       <AppText variant="reading" numberOfLines={1} adjustsFontSizeToFit>
         {value ?? '–'}
       </AppText>
-      <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        numberOfLines={wordCount}
+        adjustsFontSizeToFit
+        style={isNarrow ? styles.narrowLabel : styles.label}
+      >
         {value === 1 ? singularLabel : label}
       </AppText>
     </Card>
@@ -36,5 +50,7 @@ export function StatRow({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
   tile: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  narrowTile: { paddingLeft: 10 },
   label: { letterSpacing: 0.6 },
+  narrowLabel: { letterSpacing: 0 },
 });

@@ -51,6 +51,7 @@ export function DayStrip({ forecast, selection, currentTime }: DayStripProps): R
         const textProps = {
           color: isSelected ? 'onPrimary' : 'onSurface',
           numberOfLines: 1,
+          adjustsFontSizeToFit: true,
           maxFontSizeMultiplier: MAX_FONT_SCALE,
         } as const;
         const tabColors = isSelected
