@@ -37,6 +37,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SightingDetailScreen } from '../screens/sightings/SightingDetailScreen';
 import { SightingFeedScreen } from '../screens/sightings/SightingFeedScreen';
 import { SightingFormScreen } from '../screens/sightings/SightingFormScreen';
+import { SightingPhotoScreen } from '../screens/sightings/SightingPhotoScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SiteDetailScreen } from '../screens/siteDetail/SiteDetailScreen';
 import { MySitesScreen } from '../screens/sites/MySitesScreen';
@@ -52,6 +53,9 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   // From iOS 26 a back swipe can start anywhere, where it competes with panning a map or scrubbing a chart.
   fullScreenGestureEnabled: false,
 };
+
+/** The back swipe would compete with panning a zoomed photo. */
+const PHOTO_OPTIONS: NativeStackNavigationOptions = { animation: 'fade', gestureEnabled: false };
 
 /** Every screen is a card: sheets, dialogs and snackbars would appear behind an iOS native modal. */
 export function StackNavigator(): ReactElement {
@@ -71,6 +75,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="GroupRoster" component={GroupRosterScreen} />
       <Stack.Screen name="PopularSites" component={PopularSitesScreen} />
       <Stack.Screen name="SightingDetail" component={SightingDetailScreen} />
+      <Stack.Screen name="SightingPhoto" component={SightingPhotoScreen} options={PHOTO_OPTIONS} />
       <Stack.Screen name="SightingFeed" component={SightingFeedScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="PublicProfile" component={PublicProfileScreen} />

@@ -43,6 +43,7 @@ export type StackParamList = {
   Chat: { groupId: string };
 
   SightingDetail: { sightingId: string } & ModerationParams;
+  SightingPhoto: { sightingId: string } & ModerationParams;
   SightingForm: { sightingId?: string; siteId?: string } | undefined;
   SightingFeed: { siteId?: string; userId?: string } | undefined;
   Logbook: undefined;

@@ -50,6 +50,9 @@ export const COVER_COLORS: ColorTokens = {
   onSurfaceVariant: '#DCEAF5',
 };
 
+/** Behind a full-screen photo, in both appearances. */
+export const PHOTO_BACKGROUND_COLOR = '#000000';
+
 /** Avatar backgrounds. `AVATAR_TEXT_COLOR` has a contrast of at least 4.5:1 on each. */
 export const AVATAR_COLORS = [
   '#7F4A2F',

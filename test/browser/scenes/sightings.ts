@@ -5,6 +5,9 @@ import { getSeededSightingId } from '../../../dev/seed/seedSightings';
 import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
+const SIGHTING_PATH = `/sighting/${getSeededSightingId('amira', 0)}`;
+
+const openPhoto = pressButtons(/^Enlarge the photo/);
 const openForm = pressButtons('Logbook', 'Log sighting');
 
 async function searchSpecies(page: Page) {
@@ -27,11 +30,21 @@ async function fillForm(page: Page) {
   await page.getByRole('textbox', { name: 'Depth' }).fill('14');
 }
 
+async function zoomPhoto(page: Page) {
+  await openPhoto(page);
+  await page
+    .getByRole('img', { name: /^Photo of/ })
+    .last()
+    .dblclick({ delay: 50 });
+}
+
 export const scenes: Scene[] = [
   { name: 'discover', path: '/discover', login: 'diver' },
   { name: 'popular-sites', path: '/discover', steps: pressButtons('See all popular sites') },
   { name: 'sighting-feed', path: '/discover', steps: pressButtons('See all sightings') },
-  { name: 'sighting', path: `/sighting/${getSeededSightingId('amira', 0)}`, login: 'diver' },
+  { name: 'sighting', path: SIGHTING_PATH, login: 'diver' },
+  { name: 'sighting-photo', path: SIGHTING_PATH, steps: openPhoto },
+  { name: 'sighting-photo-zoomed', path: SIGHTING_PATH, steps: zoomPhoto },
   { name: 'profile-sightings', path: '/profile/sofia' },
   { name: 'logbook', path: '/profile', login: 'diver', steps: pressButtons('Logbook') },
   {

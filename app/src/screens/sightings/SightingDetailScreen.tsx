@@ -35,7 +35,10 @@ export function SightingDetailScreen({
           {(sighting) => (
             <>
               {sighting.hidden && <RemovedBanner />}
-              <SightingPhoto sighting={sighting} />
+              <SightingPhoto
+                sighting={sighting}
+                onPress={() => navigation.navigate('SightingPhoto', route.params)}
+              />
               <SpeciesHeading taxon={sighting} />
               {sighting.note !== '' && <AppText selectable>{sighting.note}</AppText>}
               <SightingFacts sighting={sighting} />
