@@ -15,6 +15,15 @@ async function sendOfflineMessage(page: Page) {
   await pressButtons('Send')(page);
 }
 
+/** Offline, the messages stay in the page's outbox and leave the seed data as it is. */
+async function sendOfflineLink(page: Page) {
+  await sendOfflineMessage(page);
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('I’m staying at https://example.com/dahab/lagoon-camp, by the bridge.');
+  await pressButtons('Send')(page);
+}
+
 async function openMessageOptions(page: Page) {
   await pressButtons('Open chat')(page);
   await page.getByText('Count me in!').click({ delay: LONG_PRESS_MS });
@@ -31,6 +40,7 @@ export const scenes: Scene[] = [
   { name: 'group', path: CLUB_PATH, login: 'diver' },
   { name: 'chat', path: CLUB_PATH, login: 'organiser', steps: pressButtons('Open chat') },
   { name: 'chat-offline', path: CLUB_PATH, login: 'diver', steps: sendOfflineMessage },
+  { name: 'chat-link', path: CLUB_PATH, login: 'diver', steps: sendOfflineLink },
   { name: 'chat-message-options', path: CLUB_PATH, login: 'organiser', steps: openMessageOptions },
   { name: 'group-guest', path: `/group/${GROUP_IDS.scapaFlowExpedition}` },
   { name: 'group-roster', path: CLUB_PATH, login: 'organiser', steps: pressButtons('Manage') },

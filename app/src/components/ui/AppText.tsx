@@ -5,7 +5,7 @@ import type { ColorToken } from '../../theme/colors';
 import { COMPACT_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../../theme/typography';
 import { useAppTheme } from '../../theme/useAppTheme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   /** Defaults to `onSurfaceVariant` for the `secondary` and `label` variants, and to `onSurface` otherwise. */
   color?: ColorToken;

@@ -1,8 +1,12 @@
+import { compact, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type AccessibilityActionEvent, type AccessibilityActionInfo } from 'react-native';
 
+import { LinkedText } from '../../components/LinkedText';
 import { AppText } from '../../components/ui/AppText';
 import { Touchable } from '../../components/ui/Touchable';
+import { splitAtWebLinks } from '../../format/webLinks';
+import { useOpenWebLink } from '../../hooks/useOpenWebLink';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/useAppTheme';
 
@@ -16,13 +20,19 @@ interface MessageBubbleProps {
   /** The time, or the delivery status. */
   status?: string;
   accessibilityLabel?: string;
-  onLongPress?: () => void;
+  onLongPress: () => void;
 }
 
 const TEXT_COLORS = { own: 'onPrimary', other: 'onSurface', hidden: 'onSurfaceVariant' } as const;
-const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Message options' }];
+const OPTIONS_ACTION = { name: 'longpress', label: 'Message options' };
 const BUBBLE_RADIUS = 18;
 const TAIL_RADIUS = 5;
+
+/** A screen reader treats a bubble as one element, so each link is an action whose `name` is its URL. */
+function getAccessibilityActions(text: string): AccessibilityActionInfo[] {
+  const urls = uniq(compact(splitAtWebLinks(text).map(({ url }) => url)));
+  return [OPTIONS_ACTION, ...urls.map((url) => ({ name: url, label: `Open ${url}` }))];
+}
 
 export function MessageBubble({
   variant,
@@ -34,15 +44,21 @@ export function MessageBubble({
   onLongPress,
 }: MessageBubbleProps): ReactElement {
   const { colors } = useAppTheme();
+  const openWebLink = useOpenWebLink();
   const isOwn = variant === 'own';
+
+  function runAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === OPTIONS_ACTION.name) onLongPress();
+    else openWebLink(actionName);
+  }
 
   return (
     <Touchable
       testID="message-bubble"
       accessibilityRole="text"
       accessibilityLabel={accessibilityLabel}
-      accessibilityActions={onLongPress && ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={onLongPress}
+      accessibilityActions={getAccessibilityActions(text)}
+      onAccessibilityAction={runAccessibilityAction}
       onLongPress={onLongPress}
       style={[
         styles.bubble,
@@ -56,9 +72,14 @@ export function MessageBubble({
           {heading}
         </AppText>
       ) : null}
-      <AppText color={TEXT_COLORS[variant]} style={variant === 'hidden' && styles.hiddenText}>
+      <LinkedText
+        color={TEXT_COLORS[variant]}
+        linkColor={isOwn ? 'onPrimary' : 'primary'}
+        onLinkLongPress={onLongPress}
+        style={variant === 'hidden' && styles.hiddenText}
+      >
         {text}
-      </AppText>
+      </LinkedText>
       {status ? (
         <AppText
           variant="caption"

@@ -62,7 +62,7 @@ export function EventDetailScreen({ route, navigation }: StackScreenProps<'Event
             )}
             <EventFacts event={loadedEvent} now={now} />
             <AttendanceCard event={loadedEvent} firstAttendees={firstAttendees} now={now} />
-            {loadedEvent.description !== '' && <ExpandableText text={loadedEvent.description} />}
+            {loadedEvent.description !== '' && <ExpandableText detectsLinks text={loadedEvent.description} />}
             <ItinerarySection days={loadedEvent.itinerary} />
             {loadedEvent.seriesId !== null && (
               <SeriesSection

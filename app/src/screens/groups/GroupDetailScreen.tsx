@@ -53,7 +53,7 @@ export function GroupDetailScreen({ route }: StackScreenProps<'GroupDetail'>): R
         {(loadedGroup) => (
           <>
             {loadedGroup.hidden && <RemovedBanner />}
-            {loadedGroup.description ? <ExpandableText text={loadedGroup.description} /> : null}
+            {loadedGroup.description ? <ExpandableText detectsLinks text={loadedGroup.description} /> : null}
             <RosterSection group={loadedGroup} roster={roster} />
             <GroupEventsSection group={loadedGroup} events={events} />
           </>

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
 import { FieldGroup } from '../../components/form/FieldGroup';
@@ -7,11 +6,11 @@ import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { ScreenScroll } from '../../components/ui/ScreenScroll';
 import { StackScreen } from '../../components/ui/StackScreen';
-import { useFeedback } from '../../hooks/useFeedback';
+import { useOpenWebLink } from '../../hooks/useOpenWebLink';
 import { CREDIT_GROUPS } from './credits';
 
 export function CreditsScreen(): ReactElement {
-  const { showError } = useFeedback();
+  const openWebLink = useOpenWebLink();
 
   return (
     <StackScreen title="Data credits">
@@ -27,7 +26,7 @@ export function CreditsScreen(): ReactElement {
                   subtitle={description}
                   numberOfLines={0}
                   trailing={<Icon name="open-in-new" size={18} color="onSurfaceVariant" />}
-                  onPress={() => void openURL(url).catch(showError)}
+                  onPress={() => openWebLink(url)}
                 />
               ))}
             </RowGroup>
