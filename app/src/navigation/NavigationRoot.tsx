@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
 import { BackgroundTasks } from '../BackgroundTasks';
 import { ReportSheetProvider } from '../components/moderation/ReportSheetProvider';
+import { SheetProvider } from '../components/ui/SheetProvider';
 import { WriteGateProvider } from '../session/WriteGateProvider';
 import { getNavigationTheme } from '../theme/navigationTheme';
 import { useAppTheme } from '../theme/useAppTheme';
@@ -18,12 +18,12 @@ export function NavigationRoot(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} linking={LINKING}>
       <WriteGateProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <ReportSheetProvider>
             <StackNavigator />
           </ReportSheetProvider>
           <BackgroundTasks />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </WriteGateProvider>
     </NavigationContainer>
   );

@@ -11,6 +11,7 @@ import {
 } from '../../hooks/useFeedback';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { MessageSnackbar } from './MessageSnackbar';
+import { ModalBackground } from './ModalBackground';
 
 interface FeedbackProviderProps {
   children: ReactNode;
@@ -56,7 +57,7 @@ export function FeedbackProvider({ children }: FeedbackProviderProps): ReactElem
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <ModalBackground isModalOpen={confirmation !== null}>{children}</ModalBackground>
       {confirmation && <ConfirmationDialog request={confirmation.request} onResolve={resolveConfirmation} />}
       {message && (
         <MessageSnackbar

@@ -4,7 +4,14 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +22,7 @@ import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
 import { RoundIconButton } from './RoundIconButton';
 import { SheetBackground, SheetHandle } from './SheetFrame';
-import { IsInSheetContext } from './sheetContext';
+import { IsInSheetContext, RegisterOpenSheetContext } from './sheetContext';
 
 interface SheetProps {
   visible: boolean;
@@ -53,6 +60,7 @@ function PresentedSheet({
 }: Omit<SheetProps, 'visible'>): ReactElement {
   const insets = useSafeAreaInsets();
   const confirmDiscard = useDiscardConfirmation();
+  const registerOpenSheet = useContext(RegisterOpenSheetContext);
   const modalRef = useRef<BottomSheetModal>(null);
 
   async function requestDismiss(): Promise<void> {
@@ -68,6 +76,7 @@ function PresentedSheet({
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+  useEffect(() => registerOpenSheet?.(), [registerOpenSheet]);
   useBackHandler(true, () => void requestDismiss());
 
   return (
