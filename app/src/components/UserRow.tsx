@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { formatCertification } from '../format/certification';
 import { useOpenContent } from '../hooks/useOpenContent';
 import { useUserDisplay } from '../hooks/useProfiles';
+import { ICON_TILE_SIZE } from './ui/IconTile';
 import { ListRow } from './ui/ListRow';
 import { UserAvatar } from './UserAvatar';
 
@@ -24,7 +25,7 @@ export function UserRow({ userId, subtitle, trailing, onPress }: UserRowProps): 
     <ListRow
       title={user.displayName}
       subtitle={subtitle ?? (user.certification && formatCertification(user.certification))}
-      leading={<UserAvatar userId={userId} />}
+      leading={<UserAvatar userId={userId} size={ICON_TILE_SIZE} />}
       trailing={trailing}
       onPress={onPress ?? openProfile}
     />

@@ -12,10 +12,11 @@ interface IconTileProps {
   size?: number;
 }
 
+export const ICON_TILE_SIZE = 46;
 const ICON_RATIO = 0.52;
 const RADIUS_RATIO = 0.26;
 
-export function IconTile({ icon, accent = 'primary', size = 46 }: IconTileProps): ReactElement {
+export function IconTile({ icon, accent = 'primary', size = ICON_TILE_SIZE }: IconTileProps): ReactElement {
   const { accents } = useAppTheme();
   const shape = { width: size, height: size, borderRadius: size * RADIUS_RATIO };
 
