@@ -47,3 +47,8 @@ textarea:focus {
     sans-serif;
   cursor: pointer;
 }
+
+/* The browser's own dragging of an image would cancel a pan gesture. */
+img {
+  -webkit-user-drag: none;
+}

@@ -21,7 +21,7 @@ export function SightingPhotoScreen({ navigation, route }: StackScreenProps<'Sig
       {isFocused && <StatusBar style="light" />}
       <View style={styles.screen}>
         <ResourceView resource={resource}>
-          {(sighting) => <ZoomablePhoto sighting={sighting} onSwipeDown={() => navigation.goBack()} />}
+          {(sighting) => <ZoomablePhoto sighting={sighting} onDismiss={() => navigation.goBack()} />}
         </ResourceView>
         <View style={styles.header}>
           <HeaderBar backType="close" />
