@@ -1,5 +1,6 @@
 import { Component, type ComponentType, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 type Props = { children: ReactNode | ComponentType<{ data: unknown }>; onDismiss?: () => void };
 
@@ -18,7 +19,9 @@ class BottomSheetModal extends Component<Props> {
   override render() {
     const { children: Content } = this.props;
     if (!this.state.isPresented) return null;
-    return typeof Content === 'function' ? <Content data={this.state.data} /> : Content;
+    const content = typeof Content === 'function' ? <Content data={this.state.data} /> : Content;
+    // On Android the app hides the screens behind a sheet, so the content needs a portal, as in the library.
+    return Platform.OS === 'android' ? <Portal>{content}</Portal> : content;
   }
 }
 
@@ -26,5 +29,6 @@ module.exports = {
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal,
+  BottomSheetModalProvider: Portal.Host,
   useBottomSheetScrollableCreator: () => ScrollView,
 };
