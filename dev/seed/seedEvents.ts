@@ -36,7 +36,7 @@ export function getSeededEventId(name: SampleEventName): string {
 function createDetails(sample: SampleEvent, now: number): EventDetails {
   const { location, itinerary = [], capacity = null, groupId = null } = sample;
   const [dayOffset, startTime, endTime, dayCount = 1] = sample.schedule;
-  const firstDate = addCalendarDays(getCalendarDate(now), dayOffset);
+  const firstDate = addCalendarDays(getCalendarDate(now, 'UTC'), dayOffset);
   return {
     ...pick(sample, ['type', 'title', 'description']),
     location:

@@ -25,7 +25,7 @@ function getTimeInDays(dayCount: number) {
 }
 
 async function pickDate(label: string, time: number) {
-  await pickDateTime(label, Date.parse(getCalendarDate(time)));
+  await pickDateTime(label, Date.parse(getCalendarDate(time, 'UTC')));
 }
 
 describe('the Events tab', () => {

@@ -45,7 +45,7 @@ async function openMyReviews() {
 
 describe('review form', () => {
   it('saves every field', async () => {
-    const diveDate = getDiveDate(Date.now() - 3 * DAY_MS);
+    const diveDate = getDiveDate(Date.now() - 3 * DAY_MS, 'UTC');
     await openSite();
     await fillInReview();
     fireEvent.changeText(screen.getByLabelText('Visibility seen'), '18,5');

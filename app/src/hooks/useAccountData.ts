@@ -29,7 +29,7 @@ function createExportFile(
     : {
         fileName: `reefcall-logbook-${date}.csv`,
         mimeType: 'text/csv',
-        content: formatLogbookCsv(data.sightings, getUri),
+        content: formatLogbookCsv(data.sightings, timeZone, getUri),
       };
 }
 

@@ -13,9 +13,10 @@ const SIGHTING = {
   note: '',
 };
 
-function exportRow(overrides: Partial<Sighting>) {
+function exportRow(overrides: Partial<Sighting>, timeZone = 'UTC') {
   const csv = formatLogbookCsv(
     [{ ...SIGHTING, ...overrides } as Sighting],
+    timeZone,
     (path) => `https://photos/${path}`,
   );
   return Papa.parse<Record<string, string>>(csv, { header: true }).data[0];
@@ -31,6 +32,10 @@ it('keeps commas, quotes, accents and line breaks in a note', () => {
   expect(exportRow({ note }).Note).toBe(note);
 });
 
+it('writes the date in timeZone', () => {
+  expect(exportRow({ seenAt: Date.parse('2027-03-12T20:00Z') }, 'Asia/Makassar').Date).toBe('2027-03-13');
+});
+
 it('keeps a negative latitude as a number', () => {
   expect(exportRow({ lat: -8.5 }).Latitude).toBe('-8.5');
 });
@@ -40,5 +45,5 @@ it('leaves the taxon id of a free-text name empty', () => {
 });
 
 it('writes only the header for an empty logbook', () => {
-  expect(formatLogbookCsv([], String)).toMatch(/^\uFEFFDate,.*,Photo$/);
+  expect(formatLogbookCsv([], 'UTC', String)).toMatch(/^\uFEFFDate,.*,Photo$/);
 });

@@ -23,9 +23,13 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 /** Returns one row for each sighting, oldest first. Text that a spreadsheet would evaluate gets a leading `'`. */
-export function formatLogbookCsv(sightings: Sighting[], getPhotoUri: (photoPath: string) => string): string {
+export function formatLogbookCsv(
+  sightings: Sighting[],
+  timeZone: string,
+  getPhotoUri: (photoPath: string) => string,
+): string {
   const rows = sortBy(sightings, ['seenAt']).map((sighting) => [
-    getCalendarDate(sighting.seenAt),
+    getCalendarDate(sighting.seenAt, timeZone),
     sighting.commonName,
     sighting.taxonName,
     sighting.taxonId === FREE_TEXT_TAXON_ID ? null : sighting.taxonId,

@@ -20,8 +20,8 @@ export interface ReviewFormValues {
   diveDate: number;
 }
 
-/** Returns the `diveDate` of the day that contains `time` in `timeZone`, by default the device's. */
-export function getDiveDate(time: number, timeZone?: string): number {
+/** Returns the `diveDate` of the day that contains `time` in `timeZone`. */
+export function getDiveDate(time: number, timeZone: string): number {
   return Date.parse(getCalendarDate(time, timeZone));
 }
 

@@ -14,7 +14,7 @@ const VALUES = {
   depth: '12.5',
   note: 'In a bottle',
 };
-const schema = createSightingFormSchema('metric');
+const schema = createSightingFormSchema('metric', 'UTC');
 
 it('restores the values of a saved sighting', () => {
   expect(createSightingValues(schema.parse(VALUES), 'metric')).toEqual(VALUES);
@@ -25,7 +25,9 @@ it.each([
   ['metric', '', null],
   ['imperial', '100', 30.48],
 ] as const)('converts the %s depth %j to depthM=%s', (units, depth, expectedDepthM) => {
-  expect(createSightingFormSchema(units).parse({ ...VALUES, depth }).content.depthM).toBe(expectedDepthM);
+  expect(createSightingFormSchema(units, 'UTC').parse({ ...VALUES, depth }).content.depthM).toBe(
+    expectedDepthM,
+  );
 });
 
 it.each([

@@ -38,6 +38,7 @@ function convertToChoice({ siteId, siteName, lat, lng }: SightingLocation): Loca
 
 export function createSightingFormSchema(
   units: UnitSystem,
+  timeZone: string,
 ): z.ZodType<SightingFormOutput, SightingFormValues> {
   return z
     .object({
@@ -47,7 +48,7 @@ export function createSightingFormSchema(
       seenAt: z
         .number()
         .refine(
-          (time) => getCalendarDate(time) <= getCalendarDate(Date.now()),
+          (time) => getCalendarDate(time, timeZone) <= getCalendarDate(Date.now(), timeZone),
           'Choose today or an earlier date',
         ),
       depth: createOptionalLengthSchema({

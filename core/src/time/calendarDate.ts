@@ -7,12 +7,12 @@ export type CalendarDate = string;
 
 // Constructing a DateTimeFormat is slow on Hermes, so there is one for each time zone.
 const getDateFormat = memoize(
-  (timeZone: string | undefined) =>
+  (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
 );
 
-/** Returns the day that contains `time` in `timeZone`. The default is the device's time zone. */
-export function getCalendarDate(time: number, timeZone?: string): CalendarDate {
+/** Returns the day that contains `time` in `timeZone`. */
+export function getCalendarDate(time: number, timeZone: string): CalendarDate {
   const [month, day, year] = getDateFormat(timeZone).format(time).split('/');
   return `${year}-${month}-${day}`;
 }

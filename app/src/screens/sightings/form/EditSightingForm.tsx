@@ -24,11 +24,11 @@ interface EditSightingFormProps {
 export function EditSightingForm({ sighting, onSaved }: EditSightingFormProps): ReactElement {
   const { firebase } = useServices();
   const { showSuccess } = useFeedback();
-  const { units } = useFormatters();
+  const { deviceTimeZone, units } = useFormatters();
   const { saveSighting, uploadProgress } = useSaveSighting();
   const [initialPhotoUri] = useState(() => getPhotoUri(firebase, sighting.photoUrl));
   const form = useForm({
-    resolver: zodResolver(createSightingFormSchema(units)),
+    resolver: zodResolver(createSightingFormSchema(units, deviceTimeZone)),
     defaultValues: createSightingValues({ content: sighting, photoUri: initialPhotoUri }, units),
   });
 

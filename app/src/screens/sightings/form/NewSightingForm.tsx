@@ -10,6 +10,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { UploadProgress } from '../../../components/UploadProgress';
 import { useDevicePosition } from '../../../hooks/useDevicePosition';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSaveSighting } from '../../../hooks/useSightings';
 import { useSite } from '../../../hooks/useSites';
@@ -44,8 +45,9 @@ export function NewSightingForm({
   const { initialDraft, saveValues, savePhoto, deleteDraft } = useSightingDraft();
   const hasDraft = useSightingDraftStore((state) => state.draft !== null);
   const sightingId = getSightingId(userId, initialDraft.requestId);
+  const { deviceTimeZone } = useFormatters();
   const form = useForm({
-    resolver: zodResolver(createSightingFormSchema(initialDraft.units)),
+    resolver: zodResolver(createSightingFormSchema(initialDraft.units, deviceTimeZone)),
     defaultValues: initialDraft.values,
   });
 
