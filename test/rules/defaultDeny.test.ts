@@ -7,6 +7,7 @@ const SERVER_COLLECTIONS = [
   'accountRemovals',
   'conditionsCache',
   'eventChanges',
+  'jobCursors',
   'rateLimits',
   'speciesCache',
 ];

@@ -258,6 +258,17 @@ describe('the organiser', () => {
     expect(await readDocument('groups', groupId)).toMatchObject({ ownerId: member.id });
   });
 
+  it('leaves a hidden group that they inherited', async () => {
+    const { groupId, organiser, member } = await seedClub({ hidden: true });
+    await renderGroup(groupId, organiser);
+
+    await pressButton('Leave');
+    await confirmDialog('Leave group');
+
+    await screen.findByText('You’ve left the group');
+    expect(await readDocument('groups', groupId)).toMatchObject({ ownerId: member.id });
+  });
+
   it('deletes the group with its roster and chat', async () => {
     const { groupId, organiser, member } = await seedClub();
     await seedMessage({ groupId, userId: member.id });

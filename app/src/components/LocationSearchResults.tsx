@@ -1,4 +1,5 @@
 import type { Site } from '@reefcall/core/sites/site';
+import { SITE_RESULT_COUNT } from '@reefcall/core/sites/siteSearch';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,7 +28,7 @@ interface LocationSearchResultsProps extends LocationSelectionProps {
   searchText: string;
 }
 
-const MAX_RESULT_COUNT = 8;
+const MAX_LOCATION_COUNT = 8;
 
 /** Keeps the first sites above the keyboard. */
 const MAX_LOCATION_COUNT_WITH_SITES = 3;
@@ -48,7 +49,7 @@ export function LocationSearchResults({
   onSelectSite,
 }: LocationSearchResultsProps): ReactElement | null {
   const text = searchText.trim();
-  const locationLimit = onSelectSite ? MAX_LOCATION_COUNT_WITH_SITES : MAX_RESULT_COUNT;
+  const locationLimit = onSelectSite ? MAX_LOCATION_COUNT_WITH_SITES : MAX_LOCATION_COUNT;
   const { results: locations, isSearching } = useGeocodingResults(
     onSelectLocation ? text : '',
     locationLimit,
@@ -97,7 +98,7 @@ export function LocationSearchResults({
           <ResourceView resource={sites} skeleton={<SkeletonList count={1} />} compact>
             {(matches) => (
               <RowGroup variant="plain">
-                {matches.slice(0, MAX_RESULT_COUNT).map((site) => (
+                {matches.slice(0, SITE_RESULT_COUNT).map((site) => (
                   <SiteRow
                     key={site.id}
                     site={site}

@@ -47,7 +47,11 @@ export const EventCard = memo(function EventCard({ event, origin }: EventCardPro
             {event.title}
           </AppText>
           <AppText variant="secondary" numberOfLines={2}>
-            {joinDetails([formatShortSchedule(event, formatters), event.locationName, area])}
+            {joinDetails([
+              formatShortSchedule(event, formatters),
+              event.locationName,
+              area !== event.locationName && area,
+            ])}
           </AppText>
         </View>
       </View>

@@ -37,7 +37,9 @@ export function GroupActionBar({ group }: GroupActionBarProps): ReactElement {
       reason: 'leave this group',
       confirmation: {
         title: `Leave ${group.name}?`,
-        message: 'You’ll lose the chat and any roles. Your messages stay, and you can join again.',
+        message: group.hidden
+          ? 'It passes to its longest-standing member, or is deleted if there is none.'
+          : 'You’ll lose the chat and any roles. Your messages stay, and you can join again.',
         confirmLabel: 'Leave group',
         isDestructive: true,
       },
@@ -55,7 +57,7 @@ export function GroupActionBar({ group }: GroupActionBarProps): ReactElement {
 
   return (
     <BottomActionBar>
-      <Button grow label="Open chat" icon="chat-outline" onPress={openChat} />
+      {!group.hidden && <Button grow label="Open chat" icon="chat-outline" onPress={openChat} />}
       {canManage ? (
         <Button
           label="Manage"
@@ -65,6 +67,7 @@ export function GroupActionBar({ group }: GroupActionBarProps): ReactElement {
       ) : (
         <Button
           requiresConnection
+          grow={group.hidden}
           label="Leave"
           variant="outline"
           loading={leave.isPending}

@@ -13,6 +13,7 @@ import { formatCount, joinDetails } from '../../format/text';
 import { useGroupEvents } from '../../hooks/useEvents';
 import { useGroup } from '../../hooks/useGroups';
 import { useRosterPreview } from '../../hooks/useMemberships';
+import { useSession } from '../../hooks/useSession';
 import type { StackScreenProps } from '../../navigation/routeTypes';
 import { GroupActionBar } from './GroupActionBar';
 import { GroupEventsSection } from './GroupEventsSection';
@@ -33,6 +34,7 @@ function GroupHero({ group }: { group: Group }): ReactElement {
 
 export function GroupDetailScreen({ route }: StackScreenProps<'GroupDetail'>): ReactElement {
   const { groupId } = route.params;
+  const { userId } = useSession();
   const groupResource = useGroup(groupId);
   const group = groupResource.data;
   const roster = useRosterPreview(groupId, group);
@@ -46,7 +48,7 @@ export function GroupDetailScreen({ route }: StackScreenProps<'GroupDetail'>): R
       title={group?.name}
       hero={group && <GroupHero group={group} />}
       actions={isInteractive && <GroupHeaderActions group={group} />}
-      footer={isInteractive && <GroupActionBar group={group} />}
+      footer={group && (isInteractive || group.ownerId === userId) && <GroupActionBar group={group} />}
       onRefresh={() => Promise.all([groupResource.refetch(), events.refetch()])}
     >
       <ResourceView resource={groupResource}>

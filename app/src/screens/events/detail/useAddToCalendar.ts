@@ -1,7 +1,7 @@
 import { getContentUrl } from '@reefcall/core/contentLink';
 import type { DiveEvent } from '@reefcall/core/events/event';
 import { useMutation } from '@tanstack/react-query';
-import { compact, pick } from 'es-toolkit';
+import { compact, pick, uniq } from 'es-toolkit';
 
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useServices } from '../../../services/appServices';
@@ -10,7 +10,7 @@ import type { CalendarEntry } from '../../../services/calendar/calendarService';
 function createCalendarEntry(event: DiveEvent): CalendarEntry {
   return {
     ...pick(event, ['title', 'startAt', 'endAt', 'timeZone']),
-    location: compact([event.locationName, event.region]).join(', '),
+    location: uniq(compact([event.locationName, event.region])).join(', '),
     notes: compact([event.description, getContentUrl({ type: 'event', id: event.id })]).join('\n\n'),
   };
 }
