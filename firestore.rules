@@ -270,8 +270,8 @@ service cloud.firestore {
     match /sightings/{sightingId} {
       function isValidSighting(data) {
         return hasExactKeys(data, ['userId', 'photoUrl', 'thumbnailUrl', 'taxonId', 'taxonName', 'commonName',
-                                   'lat', 'lng', 'siteId', 'siteName', 'seenAt', 'depthM', 'note', 'createdAt',
-                                   'hidden'])
+                                   'lat', 'lng', 'siteId', 'siteName', 'seenAt', 'diveDate', 'depthM', 'note',
+                                   'createdAt', 'hidden'])
           && isActiveUser(data.userId)
           && sightingId.matches('[A-Za-z0-9-]{1,128}_[A-Za-z0-9-]{1,64}')
           && sightingId.split('_')[0] == data.userId
@@ -281,6 +281,7 @@ service cloud.firestore {
           && isText(data.taxonName, 1, 120)
           && (data.commonName == null || isText(data.commonName, 1, 120))
           && isPastTimestamp(data.seenAt)
+          && isPastTimestamp(data.diveDate)
           && (data.depthM == null || isInRange(data.depthM, 0, 200))
           && isText(data.note, 0, 500)
           && data.hidden == false;

@@ -1,8 +1,8 @@
+import { getDiveDate } from '@reefcall/core/time/calendarDate';
 import { createHash } from 'node:crypto';
 
 import { calculateSiteRating, REVIEW_SCORES } from '@reefcall/core/reviews/rating';
 import { getReviewId, type Review } from '@reefcall/core/reviews/review';
-import { getDiveDate } from '@reefcall/core/reviews/reviewForm';
 import type { RatingDistribution, Site } from '@reefcall/core/sites/site';
 import { DAY_MS } from '@reefcall/core/time/durations';
 import { getDocuments } from '@reefcall/functions/platform/documents';

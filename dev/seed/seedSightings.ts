@@ -4,6 +4,7 @@ import {
   getSightingPhotoPaths,
   type SightingLocation,
 } from '@reefcall/core/sightings/sighting';
+import { getDiveDate } from '@reefcall/core/time/calendarDate';
 import { DAY_MS } from '@reefcall/core/time/durations';
 import type { ProjectServices } from '@reefcall/functions/services';
 
@@ -45,6 +46,7 @@ async function seedSighting(
     ...getSampleTaxon(species),
     ...(await findLocation(services, siteName)),
     seenAt,
+    diveDate: getDiveDate(seenAt, 'UTC'),
     depthM,
     note,
     createdAt: seenAt,

@@ -37,7 +37,7 @@ it('lets an author edit a review of a removed site', async () => {
 
 it('saves a sighting form that was opened before the removal, without the removed name', async () => {
   const [author, sighting] = await Promise.all([seedUser({ id: 'sofia' }), seedSighting(CONTENT_FIELDS)]);
-  const content = { ...pick(sighting, ['siteId', 'siteName', 'lat', 'lng']), note: 'In a bottle' };
+  const content = { ...pick(sighting, ['siteId', 'siteName', 'lat', 'lng', 'seenAt']), note: 'In a bottle' };
   await removeSite('sightings');
 
   await saveSighting(await createTestClient(author), {

@@ -12,7 +12,8 @@ const CONTENT = {
   siteName: 'Temple',
   lat: 27.8473,
   lng: 34.3091,
-  seenAt: Date.UTC(2026, 4, 3),
+  seenAt: Date.UTC(2026, 4, 3, 10),
+  diveDate: Date.UTC(2026, 4, 3),
   depthM: null,
   note: '',
 };

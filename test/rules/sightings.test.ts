@@ -17,7 +17,7 @@ import {
 
 import { buildSighting } from '../support/buildDocuments';
 import { createRulesContext, NON_OWNER_ROLES, type Role } from '../support/rules';
-import { seedSighting, seedSite } from '../support/seedDocuments';
+import { seedDocument, seedSighting, seedSite } from '../support/seedDocuments';
 
 const AUTHOR_ID = 'author';
 const SIGHTING = buildSighting({ userId: AUTHOR_ID });
@@ -54,6 +54,7 @@ const INVALID_CHANGES: [string, object][] = [
   ["a position that is not the site's", { ...SITE_FIELDS, lat: 28 }],
   ['a future seenAt', { seenAt: new Date(Date.now() + 2 * DAY_MS) }],
   ['a seenAt that is a number', { seenAt: 1 }],
+  ['a future diveDate', { diveDate: new Date(Date.now() + 2 * DAY_MS) }],
   ['a negative depthM', { depthM: -1 }],
   ['depthM over 200', { depthM: 200.1 }],
   ['a depthM that is text', { depthM: '12' }],
@@ -127,6 +128,12 @@ describe('a visible sighting', () => {
     await seedSighting({ ...SIGHTING, ...SITE_FIELDS, siteId: 'deleted' });
 
     await assertSucceeds(updateDoc(await getSightingAs('owner'), { note: 'Edited' }));
+  });
+
+  it('can be given a diveDate, which format version 1 lacks', async () => {
+    await seedDocument('sightings', omit(SIGHTING, ['diveDate']));
+
+    await assertSucceeds(updateDoc(await getSightingAs('owner'), { diveDate: FIELDS.diveDate }));
   });
 
   it('can be deleted by its author, twice', async () => {

@@ -1,4 +1,4 @@
-import { getDiveDate } from '@reefcall/core/reviews/reviewForm';
+import { getDiveDate } from '@reefcall/core/time/calendarDate';
 import { DAY_MS } from '@reefcall/core/time/durations';
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';

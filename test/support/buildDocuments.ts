@@ -11,6 +11,7 @@ import type { InboxNotification } from '@reefcall/core/notifications/notificatio
 import { getReviewId, type Review } from '@reefcall/core/reviews/review';
 import { getSightingId, type Sighting } from '@reefcall/core/sightings/sighting';
 import type { Site } from '@reefcall/core/sites/site';
+import { getDiveDate } from '@reefcall/core/time/calendarDate';
 import { DAY_MS, HOUR_MS } from '@reefcall/core/time/durations';
 
 // Each builder returns a valid document with `overrides` applied. None of them touches the database.
@@ -148,7 +149,11 @@ export function buildReview({
   };
 }
 
-export function buildSighting({ userId = randomUUID(), ...overrides }: Partial<Sighting> = {}): Sighting {
+export function buildSighting({
+  seenAt = Date.now() - HOUR_MS,
+  userId = randomUUID(),
+  ...overrides
+}: Partial<Sighting> = {}): Sighting {
   const id = overrides.id ?? getSightingId(userId, randomUUID());
   return {
     id,
@@ -161,7 +166,8 @@ export function buildSighting({ userId = randomUUID(), ...overrides }: Partial<S
     ...DEFAULT_POSITION,
     siteId: null,
     siteName: null,
-    seenAt: Date.now() - HOUR_MS,
+    seenAt,
+    diveDate: getDiveDate(seenAt, 'UTC'),
     depthM: null,
     note: '',
     createdAt: Date.now(),

@@ -63,7 +63,9 @@ function writeSighting(
       if (storedSighting) {
         const isSameSite = content.siteId !== null && content.siteId === storedSighting.siteId;
         const location = isSameSite ? getLocation(storedSighting) : currentLocation;
-        const changes = { ...content, ...location, ...newPhotoPaths };
+        // A form in another time zone shifts `seenAt` to keep the date, which must not reorder the logbook.
+        const seenAt = content.diveDate === storedSighting.diveDate ? storedSighting.seenAt : content.seenAt;
+        const changes = { ...content, ...location, ...newPhotoPaths, seenAt };
         transaction.set(reference, changes, { merge: true });
         return { ...storedSighting, ...changes };
       }

@@ -1,5 +1,19 @@
-import { FREE_TEXT_TAXON_ID, type SightingLocation } from '@reefcall/core/sightings/sighting';
+import {
+  FREE_TEXT_TAXON_ID,
+  getSightingDate,
+  type Sighting,
+  type SightingLocation,
+} from '@reefcall/core/sightings/sighting';
 import type { Taxon } from '@reefcall/core/sightings/taxon';
+
+import type { DateFormatters } from './dateFormatters';
+
+export function formatSightingDate(
+  { formatDate, deviceTimeZone }: DateFormatters,
+  sighting: Sighting,
+): string {
+  return formatDate(getSightingDate(sighting, deviceTimeZone), 'withYear', 'UTC');
+}
 
 export function formatSightingLocation({ siteName }: SightingLocation): string {
   return siteName ?? 'Approximate area';

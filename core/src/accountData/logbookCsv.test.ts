@@ -36,6 +36,10 @@ it('writes the date in timeZone', () => {
   expect(exportRow({ seenAt: Date.parse('2027-03-12T20:00Z') }, 'Asia/Makassar').Date).toBe('2027-03-13');
 });
 
+it('gives the date that the author chose, in any time zone', () => {
+  expect(exportRow({ diveDate: Date.parse('2027-03-13') }, 'Pacific/Honolulu').Date).toBe('2027-03-13');
+});
+
 it('keeps a negative latitude as a number', () => {
   expect(exportRow({ lat: -8.5 }).Latitude).toBe('-8.5');
 });

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { FREE_TEXT_TAXON_ID, type Sighting } from '../sightings/sighting';
+import { FREE_TEXT_TAXON_ID, getSightingDate, type Sighting } from '../sightings/sighting';
 import { getCalendarDate } from '../time/calendarDate';
 
 const COLUMN_NAMES = [
@@ -29,7 +29,7 @@ export function formatLogbookCsv(
   getPhotoUri: (photoPath: string) => string,
 ): string {
   const rows = sortBy(sightings, ['seenAt']).map((sighting) => [
-    getCalendarDate(sighting.seenAt, timeZone),
+    getCalendarDate(getSightingDate(sighting, timeZone), 'UTC'),
     sighting.commonName,
     sighting.taxonName,
     sighting.taxonId === FREE_TEXT_TAXON_ID ? null : sighting.taxonId,

@@ -1,5 +1,6 @@
+import { getDiveDate } from '../time/calendarDate';
 import { DAY_MS, HOUR_MS } from '../time/durations';
-import { createReviewFormSchema, getDiveDate } from './reviewForm';
+import { createReviewFormSchema } from './reviewForm';
 
 const TODAY = Date.parse('2027-03-10');
 const VALUES = {

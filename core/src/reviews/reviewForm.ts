@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { NUMBER_LIMITS, TEXT_LIMITS } from '../limits';
 import { createTextSchema } from '../schemas';
-import { getCalendarDate } from '../time/calendarDate';
+import { getDiveDate } from '../time/calendarDate';
 import { createOptionalLengthSchema, formatLengthInput } from '../units/lengthInput';
 import type { UnitSystem } from '../units/units';
 import { REVIEW_SCORES } from './rating';
@@ -18,11 +18,6 @@ export interface ReviewFormValues {
   visibility: string;
   text: string;
   diveDate: number;
-}
-
-/** Returns the `diveDate` of the day that contains `time` in `timeZone`. */
-export function getDiveDate(time: number, timeZone: string): number {
-  return Date.parse(getCalendarDate(time, timeZone));
 }
 
 function createScoreSchema(message: string): z.ZodType<number, number | null> {

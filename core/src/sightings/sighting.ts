@@ -1,5 +1,6 @@
 import type { Position } from '../geo/position';
 import { getPhotoDirectory } from '../photos/photo';
+import { getDiveDate } from '../time/calendarDate';
 import type { Taxon } from './taxon';
 
 /** The `taxonId` of a species name that was typed as free text. */
@@ -18,6 +19,8 @@ export interface Sighting extends Position {
   siteId: string | null;
   siteName: string | null;
   seenAt: number;
+  /** The day that the author chose, as midnight UTC. Format version 1 has none. */
+  diveDate?: number;
   depthM: number | null;
   note: string;
   /** The server time of the first write. */
@@ -30,7 +33,14 @@ export type SightingLocation = Pick<Sighting, 'siteId' | 'siteName' | 'lat' | 'l
 export type SightingPhotoPaths = Pick<Sighting, 'photoUrl' | 'thumbnailUrl'>;
 
 /** The fields of a sighting that its author enters, apart from the photo. */
-export type SightingContent = Taxon & SightingLocation & Pick<Sighting, 'seenAt' | 'depthM' | 'note'>;
+export type SightingContent = Taxon &
+  SightingLocation &
+  Pick<Sighting, 'seenAt' | 'diveDate' | 'depthM' | 'note'>;
+
+/** Returns `diveDate`, or for a sighting without one, the day of `seenAt` in `viewerTimeZone`. */
+export function getSightingDate({ diveDate, seenAt }: SightingContent, viewerTimeZone: string): number {
+  return diveDate ?? getDiveDate(seenAt, viewerTimeZone);
+}
 
 export function getSightingId(userId: string, requestId: string): string {
   return `${userId}_${requestId}`;

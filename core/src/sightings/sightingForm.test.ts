@@ -17,7 +17,15 @@ const VALUES = {
 const schema = createSightingFormSchema('metric', 'UTC');
 
 it('restores the values of a saved sighting', () => {
-  expect(createSightingValues(schema.parse(VALUES), 'metric')).toEqual(VALUES);
+  expect(createSightingValues(schema.parse(VALUES), 'metric', 'UTC')).toEqual(VALUES);
+});
+
+it('keeps the date of a sighting that is edited in another time zone', () => {
+  const values = createSightingValues(schema.parse(VALUES), 'metric', 'Pacific/Honolulu');
+
+  const { content } = createSightingFormSchema('metric', 'Pacific/Honolulu').parse(values);
+
+  expect(content.diveDate).toBe(Date.UTC(2026, 4, 3));
 });
 
 it.each([

@@ -4,10 +4,10 @@ import { z } from 'zod';
 import { locationChoiceSchema, type LocationChoice } from '../geo/locationChoice';
 import { NUMBER_LIMITS, TEXT_LIMITS } from '../limits';
 import { createTextSchema } from '../schemas';
-import { getCalendarDate } from '../time/calendarDate';
+import { getDiveDate } from '../time/calendarDate';
 import { createOptionalLengthSchema, formatLengthInput } from '../units/lengthInput';
 import type { UnitSystem } from '../units/units';
-import type { SightingContent, SightingLocation } from './sighting';
+import { getSightingDate, type SightingContent, type SightingLocation } from './sighting';
 import type { Taxon } from './taxon';
 
 export interface SightingFormValues {
@@ -48,7 +48,7 @@ export function createSightingFormSchema(
       seenAt: z
         .number()
         .refine(
-          (time) => getCalendarDate(time, timeZone) <= getCalendarDate(Date.now(), timeZone),
+          (time) => getDiveDate(time, timeZone) <= getDiveDate(Date.now(), timeZone),
           'Choose today or an earlier date',
         ),
       depth: createOptionalLengthSchema({
@@ -60,7 +60,14 @@ export function createSightingFormSchema(
     })
     .transform(({ photoUri, species, location, seenAt, depth, note }) => ({
       photoUri,
-      content: { ...species, ...convertToLocation(location), seenAt, depthM: depth, note },
+      content: {
+        ...species,
+        ...convertToLocation(location),
+        seenAt,
+        diveDate: getDiveDate(seenAt, timeZone),
+        depthM: depth,
+        note,
+      },
     }));
 }
 
@@ -71,12 +78,15 @@ export function createEmptySightingValues(seenAt: number): SightingFormValues {
 export function createSightingValues(
   { photoUri, content }: SightingFormOutput,
   units: UnitSystem,
+  timeZone: string,
 ): SightingFormValues {
+  // The form shows `seenAt` in `timeZone`, where it can be on another date than the one that was chosen.
+  const dateOffsetMs = getSightingDate(content, timeZone) - getDiveDate(content.seenAt, timeZone);
   return {
     photoUri,
     species: pick(content, ['taxonId', 'taxonName', 'commonName']),
     location: convertToChoice(content),
-    seenAt: content.seenAt,
+    seenAt: content.seenAt + dateOffsetMs,
     depth: formatLengthInput(content.depthM, units),
     note: content.note,
   };

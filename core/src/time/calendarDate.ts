@@ -17,6 +17,11 @@ export function getCalendarDate(time: number, timeZone: string): CalendarDate {
   return `${year}-${month}-${day}`;
 }
 
+/** Returns the day that contains `time` in `timeZone` as a `diveDate`, which is midnight UTC. */
+export function getDiveDate(time: number, timeZone: string): number {
+  return Date.parse(getCalendarDate(time, timeZone));
+}
+
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return getCalendarDate(Date.parse(date) + dayCount * DAY_MS, 'UTC');
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SightingFilter } from '../../api/sightings';
-import { formatSightingLocation } from '../../format/sightingLabels';
+import { formatSightingDate, formatSightingLocation } from '../../format/sightingLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { useSightingFeed } from '../../hooks/useSightings';
@@ -23,7 +23,7 @@ const ITEM_SIZE = { width: 132, height: 178 };
 export function SightingRail(filter: SightingFilter): ReactElement {
   const navigation = useNavigation();
   const openContent = useOpenContent();
-  const { formatDate } = useFormatters();
+  const formatters = useFormatters();
   const sightings = useSightingFeed(filter, MAX_RAIL_ITEM_COUNT);
   const feedAction = {
     label: 'See all',
@@ -44,7 +44,7 @@ export function SightingRail(filter: SightingFilter): ReactElement {
               {getSpeciesName(sighting)}
             </AppText>
             <AppText variant="secondary" numberOfLines={1}>
-              {filter.siteId ? formatDate(sighting.seenAt, 'withYear') : formatSightingLocation(sighting)}
+              {filter.siteId ? formatSightingDate(formatters, sighting) : formatSightingLocation(sighting)}
             </AppText>
           </Touchable>
         )}

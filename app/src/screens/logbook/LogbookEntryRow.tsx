@@ -6,7 +6,7 @@ import { SightingMenu } from '../../components/sightings/SightingMenu';
 import { SightingThumbnail } from '../../components/sightings/SightingThumbnail';
 import { Badge } from '../../components/ui/Badge';
 import { ListRow } from '../../components/ui/ListRow';
-import { formatSightingLocation } from '../../format/sightingLabels';
+import { formatSightingDate, formatSightingLocation } from '../../format/sightingLabels';
 import { joinDetails } from '../../format/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenContent } from '../../hooks/useOpenContent';
@@ -19,8 +19,8 @@ interface LogbookEntryRowProps {
 
 export function LogbookEntryRow({ sighting }: LogbookEntryRowProps): ReactElement {
   const openContent = useOpenContent();
-  const { formatDate, formatLength } = useFormatters();
-  const date = formatDate(sighting.seenAt, 'withYear');
+  const formatters = useFormatters();
+  const date = formatSightingDate(formatters, sighting);
 
   // The menu is beside the row, because a screen reader cannot reach a button inside another.
   return (
@@ -28,7 +28,7 @@ export function LogbookEntryRow({ sighting }: LogbookEntryRowProps): ReactElemen
       <View style={styles.row}>
         <ListRow
           title={formatSightingLocation(sighting)}
-          subtitle={joinDetails([date, sighting.depthM !== null && formatLength(sighting.depthM)])}
+          subtitle={joinDetails([date, sighting.depthM !== null && formatters.formatLength(sighting.depthM)])}
           leading={<SightingThumbnail sighting={sighting} style={styles.photo} />}
           trailing={sighting.hidden && <Badge label="Removed" accent="error" />}
           onPress={() => openContent({ type: 'sighting', id: sighting.id })}

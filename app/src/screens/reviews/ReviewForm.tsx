@@ -7,9 +7,9 @@ import type { Review } from '@reefcall/core/reviews/review';
 import {
   createReviewFormSchema,
   createReviewFormValues,
-  getDiveDate,
   type ReviewContent,
 } from '@reefcall/core/reviews/reviewForm';
+import { getDiveDate } from '@reefcall/core/time/calendarDate';
 import { DAY_MS } from '@reefcall/core/time/durations';
 import { LENGTH_UNITS } from '@reefcall/core/units/units';
 import { useState, type ReactElement } from 'react';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoCard } from '../../components/sightings/PhotoCard';
 import { AppText } from '../../components/ui/AppText';
 import { UserAvatar } from '../../components/UserAvatar';
-import { formatSightingLocation } from '../../format/sightingLabels';
+import { formatSightingDate, formatSightingLocation } from '../../format/sightingLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { SPACING } from '../../theme/spacing';
@@ -17,9 +17,9 @@ interface SightingCardProps {
 
 export function SightingCard({ sighting }: SightingCardProps): ReactElement {
   const openContent = useOpenContent();
-  const { formatDate } = useFormatters();
+  const formatters = useFormatters();
   const location = formatSightingLocation(sighting);
-  const date = formatDate(sighting.seenAt, 'withYear');
+  const date = formatSightingDate(formatters, sighting);
 
   return (
     <PhotoCard

@@ -5,7 +5,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { UserRow } from '../../components/UserRow';
-import { formatSightingLocation } from '../../format/sightingLabels';
+import { formatSightingDate, formatSightingLocation } from '../../format/sightingLabels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenLocation } from '../../hooks/useOpenLocation';
 
@@ -14,9 +14,9 @@ interface SightingFactsProps {
 }
 
 export function SightingFacts({ sighting }: SightingFactsProps): ReactElement {
-  const { siteId, seenAt, depthM, userId } = sighting;
+  const { siteId, depthM, userId } = sighting;
   const openLocation = useOpenLocation(sighting);
-  const { formatDate, formatLength } = useFormatters();
+  const formatters = useFormatters();
 
   return (
     <RowGroup>
@@ -27,8 +27,8 @@ export function SightingFacts({ sighting }: SightingFactsProps): ReactElement {
         onPress={openLocation}
       />
       <ListRow
-        title={formatDate(seenAt, 'withYear')}
-        subtitle={depthM === null ? 'Depth not recorded' : `Seen at ${formatLength(depthM)}`}
+        title={formatSightingDate(formatters, sighting)}
+        subtitle={depthM === null ? 'Depth not recorded' : `Seen at ${formatters.formatLength(depthM)}`}
         leading={<IconTile icon="calendar-check-outline" />}
       />
       <UserRow userId={userId} subtitle="Logged this sighting" />

@@ -29,7 +29,11 @@ export function EditSightingForm({ sighting, onSaved }: EditSightingFormProps): 
   const [initialPhotoUri] = useState(() => getPhotoUri(firebase, sighting.photoUrl));
   const form = useForm({
     resolver: zodResolver(createSightingFormSchema(units, deviceTimeZone)),
-    defaultValues: createSightingValues({ content: sighting, photoUri: initialPhotoUri }, units),
+    defaultValues: createSightingValues(
+      { content: sighting, photoUri: initialPhotoUri },
+      units,
+      deviceTimeZone,
+    ),
   });
 
   async function submitChanges({ content, photoUri }: SightingFormOutput): Promise<void> {
