@@ -15,7 +15,10 @@ const GEOHASH_RANGE_PAGE_SIZE = 300;
 const MAX_GROUP_EVENT_COUNT = 60;
 const MAX_BOOSTED_EVENT_COUNT = 20;
 
-function createScheduledQuery(firebase: FirebaseClient, ...constraints: QueryConstraint[]): Query<DiveEvent> {
+export function createScheduledQuery(
+  firebase: FirebaseClient,
+  ...constraints: QueryConstraint[]
+): Query<DiveEvent> {
   return query(
     getCollection(firebase, 'events'),
     where('hidden', '==', false),

@@ -5,7 +5,8 @@ import { type Query, query, type Unsubscribe, where } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../services/firebase/firebaseClient';
 import { createActiveBeaconsQuery } from './beacons';
-import { getCollection, getDocumentReference } from './firestore';
+import { createScheduledQuery } from './events';
+import { getDocumentReference } from './firestore';
 import { type Observer, subscribeToDocument } from './listeners';
 import { getQueryTime } from './queryTime';
 
@@ -29,10 +30,8 @@ export function createBeaconsByAuthorsQuery(firebase: FirebaseClient, authorIds:
 }
 
 export function createEventsByAuthorsQuery(firebase: FirebaseClient, authorIds: string[]): Query<DiveEvent> {
-  return query(
-    getCollection(firebase, 'events'),
-    where('hidden', '==', false),
-    where('status', '==', 'scheduled'),
+  return createScheduledQuery(
+    firebase,
     where('organiserId', 'in', authorIds),
     where('endAt', '>', getQueryTime()),
   );
