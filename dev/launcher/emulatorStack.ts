@@ -51,6 +51,8 @@ export async function startEmulatorStack(portOffset: number, host = LOOPBACK_HOS
       JAVA_TOOL_OPTIONS: '-Xms64m -Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
       METADATA_SERVER_DETECTION: 'none',
       TMPDIR: temporaryDirectory,
+      // Each load of the functions runs `npm view`, which blocks the CLI for 10 s without a network.
+      npm_config_offline: 'true',
     },
     logPath: getStackLogPath(portOffset),
     isReady: () => isStackReady(portOffset),
