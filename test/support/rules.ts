@@ -1,8 +1,7 @@
-import { without } from 'es-toolkit';
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { memoize, without } from 'es-toolkit';
 import { type Firestore, setLogLevel } from 'firebase/firestore';
 
 import { getEmulatorPorts } from '../../dev/emulatorPorts';
@@ -21,6 +20,7 @@ export const NON_OWNER_ROLES = without(ALL_ROLES, 'owner');
 export const UNPRIVILEGED_ROLES = without(NON_OWNER_ROLES, 'moderator');
 
 let environment: RulesTestEnvironment;
+let generatedUserCount = 0;
 
 beforeAll(async () => {
   // Firestore logs a warning for each write that a test expects to be denied.
@@ -35,17 +35,26 @@ beforeAll(async () => {
   });
 });
 
+beforeEach(() => {
+  generatedUserCount = 0;
+});
+
 afterAll(() => environment.cleanup());
 
 /** Returns a client that is subject to the rules, signed in as `userId`, or a guest's when it is null. */
-export function getFirestoreAs(userId: string | null) {
+export const getFirestoreAs = memoize((userId: string | null) => {
   const context =
     userId === null ? environment.unauthenticatedContext() : environment.authenticatedContext(userId);
   return context.firestore() as unknown as Firestore;
+});
+
+/** The ids are unique within a test. They repeat between tests, which reuse the clients: a new one is slow. */
+function generateUserId() {
+  return `generated-user-${++generatedUserCount}`;
 }
 
 /** Seeds the account that `role` needs. Returns its id and a client that is signed in as that user. */
-export async function createRulesContext(role: Role, userId: string = randomUUID()) {
+export async function createRulesContext(role: Role, userId = generateUserId()) {
   if (role !== 'guest' && role !== 'removed') {
     await seedUser({ id: userId, suspended: role === 'suspended', isModerator: role === 'moderator' });
   }
