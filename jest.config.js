@@ -14,7 +14,6 @@ module.exports = {
   maxWorkers: 2,
   // A worker retains each copy of the app that it loads.
   workerIdleMemoryLimit: '1500MB',
-  testSequencer: './test/support/jest/sequencer.js',
   projects: [
     createProject('unit', nodeConfig, '{benchmarks,core,dev,functions,scripts}/**/*.test.ts'),
     createProject('app', iosConfig, 'app/**/*.test.{ts,tsx}'),

@@ -12,8 +12,6 @@ const ES_MODULE_PACKAGES = '@neaps|@rapideditor|flatqueue|geokdbush|kdbush|tinyq
 const REACT_NATIVE_PACKAGES =
   '@?react-native|@?expo|@react-navigation|standard-navigation|@rnmapbox|@shopify/flash-list|@gorhom';
 
-const SWC_TRANSFORMER = ['@swc/jest', { jsc: { target: 'es2022' } }];
-
 const sharedConfig = {
   rootDir: path.resolve(__dirname, '../../..'),
   roots: ['app', 'benchmarks', 'core', 'dev', 'functions', 'scripts', 'test'],
@@ -23,7 +21,7 @@ const sharedConfig = {
 
 const nodeConfig = {
   ...sharedConfig,
-  transform: { '\\.m?[jt]s$': SWC_TRANSFORMER },
+  transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
 };
 
@@ -44,10 +42,9 @@ function createPhoneConfig(preset) {
     moduleFileExtensions: [...preset.moduleFileExtensions, 'cjs', 'mjs'],
     moduleNameMapper: { ...preset.moduleNameMapper, ...sharedConfig.moduleNameMapper },
     resolver: './test/support/jest/resolver.js',
-    testEnvironment: preset.testEnvironment,
+    testEnvironment: './test/support/jest/phoneEnvironment.js',
     transform: {
-      [`/node_modules/(@?firebase|${ES_MODULE_PACKAGES})/.+\\.m?js$`]: SWC_TRANSFORMER,
-      '\\.m?[jt]sx?$': ['./test/support/jest/babelTransformer.js', { platform }],
+      '\\.m?[jt]sx?$': ['./test/support/jest/phoneTransformer.js', { platform }],
       ...preset.transform,
     },
     transformIgnorePatterns: [`/node_modules/(?!@?firebase/|${ES_MODULE_PACKAGES}|${REACT_NATIVE_PACKAGES})`],
