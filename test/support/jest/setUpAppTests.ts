@@ -20,6 +20,8 @@ configure({ asyncUtilTimeout: 15_000 });
 setLogLevel('silent');
 // React's development build captures a stack trace for each element. Jest raises V8's limit to 100 frames.
 Error.stackTraceLimit = 10;
+// The preset wraps `Date.now` in a mock function, which would record each of React's many calls.
+performance.now = Date.now;
 
 beforeEach(async () => {
   // Snapshots arrive from the emulators at any time, so state updates outside act() are expected.
