@@ -7,14 +7,14 @@ import { createProjectServices } from '@reefcall/functions/services';
 import { minBy } from 'es-toolkit';
 
 import { getEmulatorAdminApp } from '../../dev/emulatorAdminApp';
-import { getPortOffset } from '../../dev/launcher/ports';
 import { findSeededSite } from '../../dev/seed/seedSites';
+import { getBrowserPortOffset } from '../support/workerPortOffset';
 import { getRenderedSitePins, waitForMapIdle } from './map';
 import { openPreview } from './preview';
 import { waitUntilSettled } from './waitUntilSettled';
 
 const MAX_TAP_COUNT = 8;
-const portOffset = getPortOffset('test');
+const portOffset = getBrowserPortOffset();
 
 /** Taps the pin of `site`, or the smallest cluster around it. Resolves to true for the pin itself. */
 async function tapTowardsSite(page: Page, site: Site) {

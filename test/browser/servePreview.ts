@@ -1,8 +1,8 @@
 import { ensureEmulatorStack } from '../../dev/launcher/emulatorStack';
 import { ensurePreviewServer } from '../../dev/launcher/metro';
-import { getPortOffset } from '../../dev/launcher/ports';
 import { reseedStack } from '../../dev/launcher/reseedStack';
 import { runCommand } from '../../scripts/runCommand';
+import { getBrowserPortOffset } from '../support/workerPortOffset';
 import { buildPreviewBundle } from './preview';
 
 async function prepareBackend(portOffset: number) {
@@ -16,6 +16,6 @@ async function preparePreview() {
 }
 
 runCommand(async () => {
-  await Promise.all([prepareBackend(getPortOffset('test')), preparePreview()]);
+  await Promise.all([prepareBackend(getBrowserPortOffset()), preparePreview()]);
   console.log('The preview is ready.');
 });

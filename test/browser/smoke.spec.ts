@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 
-import { getPortOffset } from '../../dev/launcher/ports';
 import { TEST_LOGINS } from '../../dev/testLogins';
+import { getBrowserPortOffset } from '../support/workerPortOffset';
 import { getRenderedSitePins, waitForMapIdle } from './map';
 import { collectPageErrors, openPreview } from './preview';
 
-const portOffset = getPortOffset('test');
+const portOffset = getBrowserPortOffset();
 let pageErrors: string[];
 
 test.beforeEach(({ page }) => {
