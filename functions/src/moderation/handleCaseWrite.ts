@@ -8,17 +8,19 @@ import { notifyAttendees } from '../events/attendees';
 import { notifyUsers } from '../notifications/sendNotifications';
 import type { DocumentChange } from '../platform/defineTrigger';
 import type { ServerServices } from '../services';
-import { rebuildSiteTiles } from '../siteTiles/rebuildSiteTiles';
+import { rebuildMapTiles } from '../mapTiles/rebuildMapTiles';
 import {
   createActionNotification,
   createAttendeeNotification,
   createUndoNotification,
 } from './moderationNotifications';
+import { moveHiddenAvatar, moveHiddenSightingPhotos } from './moveHiddenPhotos';
 import { readAffectedDocuments } from './targetDocuments';
+import { updateSiteNameCopies } from './updateSiteNameCopies';
 
 /**
- * After a removal or its undo, updates the map and notifies the author and an event's attendees. A review's
- * own trigger recalculates the rating.
+ * After a removal or its undo, updates what shows the target outside its document, and notifies the author
+ * and an event's attendees. A review's own trigger recalculates the rating.
  */
 export async function handleCaseWrite(
   services: ServerServices,
@@ -38,8 +40,11 @@ export async function handleCaseWrite(
 
   if (reportCase.targetType === 'site') {
     const geohashes = (documents as Site[]).map((site) => site.geohash);
-    await rebuildSiteTiles(services, geohashes);
+    await rebuildMapTiles(services, geohashes);
+    await updateSiteNameCopies(services, reportCase.targetId);
   }
+  if (reportCase.targetType === 'sighting') await moveHiddenSightingPhotos(services, reportCase.targetId);
+  if (reportCase.targetType === 'profile') await moveHiddenAvatar(services, reportCase.targetId);
   if (reportCase.targetType === 'event') {
     const upcomingEvents = sortBy(documents as DiveEvent[], ['startAt']).filter(
       (event) => event.hidden === !isUndone && isEventActive(event, services.getCurrentTime()),
