@@ -1,19 +1,17 @@
-import type { DiveEvent } from '@reefcall/core/events/event';
 import { sortSoonestFirst } from '@reefcall/core/events/eventFilters';
 import { DAY_MS } from '@reefcall/core/time/durations';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { confirmDialog } from '../support/confirmDialog';
-import { failRequests } from '../support/device/network';
 import { findButton, getEventUrl, seedSeries } from '../support/events';
+import { openOwnEvent } from '../support/openOwnEvent';
 import { pickDateTime } from '../support/pickDateTime';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import {
   readCollection,
   readDocument,
-  seedDocument,
   seedEvent,
   seedGroup,
   seedRsvp,
@@ -65,11 +63,6 @@ async function submitNewEvent() {
   await pressButton('Create event');
   await findButton('Edit');
   return sortSoonestFirst(await readCollection('events'));
-}
-
-async function openOwnEvent(overrides: Partial<DiveEvent> = {}) {
-  const event = await seedEvent({ organiserId: user.id, ...overrides });
-  return { event, app: await renderApp({ user, url: getEventUrl(event) }) };
 }
 
 describe('creating an event', () => {
@@ -154,7 +147,7 @@ describe('creating an event', () => {
 
 describe('changing an event', () => {
   it('keeps a join that was made while the form was open', async () => {
-    const { event } = await openOwnEvent();
+    const { event } = await openOwnEvent(user);
     await pressButton('Edit');
     await enterText('Title', 'Tiran at dawn');
     await seedRsvp(event, 'attendee');
@@ -169,7 +162,7 @@ describe('changing an event', () => {
   });
 
   it('refuses a capacity below attendance and keeps the form', async () => {
-    await openOwnEvent({ capacity: 5, attendeeCount: 3 });
+    await openOwnEvent(user, { capacity: 5, attendeeCount: 3 });
     await pressButton('Edit');
     await enterText('Capacity (optional)', '2');
 
@@ -180,7 +173,7 @@ describe('changing an event', () => {
   });
 
   it('asks before it drops an itinerary day that has text', async () => {
-    await openOwnEvent({
+    await openOwnEvent(user, {
       startAt: Date.parse(`${NEXT_YEAR}-03-01T08:00Z`),
       endAt: Date.parse(`${NEXT_YEAR}-03-02T14:00Z`),
       itinerary: [0, 1].map((dayIndex) => ({
@@ -226,7 +219,7 @@ describe('changing an event', () => {
   });
 
   it('offers no organiser actions to another user', async () => {
-    await openOwnEvent({ organiserId: 'another-user' });
+    await openOwnEvent(user, { organiserId: 'another-user' });
 
     await findButton('Join');
 
@@ -260,118 +253,5 @@ describe('My events', () => {
       fireEvent.press(await screen.findByRole('tab', { name }));
       await waitForCards('event', [event]);
     }
-  });
-});
-
-describe('local reminders', () => {
-  async function joinAndWaitForReminder() {
-    const { event, app } = await openOwnEvent();
-    await pressButton('Join');
-    await waitFor(() => expect(app.notifications.scheduled).toHaveLength(1));
-    return { event, app };
-  }
-
-  it('moves the reminder of a postponed event', async () => {
-    const { event, app } = await joinAndWaitForReminder();
-
-    await seedDocument('events', { ...event, startAt: event.startAt + DAY_MS, endAt: event.endAt + DAY_MS });
-
-    await waitFor(() => expect(app.notifications.scheduled).toMatchObject([{ deliverAt: event.startAt }]));
-  });
-
-  it.each([
-    [
-      'the event is cancelled',
-      (event: DiveEvent) => seedDocument('events', { ...event, status: 'cancelled' }),
-    ],
-    [
-      'the event is hidden',
-      (event: DiveEvent) => seedDocument('events', { ...event, organiserId: 'another-user', hidden: true }),
-    ],
-    ['the user leaves', () => pressButton('Leave').then(() => confirmDialog('Leave'))],
-    [
-      'the user turns reminders off',
-      () =>
-        seedDocument('users', {
-          ...user,
-          notificationSettings: { ...user.notificationSettings, eventReminders: false },
-        }),
-    ],
-  ])('cancels the reminder when %s', async (_name, applyChange) => {
-    const { event, app } = await joinAndWaitForReminder();
-
-    await applyChange(event);
-
-    await waitFor(() => expect(app.notifications.scheduled).toEqual([]));
-  });
-});
-
-describe('Boost', () => {
-  async function buyBoost() {
-    await pressButton('Boost');
-    await pressButton('Buy Boost');
-  }
-
-  it('labels the event Boosted after a purchase', async () => {
-    await openOwnEvent();
-
-    await buyBoost();
-
-    expect(await screen.findByText('Boosted')).toBeOnTheScreen();
-  });
-
-  it.each(['cancelled', 'refused'] as const)('creates no Boost from a %s purchase', async (status) => {
-    const { app } = await openOwnEvent();
-    app.purchases.status = status;
-
-    await buyBoost();
-
-    await screen.findByText(/You haven’t been charged/);
-    expect(await readCollection('boosts')).toEqual([]);
-  });
-
-  it('offers no payment while a Boost is active', async () => {
-    await openOwnEvent({ boostedUntil: Date.now() + DAY_MS });
-
-    await pressButton('Boost');
-
-    expect(await screen.findByText('This event is already Boosted.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Buy Boost' })).toBeNull();
-  });
-
-  it('shows the boost_unavailable message when there is no store', async () => {
-    await renderApp({
-      user,
-      url: getEventUrl(await seedEvent({ organiserId: user.id })),
-      services: { purchases: null },
-    });
-
-    await pressButton('Boost');
-
-    expect(await screen.findByText('Boosts are not on sale yet.')).toBeOnTheScreen();
-  });
-
-  it('redeems an interrupted purchase on the next start', async () => {
-    const { event, app } = await openOwnEvent();
-    failRequests(/redeemBoost/);
-    await buyBoost();
-    await findButton('Finish Boost');
-
-    await app.restartApp({ url: getEventUrl(event), isOffline: false });
-
-    expect(await screen.findByText('Boosted')).toBeOnTheScreen();
-  });
-
-  it('finishes an interrupted purchase without a second payment', async () => {
-    const { app } = await openOwnEvent();
-    failRequests(/redeemBoost/);
-    await buyBoost();
-    await findButton('Finish Boost');
-    await app.goOnline();
-
-    await pressButton('Finish Boost');
-
-    await screen.findByText('Boosted');
-    expect(app.purchases.transactionIds).toHaveLength(1);
   });
 });
