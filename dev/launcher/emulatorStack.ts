@@ -48,7 +48,7 @@ export async function startEmulatorStack(portOffset: number, host = LOOPBACK_HOS
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FIREBASE_STORAGE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.storage}`,
       FUNCTIONS_DISCOVERY_TIMEOUT: '90',
-      JAVA_TOOL_OPTIONS: '-Xms64m -Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+      JAVA_TOOL_OPTIONS: '-Xms256m -Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
       METADATA_SERVER_DETECTION: 'none',
       TMPDIR: temporaryDirectory,
       // Each load of the functions runs `npm view`, which blocks the CLI for 10 s without a network.

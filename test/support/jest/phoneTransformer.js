@@ -36,9 +36,14 @@ function createSwcTransformer(platform, parser) {
   });
 }
 
-/** Compiles the project's source with Expo's Babel preset, and libraries with swc, which is several times faster. */
+/** Reanimated's hooks take their dependencies from a Babel plugin. */
+function needsWorkletsPlugin(sourceText, sourcePath) {
+  return !LIBRARY_PATH_PATTERN.test(sourcePath) && sourceText.includes("from 'react-native-reanimated'");
+}
+
+/** Compiles with swc where it can, because Babel is several times slower. */
 function createTransformer({ platform }) {
-  const projectTransformer = createBabelTransformer(platform);
+  const babelTransformer = createBabelTransformer(platform);
   const flowTransformer = createSwcTransformer(platform, {
     syntax: 'flow',
     all: true,
@@ -48,14 +53,14 @@ function createTransformer({ platform }) {
   });
   const typeScriptTransformer = createSwcTransformer(platform);
 
-  function selectTransformer(sourcePath) {
-    if (!LIBRARY_PATH_PATTERN.test(sourcePath)) return projectTransformer;
+  function selectTransformer(sourceText, sourcePath) {
+    if (needsWorkletsPlugin(sourceText, sourcePath)) return babelTransformer;
     return TYPESCRIPT_PATH_PATTERN.test(sourcePath) ? typeScriptTransformer : flowTransformer;
   }
 
   return {
     process: (sourceText, sourcePath, options) =>
-      selectTransformer(sourcePath).process(sourceText, sourcePath, options),
+      selectTransformer(sourceText, sourcePath).process(sourceText, sourcePath, options),
     // The default key includes the whole project configuration, so no two projects would share a result.
     getCacheKey: (sourceText, sourcePath, { instrument }) =>
       createHash('sha1')
