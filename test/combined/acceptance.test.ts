@@ -1,0 +1,3 @@
+import { describeTestFiles } from './describeTestFiles';
+
+describeTestFiles('test/acceptance/*.test.tsx');
