@@ -1,4 +1,4 @@
-import { getDiveDate } from '@reefcall/core/reviews/reviewForm';
+import { getDiveDate } from '@reefcall/core/time/calendarDate';
 import { DAY_MS } from '@reefcall/core/time/durations';
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -45,7 +45,7 @@ async function openMyReviews() {
 
 describe('review form', () => {
   it('saves every field', async () => {
-    const diveDate = getDiveDate(Date.now() - 3 * DAY_MS);
+    const diveDate = getDiveDate(Date.now() - 3 * DAY_MS, 'UTC');
     await openSite();
     await fillInReview();
     fireEvent.changeText(screen.getByLabelText('Visibility seen'), '18,5');

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { FREE_TEXT_TAXON_ID, type Sighting } from '../sightings/sighting';
+import { FREE_TEXT_TAXON_ID, getSightingDate, type Sighting } from '../sightings/sighting';
 import { getCalendarDate } from '../time/calendarDate';
 
 const COLUMN_NAMES = [
@@ -23,9 +23,13 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 /** Returns one row for each sighting, oldest first. Text that a spreadsheet would evaluate gets a leading `'`. */
-export function formatLogbookCsv(sightings: Sighting[], getPhotoUri: (photoPath: string) => string): string {
+export function formatLogbookCsv(
+  sightings: Sighting[],
+  timeZone: string,
+  getPhotoUri: (photoPath: string) => string,
+): string {
   const rows = sortBy(sightings, ['seenAt']).map((sighting) => [
-    getCalendarDate(sighting.seenAt),
+    getCalendarDate(getSightingDate(sighting, timeZone), 'UTC'),
     sighting.commonName,
     sighting.taxonName,
     sighting.taxonId === FREE_TEXT_TAXON_ID ? null : sighting.taxonId,

@@ -14,10 +14,18 @@ const VALUES = {
   depth: '12.5',
   note: 'In a bottle',
 };
-const schema = createSightingFormSchema('metric');
+const schema = createSightingFormSchema('metric', 'UTC');
 
 it('restores the values of a saved sighting', () => {
-  expect(createSightingValues(schema.parse(VALUES), 'metric')).toEqual(VALUES);
+  expect(createSightingValues(schema.parse(VALUES), 'metric', 'UTC')).toEqual(VALUES);
+});
+
+it('keeps the date of a sighting that is edited in another time zone', () => {
+  const values = createSightingValues(schema.parse(VALUES), 'metric', 'Pacific/Honolulu');
+
+  const { content } = createSightingFormSchema('metric', 'Pacific/Honolulu').parse(values);
+
+  expect(content.diveDate).toBe(Date.UTC(2026, 4, 3));
 });
 
 it.each([
@@ -25,7 +33,9 @@ it.each([
   ['metric', '', null],
   ['imperial', '100', 30.48],
 ] as const)('converts the %s depth %j to depthM=%s', (units, depth, expectedDepthM) => {
-  expect(createSightingFormSchema(units).parse({ ...VALUES, depth }).content.depthM).toBe(expectedDepthM);
+  expect(createSightingFormSchema(units, 'UTC').parse({ ...VALUES, depth }).content.depthM).toBe(
+    expectedDepthM,
+  );
 });
 
 it.each([

@@ -1,46 +1,69 @@
+import { compact, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type AccessibilityActionEvent, type AccessibilityActionInfo } from 'react-native';
 
+import { LinkedText } from '../../components/LinkedText';
 import { AppText } from '../../components/ui/AppText';
 import { Touchable } from '../../components/ui/Touchable';
+import { splitAtWebLinks } from '../../format/webLinks';
+import { useOpenWebLink } from '../../hooks/useOpenWebLink';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/useAppTheme';
 
 interface MessageBubbleProps {
   variant: keyof typeof TEXT_COLORS;
+  /** A later bubble of a run has a small corner towards the bubble above it. */
+  isFirstOfRun: boolean;
   /** The author's name and roles. */
   heading?: string;
   text: string;
   /** The time, or the delivery status. */
   status?: string;
-  onLongPress?: () => void;
+  accessibilityLabel?: string;
+  onLongPress: () => void;
 }
 
 const TEXT_COLORS = { own: 'onPrimary', other: 'onSurface', hidden: 'onSurfaceVariant' } as const;
-const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Message options' }];
+const OPTIONS_ACTION = { name: 'longpress', label: 'Message options' };
 const BUBBLE_RADIUS = 18;
 const TAIL_RADIUS = 5;
 
+/** A screen reader treats a bubble as one element, so each link is an action whose `name` is its URL. */
+function getAccessibilityActions(text: string): AccessibilityActionInfo[] {
+  const urls = uniq(compact(splitAtWebLinks(text).map(({ url }) => url)));
+  return [OPTIONS_ACTION, ...urls.map((url) => ({ name: url, label: `Open ${url}` }))];
+}
+
 export function MessageBubble({
   variant,
+  isFirstOfRun,
   heading,
   text,
   status,
+  accessibilityLabel,
   onLongPress,
 }: MessageBubbleProps): ReactElement {
   const { colors } = useAppTheme();
+  const openWebLink = useOpenWebLink();
   const isOwn = variant === 'own';
+
+  function runAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === OPTIONS_ACTION.name) onLongPress();
+    else openWebLink(actionName);
+  }
 
   return (
     <Touchable
       testID="message-bubble"
       accessibilityRole="text"
-      accessibilityActions={onLongPress && ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={onLongPress}
+      accessibilityLabel={accessibilityLabel}
+      accessibilityActions={getAccessibilityActions(text)}
+      onAccessibilityAction={runAccessibilityAction}
       onLongPress={onLongPress}
       style={[
         styles.bubble,
         isOwn ? styles.own : styles.other,
+        !isFirstOfRun && (isOwn ? styles.ownContinuation : styles.otherContinuation),
         { backgroundColor: isOwn ? colors.primary : colors.surfaceVariant },
       ]}
     >
@@ -49,9 +72,14 @@ export function MessageBubble({
           {heading}
         </AppText>
       ) : null}
-      <AppText color={TEXT_COLORS[variant]} style={variant === 'hidden' && styles.hiddenText}>
+      <LinkedText
+        color={TEXT_COLORS[variant]}
+        linkColor={isOwn ? 'onPrimary' : 'primary'}
+        onLinkLongPress={onLongPress}
+        style={variant === 'hidden' && styles.hiddenText}
+      >
         {text}
-      </AppText>
+      </LinkedText>
       {status ? (
         <AppText
           variant="caption"
@@ -78,6 +106,8 @@ const styles = StyleSheet.create({
   },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: TAIL_RADIUS },
   other: { borderBottomLeftRadius: TAIL_RADIUS },
+  ownContinuation: { borderTopRightRadius: TAIL_RADIUS },
+  otherContinuation: { borderTopLeftRadius: TAIL_RADIUS },
   heading: { fontSize: 12, lineHeight: 17, fontWeight: '700' },
   hiddenText: { fontStyle: 'italic' },
   status: { fontWeight: '400' },

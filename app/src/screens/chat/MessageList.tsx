@@ -7,6 +7,7 @@ import { useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { RoundIconButton } from '../../components/ui/RoundIconButton';
+import { useFormatters } from '../../hooks/useFormatters';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
 import { createChatRows, type ChatRow } from './chatRows';
 import { DaySeparator } from './DaySeparator';
@@ -41,8 +42,12 @@ export function MessageList({
   onStartReached,
   onSelectMessage,
 }: MessageListProps): ReactElement {
+  const { deviceTimeZone } = useFormatters();
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const rows = useMemo(() => createChatRows(history, outboxEntries), [history, outboxEntries]);
+  const rows = useMemo(
+    () => createChatRows(history, outboxEntries, deviceTimeZone),
+    [deviceTimeZone, history, outboxEntries],
+  );
 
   /** The keyboard, a taller composer and the Offline bar shorten the list, which would cut off its end. */
   function keepEndVisible(): void {
@@ -54,12 +59,19 @@ export function MessageList({
       case 'day':
         return <DaySeparator time={row.time} />;
       case 'outbox':
-        return <OutboxRow entry={row.entry} isBlockedByRefusal={row.isBlockedByRefusal} />;
+        return (
+          <OutboxRow
+            entry={row.entry}
+            isBlockedByRefusal={row.isBlockedByRefusal}
+            isFirstOfRun={row.isFirstOfRun}
+          />
+        );
       case 'message':
         return (
           <MessageRow
             message={row.message}
             authorRoles={roleHolders?.find(({ userId }) => userId === row.message.userId)?.roles}
+            isFirstOfRun={row.isFirstOfRun}
             isLastOfRun={row.isLastOfRun}
             onSelect={onSelectMessage}
           />
@@ -75,7 +87,9 @@ export function MessageList({
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, item.isFirstOfRun && styles.firstCellOfRun]}>{renderRow(item)}</View>
+        )}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
         onStartReached={onStartReached}
@@ -101,6 +115,7 @@ export function MessageList({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   jumpButton: { position: 'absolute', right: SCREEN_MARGIN, bottom: SPACING.md },
-  content: { paddingBottom: SPACING.md },
-  cell: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
+  content: { paddingBottom: SPACING.lg },
+  cell: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 2 },
+  firstCellOfRun: { paddingTop: SPACING.md },
 });
