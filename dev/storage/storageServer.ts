@@ -25,6 +25,8 @@ export async function startStorageServer(host: string, port: number): Promise<St
       response.writeHead(400, { 'Content-Type': 'text/plain' }).end(String(error));
     }
   });
+  // A busy client can reuse an idle connection just as the default timeout of 5 s closes it.
+  server.keepAliveTimeout = 0;
   await once(server.listen(port, host), 'listening');
 
   return {
