@@ -17,7 +17,7 @@ export function createAppConfig({ name, slug, applicationId, assetDirectory }: A
     name,
     slug,
     scheme: 'reefcall',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
