@@ -8,6 +8,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ProjectServices } from '../services';
 import { getTypedCollection, type TypedCollection } from './collections';
 
+/** A further retry counts as a new request, because after a delete it creates the document again. */
+const MAX_FREE_RETRY_COUNT = 10;
+
 interface CountedRequest {
   requestId: string;
   time: number;
@@ -53,7 +56,9 @@ export async function prepareWindow(
   const snapshot = await transaction.get(getRateLimitCollection(services).doc(getWindowId(usage)));
   const requests = (snapshot.data()?.requests ?? []).filter((request) => request.time > time - windowMs);
 
-  const retriedRequest = requests.find((request) => request.requestId === requestId);
+  const retriedRequest = requests.find(
+    (request) => request.requestId === requestId && (request.retryCount ?? 0) < MAX_FREE_RETRY_COUNT,
+  );
   if (retriedRequest) {
     retriedRequest.retryCount = (retriedRequest.retryCount ?? 0) + 1;
   } else if (requests.length + requestCount <= maxCount) {
@@ -84,7 +89,7 @@ function revertCall(services: ProjectServices, usage: RateLimitUsage): Promise<v
   const reference = getRateLimitCollection(services).doc(getWindowId(usage));
   return services.firestore.runTransaction(async (transaction) => {
     const requests = (await transaction.get(reference)).data()?.requests ?? [];
-    const request = requests.find(({ requestId }) => requestId === usage.requestId);
+    const request = requests.findLast(({ requestId }) => requestId === usage.requestId);
     if (request === undefined) return;
 
     if (request.retryCount) request.retryCount -= 1;

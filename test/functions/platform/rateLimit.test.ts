@@ -26,6 +26,15 @@ async function readRequestCount() {
   return snapshot.data()?.requests.length ?? 0;
 }
 
+it.each([
+  [10, 1],
+  [11, 2],
+])('counts a call and %d retries as %d requests', async (retryCount, expectedCount) => {
+  for (let callIndex = 0; callIndex <= retryCount; callIndex += 1) await runCall(acceptCall);
+
+  expect(await readRequestCount()).toBe(expectedCount);
+});
+
 describe('a full window', () => {
   beforeEach(() => consumeRateLimit(services, { ...USAGE, requestCount: 5 }));
 
