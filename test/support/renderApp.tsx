@@ -15,6 +15,7 @@ import { createFakeGeocodingService } from '../fakes/fakeGeocodingService';
 import { loseNextReply, setConnectivity } from './device/network';
 import { reloadStores } from './device/stores';
 import { createTestClient } from './testClient';
+import { waitForTriggers } from './testFirebase';
 
 /** The query cache is saved at most once a second. */
 const CACHE_SAVE_DELAY_MS = 1200;
@@ -56,6 +57,8 @@ export async function renderApp<Overrides extends Partial<AppServices>>({
   };
 
   async function launchApp({ url, isOffline }: LaunchOptions) {
+    // On the emulator, a listener can miss a write that commits while it opens, such as a trigger's.
+    await waitForTriggers();
     if (isOffline !== undefined) setConnectivity(!isOffline);
     jest.mocked(Linking.getInitialURL).mockResolvedValue(url ?? null);
     await renderAsync(<App services={{ ...app }} />);
