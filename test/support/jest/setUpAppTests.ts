@@ -15,6 +15,8 @@ import { clearDataAndTriggers } from '../testFirebase';
 Object.assign(globalThis, { fetch: fetchFromDevice, XMLHttpRequest: StreamingXMLHttpRequest });
 
 setUpTests();
+// The emulators can lose a listener's update or reset a request. The failed attempt is still printed.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
 configure({ asyncUtilTimeout: 15_000 });
 // Firestore logs a warning for each request that an offline test fails on purpose.
 setLogLevel('silent');
