@@ -57,8 +57,6 @@ export async function renderApp<Overrides extends Partial<AppServices>>({
   };
 
   async function launchApp({ url, isOffline }: LaunchOptions) {
-    // On the emulator, a listener can miss a write that commits while it opens, such as a trigger's.
-    await waitForTriggers();
     if (isOffline !== undefined) setConnectivity(!isOffline);
     jest.mocked(Linking.getInitialURL).mockResolvedValue(url ?? null);
     await renderAsync(<App services={{ ...app }} />);
@@ -78,12 +76,15 @@ export async function renderApp<Overrides extends Partial<AppServices>>({
     await delay(CACHE_SAVE_DELAY_MS);
     await terminate(app.firebase.firestore);
     await onStopped?.();
+    await waitForTriggers();
     await reloadStores();
     app.firebase = await createTestClient(undefined, secureStorage);
     await launchApp(options);
   }
 
-  // The previous test's app may have saved its cache after that test ended.
+  // On the emulator, a listener can miss a write that commits while it opens, such as a trigger's.
+  await waitForTriggers();
+  // The previous test's app can save its cache up to a second after that test, so this comes last.
   await AsyncStorage.removeItem(CACHE_STORAGE_KEY);
   await launchApp(launchOptions);
   return app;
