@@ -1,6 +1,6 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 
-import { createPointCluster, mergeClusters } from './cluster';
+import { getPointBounds } from './bounds';
 import {
   getItemCategory,
   getItemEndTime,
@@ -45,9 +45,13 @@ function subtractItems(cluster: ItemCluster, items: MapItem[]): ItemCluster {
     (item) =>
       item.cell.startsWith(cluster.cell) && getItemCategory(item) === getItemCategory(cluster.topItem),
   );
-  const negativeClusters = members.map(({ document }) => ({ ...createPointCluster(document), count: -1 }));
-  const remainder = mergeClusters([cluster, ...negativeClusters]);
-  return { ...cluster, ...(remainder.count === 1 ? createPointCluster(remainder) : remainder) };
+  const count = cluster.count - members.length;
+  if (members.length === 0 || count <= 0) return { ...cluster, count };
+
+  const getRemainingMean = (axis: 'lat' | 'lng'): number =>
+    (cluster[axis] * cluster.count - sumBy(members, ({ document }) => document[axis])) / count;
+  const centroid = { lat: getRemainingMean('lat'), lng: getRemainingMean('lng') };
+  return { ...cluster, ...centroid, count, bounds: count === 1 ? getPointBounds(centroid) : cluster.bounds };
 }
 
 /** Returns what one viewer sees of `tileContents`, with a series once, at its next date. */
